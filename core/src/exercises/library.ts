@@ -19,7 +19,9 @@ export function getExercise(id: string): Exercise | undefined {
 /** The other exercises of the same movement, common ones first. */
 export function variationsOf(exercise: Exercise): Exercise[] {
   return exercises
-    .filter(({ id, family }) => family === exercise.family && id !== exercise.id)
+    .filter(
+      ({ id, family }) => family === exercise.family && id !== exercise.id,
+    )
     .sort((a, b) => b.popularity - a.popularity);
 }
 

@@ -1,10 +1,14 @@
 import { exercises } from "./library";
 import type { Exercise } from "./schema";
+import { readQuery } from "./search/query";
+import { rank } from "./search/ranking";
+import { buildIndex, type SearchIndex } from "./search/searchIndex";
 import { CATEGORIES, type Category, type Equipment } from "./vocabulary";
 
 export type ExerciseFilter = { category?: Category; equipment?: Equipment };
 
 let browsingOrder: Exercise[] | undefined;
+let index: SearchIndex | undefined;
 
 function inBrowsingOrder(): Exercise[] {
   browsingOrder ??= [...exercises].sort(
@@ -15,21 +19,31 @@ function inBrowsingOrder(): Exercise[] {
   return browsingOrder;
 }
 
-/** Does the work of the first query ahead of the first key. */
-export function prepareSearch(): void {
-  inBrowsingOrder();
+function searchIndex(): SearchIndex {
+  index ??= buildIndex(inBrowsingOrder());
+  return index;
 }
 
-/** Matching records, best first. A blank query lists them by category. */
+/** Builds the index ahead of the first key. Without this, the first query does. */
+export function prepareSearch(): void {
+  searchIndex();
+}
+
+/**
+ * Matching records, best first. A blank query lists them all, by category with
+ * common lifts first. A filter only hides records: it never brings in weaker ones.
+ */
 export function findExercises(
   query: string,
   filter: ExerciseFilter = {},
 ): Exercise[] {
-  const words = query.toLowerCase().split(/\s+/);
-  return inBrowsingOrder().filter(
-    ({ name, category, equipment }) =>
+  const matches =
+    query.trim() === ""
+      ? inBrowsingOrder()
+      : rank(readQuery(query, searchIndex()), searchIndex());
+  return matches.filter(
+    ({ category, equipment }) =>
       (!filter.category || filter.category === category) &&
-      (!filter.equipment || filter.equipment === equipment) &&
-      words.every((word) => name.toLowerCase().includes(word)),
+      (!filter.equipment || filter.equipment === equipment),
   );
 }

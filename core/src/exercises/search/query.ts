@@ -1,0 +1,120 @@
+import type { Role, SearchIndex, Term } from "./searchIndex";
+import { isFiller, toTerms } from "./shorthand";
+import {
+  completionsOf,
+  exactWords,
+  guessWords,
+  type Lexicon,
+} from "./spelling";
+import { singular, splitWords } from "./words";
+
+export type QueryWord = {
+  role: Role;
+  /** The terms that it may stand for, each with a certainty up to 1. */
+  readings: Map<Term, number>;
+};
+
+export type Query = {
+  words: QueryWord[];
+  /** Whether some of the text meant nothing to the library. */
+  hasUnknownWords: boolean;
+  /** Whether a movement, muscle or piece of equipment is spelled out in it. */
+  hasGymWord: boolean;
+};
+
+/** No name comes near these, and they bound the cost of a pasted text. */
+const MAX_CHARACTERS = 200;
+const MAX_WORDS = 16;
+
+const CERTAINTY = { completion: 0.95, longerWord: 0.7 };
+
+/** Rejoins "kick back" and "dumb bell", unless the library itself writes them apart. */
+function rejoin(typed: readonly string[], lexicon: Lexicon): string[] {
+  const words: string[] = [];
+  for (const word of typed) {
+    const joined = singular(`${words[words.length - 1] ?? ""}${word}`);
+    const isSplit = lexicon.uses.has(joined) && !lexicon.pairs.has(joined);
+    words.push(isSplit ? `${words.pop() ?? ""}${word}` : word);
+  }
+  return words;
+}
+
+/** What the last word may become, read with the word before it: "inc", "pull u", "dead l". */
+function endingsOf(
+  start: string,
+  known: readonly string[],
+  { terms, lexicon }: SearchIndex,
+): { own: Term[]; joined: Term[] } {
+  const before = known[known.length - 1];
+  const lookUp = (texts: string[]): Term[] =>
+    texts.flatMap((text) => terms.get(text) ?? []);
+  // Shorthand for several words is left to be typed out, or "r" would mean "deadlift".
+  const own = completionsOf(start, lexicon)
+    .map((word) => toTerms([word]))
+    .flatMap((texts) => (texts.length === 1 ? texts : []));
+  const joined = before ? completionsOf(before + start, lexicon) : [];
+  return { own: lookUp(own), joined: lookUp(joined) };
+}
+
+function addReadings(word: QueryWord, terms: Term[], certainty: number): void {
+  for (const term of terms) {
+    if (!word.readings.has(term)) word.readings.set(term, certainty);
+  }
+}
+
+export function readQuery(text: string, index: SearchIndex): Query {
+  const { lexicon, terms } = index;
+  const clipped = text.trimStart().slice(0, MAX_CHARACTERS);
+  const typed = rejoin(splitWords(clipped).slice(0, MAX_WORDS), lexicon);
+  const isStillTyping = /[a-z]$/i.test(clipped);
+
+  const known: string[] = [];
+  const spelledOut: string[] = [];
+  let hasUnknownWords = false;
+  let endings: ReturnType<typeof endingsOf> = { own: [], joined: [] };
+  let isHalfTyped = false;
+  for (const [at, word] of typed.entries()) {
+    const isWhole = lexicon.uses.has(singular(word));
+    if (isStillTyping && at === typed.length - 1) {
+      endings = endingsOf(word, known, index);
+      const canGrow = endings.own.length + endings.joined.length > 0;
+      // A lone letter or a filler word, as in "a" or "in", is more likely a start.
+      const isStart = !isWhole || word.length === 1 || isFiller(word);
+      const completesPhrase =
+        toTerms([...known, word]).join() !==
+        [...toTerms(known), ...toTerms([word])].join();
+      isHalfTyped = canGrow && isStart && !(isWhole && completesPhrase);
+      if (isHalfTyped) break;
+    }
+    const exact = exactWords(word, lexicon);
+    const neighbours = {
+      before: known[known.length - 1] ?? "",
+      after: singular(typed[at + 1] ?? ""),
+    };
+    const words = exact ?? guessWords(word, neighbours, lexicon);
+    spelledOut.push(...(exact ?? []));
+    known.push(...(words ?? []));
+    hasUnknownWords ||= !words && !/^\d/.test(word);
+  }
+
+  const words = toTerms(known).flatMap((termText): QueryWord[] => {
+    const term = terms.get(termText);
+    return term ? [{ role: term.role, readings: new Map([[term, 1]]) }] : [];
+  });
+  const last = words[words.length - 1];
+  if (isHalfTyped) {
+    const started: QueryWord = { role: "detail", readings: new Map() };
+    addReadings(started, endings.own, CERTAINTY.completion);
+    addReadings(started, endings.joined, CERTAINTY.completion);
+    if (last) addReadings(last, endings.joined, CERTAINTY.completion);
+    words.push(started);
+  } else if (last) {
+    addReadings(last, endings.own, CERTAINTY.longerWord);
+  }
+
+  const hasGymWord = toTerms(spelledOut).some((termText) => {
+    const role = terms.get(termText)?.role;
+    return role !== undefined && role !== "detail" && role !== "minor";
+  });
+  return { words, hasUnknownWords, hasGymWord };
+}

@@ -1,0 +1,28 @@
+const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'`\u2019]/g;
+/** Log notes such as "3x10", "x5" and "60kg", which name no exercise. */
+const SETS_AND_LOADS =
+  /\d+ ?[x×] ?\d+|\bx ?\d+|\d+ ?(?:kgs?|lbs?|reps?|sets?|secs?|mins?|x)\b/g;
+const WORD = /[a-z]+|\d+(?:s\b)?/g;
+
+/** The words of a text, without case, accents or punctuation. */
+export function splitWords(text: string): string[] {
+  const plain = text
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(ACCENTS_AND_APOSTROPHES, "")
+    .replace(SETS_AND_LOADS, " ");
+  return plain.match(WORD) ?? [];
+}
+
+/** Not always English ("triceps" gives "tricep"), but the same for records and queries. */
+export function singular(word: string): string {
+  if (word.length < 3 || !word.endsWith("s") || word.endsWith("ss")) {
+    return word;
+  }
+  if (word.endsWith("ies")) return `${word.slice(0, -3)}y`;
+  return word.slice(0, /(?:ss|ch|sh|x)es$/.test(word) ? -2 : -1);
+}
+
+export function singularWords(text: string): string[] {
+  return splitWords(text).map(singular);
+}
