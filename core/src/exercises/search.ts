@@ -24,9 +24,9 @@ function searchIndex(): SearchIndex {
   return index;
 }
 
-/** Builds the index ahead of the first key. Without this, the first query does. */
+/** Builds the index and warms the code ahead of the first key, which otherwise pays for both. */
 export function prepareSearch(): void {
-  searchIndex();
+  if (!index) findExercises("b");
 }
 
 /**

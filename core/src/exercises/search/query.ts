@@ -39,21 +39,41 @@ function rejoin(typed: readonly string[], lexicon: Lexicon): string[] {
   return words;
 }
 
-/** What the last word may become, read with the word before it: "inc", "pull u", "dead l". */
+/** Whether the shorthand table reads this word together with those before it. */
+function endsPhrase(before: readonly string[], word: string): boolean {
+  const apart = new Set([...toTerms(before), ...toTerms([word])]);
+  return toTerms([...before, word]).join() !== [...apart].join();
+}
+
+type Endings = { own: Term[]; joined: Term[] };
+
+/** What the last word may become, alone ("inc") or with the one before ("kick b"). */
 function endingsOf(
   start: string,
-  known: readonly string[],
+  before: string | undefined,
   { terms, lexicon }: SearchIndex,
-): { own: Term[]; joined: Term[] } {
-  const before = known[known.length - 1];
+): Endings {
   const lookUp = (texts: string[]): Term[] =>
     texts.flatMap((text) => terms.get(text) ?? []);
+  const completions = completionsOf(start, lexicon);
   // Shorthand for several words is left to be typed out, or "r" would mean "deadlift".
-  const own = completionsOf(start, lexicon)
+  const own = completions
     .map((word) => toTerms([word]))
     .flatMap((texts) => (texts.length === 1 ? texts : []));
   const joined = before ? completionsOf(before + start, lexicon) : [];
   return { own: lookUp(own), joined: lookUp(joined) };
+}
+
+/** Finishes shorthand that can go only one way, as "med b" and "hammer st" can. */
+function finishPhrase(typed: readonly string[], lexicon: Lexicon): string[] {
+  const [before, start] = typed.slice(-2);
+  if (before === undefined || start === undefined) return [...typed];
+  const [only, ...others] = completionsOf(start, lexicon).filter((word) =>
+    lexicon.pairs.has(before + word),
+  );
+  const isCertain =
+    only !== undefined && others.length === 0 && endsPhrase([before], only);
+  return [...typed.slice(0, -1), isCertain ? only : start];
 }
 
 function addReadings(word: QueryWord, terms: Term[], certainty: number): void {
@@ -65,25 +85,23 @@ function addReadings(word: QueryWord, terms: Term[], certainty: number): void {
 export function readQuery(text: string, index: SearchIndex): Query {
   const { lexicon, terms } = index;
   const clipped = text.trimStart().slice(0, MAX_CHARACTERS);
-  const typed = rejoin(splitWords(clipped).slice(0, MAX_WORDS), lexicon);
   const isStillTyping = /[a-z]$/i.test(clipped);
+  const rejoined = rejoin(splitWords(clipped).slice(0, MAX_WORDS), lexicon);
+  const typed = isStillTyping ? finishPhrase(rejoined, lexicon) : rejoined;
 
   const known: string[] = [];
   const spelledOut: string[] = [];
   let hasUnknownWords = false;
-  let endings: ReturnType<typeof endingsOf> = { own: [], joined: [] };
+  let endings: Endings = { own: [], joined: [] };
   let isHalfTyped = false;
   for (const [at, word] of typed.entries()) {
     const isWhole = lexicon.uses.has(singular(word));
     if (isStillTyping && at === typed.length - 1) {
-      endings = endingsOf(word, known, index);
+      endings = endingsOf(word, known[known.length - 1], index);
       const canGrow = endings.own.length + endings.joined.length > 0;
       // A lone letter or a filler word, as in "a" or "in", is more likely a start.
       const isStart = !isWhole || word.length === 1 || isFiller(word);
-      const completesPhrase =
-        toTerms([...known, word]).join() !==
-        [...toTerms(known), ...toTerms([word])].join();
-      isHalfTyped = canGrow && isStart && !(isWhole && completesPhrase);
+      isHalfTyped = canGrow && isStart && !(isWhole && endsPhrase(known, word));
       if (isHalfTyped) break;
     }
     const exact = exactWords(word, lexicon);

@@ -6,7 +6,7 @@ import type { Entry, Role, SearchIndex, Term } from "./searchIndex";
 const WEIGHT: Record<Role, number> = {
   movement: 1.4,
   detail: 1.1,
-  equipment: 1,
+  equipment: 1.15,
   muscle: 0.8,
   minor: 0.25,
 };
@@ -22,7 +22,7 @@ const UNASKED: Record<Role, number> = {
 
 const PER_POPULARITY_STEP = 0.12;
 const WHOLE_NAME = 0.3;
-const PER_WORD_IN_ORDER = 0.03;
+const PER_WORD_IN_ORDER = 0.05;
 const ALIAS_DISCOUNT = 0.02;
 /** A record is listed if it answers this share of what the best one answers. */
 const LISTED_SHARE = 0.65;
@@ -32,7 +32,7 @@ function fitsOf(words: readonly QueryWord[], size: number): Float32Array[] {
   return words.map(({ readings }) => {
     const fits = new Float32Array(size);
     readings.forEach((certainty, term) => {
-      term.fits.forEach((fit, place) => {
+      term.uses.forEach(({ place, fit }) => {
         fits[place] = Math.max(fits[place] ?? 0, fit * certainty);
       });
     });
@@ -64,6 +64,7 @@ function matchName(
   words: readonly QueryWord[],
   asked: Asked,
 ): Match {
+  const isAlias = name !== entry.names[0];
   const fits = [...recordFits];
   let score = 0;
   let named = 0;
@@ -73,7 +74,9 @@ function matchName(
     const word = asked.get(term);
     // A half-typed word stands for one word of the name, not for all that start alike.
     if (!word || used & (1 << word.at)) {
-      score -= UNASKED[term.role];
+      // In an alias, the muscle is what sets "triceps pulldown" apart from "pulldown".
+      score -=
+        UNASKED[isAlias && term.role === "muscle" ? "detail" : term.role];
       continue;
     }
     used |= 1 << word.at;
@@ -86,7 +89,7 @@ function matchName(
   if (named === name.length && fits.every((fit) => fit === 1)) {
     score += WHOLE_NAME;
   }
-  if (name !== entry.names[0]) score -= ALIAS_DISCOUNT;
+  if (isAlias) score -= ALIAS_DISCOUNT;
   score += PER_POPULARITY_STEP * entry.exercise.popularity;
   return { exercise: entry.exercise, score, namedShare: named / name.length };
 }
@@ -113,6 +116,8 @@ export function rank(query: Query, { entries }: SearchIndex): Exercise[] {
     const recordFits = fits.map((wordFits) => wordFits[place] ?? 0);
     matches.push(
       entry.names
+        // A short alias that shares no word with the query would win by brevity alone.
+        .filter((name, at) => at === 0 || name.some((term) => asked.has(term)))
         .map((name) => matchName(name, entry, recordFits, words, asked))
         .reduce((best, match) => (match.score > best.score ? match : best)),
     );

@@ -9,8 +9,8 @@ export type Role = "movement" | "equipment" | "muscle" | "minor" | "detail";
 /** A word in the library's wording, with the records that it describes. */
 export type Term = {
   role: Role;
-  /** From a record's place in `entries` to how well the term describes it, up to 1. */
-  fits: Map<number, number>;
+  /** Each record's place in `entries`, and how well the term describes it, up to 1. */
+  uses: { place: number; fit: number }[];
 };
 
 export type Entry = {
@@ -36,6 +36,7 @@ const FIT = {
 
 /** What lifters loosely call each kind of equipment. */
 const SIMILAR_EQUIPMENT: Partial<Record<Equipment, string>> = {
+  barbell: "bar",
   cable: "machine",
   "smith machine": "machine barbell",
   "ez bar": "barbell",
@@ -58,10 +59,13 @@ function termsOf(text: string): string[] {
   return toTerms(singularWords(text));
 }
 
-function roleFinder(names: readonly string[][]): (text: string) => Role {
-  const endings = new Map<string | undefined, number>();
-  for (const name of names) {
-    const last = name[name.length - 1];
+function assignRoles(
+  terms: Map<string, Term>,
+  entries: readonly Entry[],
+): void {
+  const endings = new Map<Term | undefined, number>();
+  for (const { names } of entries) {
+    const last = names[0]?.[names[0].length - 1];
     endings.set(last, (endings.get(last) ?? 0) + 1);
   }
   const equipment = new Set(EQUIPMENT.flatMap(termsOf));
@@ -69,49 +73,62 @@ function roleFinder(names: readonly string[][]): (text: string) => Role {
   const muscles = new Set(
     [...MUSCLES, ...CATEGORIES].map((muscle) => termsOf(muscle).pop()),
   );
-  return (text) => {
-    if (MINOR.has(text) || /^\d/.test(text)) return "minor";
-    if (equipment.has(text)) return "equipment";
-    if ((endings.get(text) ?? 0) >= NAMES_PER_MOVEMENT) return "movement";
-    return muscles.has(text) && text !== "back" ? "muscle" : "detail";
-  };
+  muscles.delete("back");
+  terms.forEach((term, text) => {
+    if (MINOR.has(text) || /^\d/.test(text)) term.role = "minor";
+    else if (equipment.has(text)) term.role = "equipment";
+    else if ((endings.get(term) ?? 0) >= NAMES_PER_MOVEMENT)
+      term.role = "movement";
+    else if (muscles.has(text)) term.role = "muscle";
+  });
 }
 
 /** Records that tie in a search keep the order in which they come here. */
 export function buildIndex(records: readonly Exercise[]): SearchIndex {
   const phrases = shorthandPhrases();
-  const readings = new Map<string, string[]>();
-  const read = (text: string): string[] => {
-    let reading = readings.get(text);
-    if (!reading) {
-      const words = singularWords(text);
-      reading = toTerms(words);
-      readings.set(text, reading);
-      phrases.push(words, reading);
-    }
-    return reading;
-  };
-
-  const roleOf = roleFinder(records.map(({ name }) => read(name)));
   const terms = new Map<string, Term>();
+  const termsBySource = new Map<string, Term[]>();
+
+  function termFor(text: string): Term {
+    let term = terms.get(text);
+    if (!term) terms.set(text, (term = { role: "detail", uses: [] }));
+    return term;
+  }
+
+  function describe(place: number, source: string, fit: number): Term[] {
+    let found = termsBySource.get(source);
+    if (!found) {
+      const words = singularWords(source);
+      const texts = toTerms(words);
+      phrases.push(words);
+      if (texts.join() !== words.join()) phrases.push(texts);
+      found = texts.map(termFor);
+      termsBySource.set(source, found);
+    }
+    for (const { uses } of found) {
+      const last = uses[uses.length - 1];
+      if (last?.place === place) last.fit = Math.max(last.fit, fit);
+      else uses.push({ place, fit });
+    }
+    return found;
+  }
+
   const entries = records.map((exercise, place): Entry => {
-    const describe = (source: string, fit: number): Term[] =>
-      read(source).map((text) => {
-        const term = terms.get(text) ?? { role: roleOf(text), fits: new Map() };
-        terms.set(text, term);
-        term.fits.set(place, Math.max(fit, term.fits.get(place) ?? 0));
-        return term;
-      });
     const { name, aliases, equipment, category } = exercise;
-    describe(equipment, FIT.equipment);
-    describe(category, FIT.category);
-    describe(SIMILAR_EQUIPMENT[equipment] ?? "", FIT.similarEquipment);
-    exercise.primaryMuscles.forEach((m) => describe(m, FIT.primaryMuscle));
-    exercise.secondaryMuscles.forEach((m) => describe(m, FIT.secondaryMuscle));
-    return {
-      exercise,
-      names: [name, ...aliases].map((text) => describe(text, FIT.name)),
-    };
+    describe(place, equipment, FIT.equipment);
+    describe(place, category, FIT.category);
+    describe(place, SIMILAR_EQUIPMENT[equipment] ?? "", FIT.similarEquipment);
+    for (const muscle of exercise.primaryMuscles) {
+      describe(place, muscle, FIT.primaryMuscle);
+    }
+    for (const muscle of exercise.secondaryMuscles) {
+      describe(place, muscle, FIT.secondaryMuscle);
+    }
+    const names = [name, ...aliases].map((text) =>
+      describe(place, text, FIT.name),
+    );
+    return { exercise, names };
   });
+  assignRoles(terms, entries);
   return { entries, terms, lexicon: buildLexicon(phrases) };
 }

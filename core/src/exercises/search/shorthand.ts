@@ -14,10 +14,15 @@ const SHORTHAND: Record<string, string> = {
   machine:
     "mach, mc, lever machine, leverage, selectorized, pin loaded, cybex, technogym, life fitness, precor, matrix, hoist, panatta",
   "plateloaded machine": "plate loaded, hammer strength, hammer machine, hs",
+  // Beside these movements "hammer" is the brand of machine, not the grip.
+  "plateloaded machine row": "hammer row",
+  "plateloaded machine chest": "hammer chest",
+  "plateloaded machine pulldown": "hammer pulldown",
   isolateral: "iso lateral, iso lat, iso, mts",
   smith: "smith machine, sm, multipower",
-  ez: "ez bar, ezbar, e z bar, easy bar, curl bar, ez curl bar, sz bar, sz, ez barbell",
+  ez: "ez bar, ezbar, e z bar, z bar, w bar, easy bar, curl bar, ez curl bar, sz bar, sz, ez barbell",
   trapbar: "trap bar, hex bar, hexbar",
+  "trapbar deadlift": "hex deadlift",
   tbar: "t bar",
   vbar: "v bar, v grip, v handle, triangle grip, triangle handle",
   straightbar: "straight bar, flat bar",
@@ -29,6 +34,7 @@ const SHORTHAND: Record<string, string> = {
     "swiss ball, exercise ball, physio ball, yoga ball, gym ball",
   suspension: "trx, suspended, suspension trainer",
   tire: "tyre",
+  ghd: "ghb, glute ham developer",
 
   // Muscles
   bicep: "bi",
@@ -65,16 +71,22 @@ const SHORTHAND: Record<string, string> = {
   "reverse grip": "underhand, supinated",
   overhand: "pronated",
   close: "narrow, closed",
-  "close grip": "cg",
-  "wide grip": "wg",
+  "close grip": "cg, short grip, small grip, tight grip",
+  "wide grip": "wg, long grip",
   "neutral grip": "ng, parallel grip",
   "behind neck": "btn, behind head",
   "stiff leg": "stiff legged",
   "straight leg": "straight legged",
-  paused: "pause",
+  "chest supported": "cs",
+  "touch go": "tng",
+  competition: "comp",
+  conventional: "conv",
+  paused: "pause, ct, count",
+  power: "pwr",
   assisted: "assist, asst",
   weighted: "wtd",
   plyometric: "plyo",
+  atg: "ass to grass",
   side: "lateral",
 
   // Movements
@@ -82,6 +94,9 @@ const SHORTHAND: Record<string, string> = {
   fly: "flye",
   deadlift: "dl, dead lift",
   squat: "sq",
+  snatch: "sn",
+  clean: "cl",
+  pallof: "paloff",
   pullup: "pull up",
   chinup: "chin up",
   pushup: "push up",
@@ -94,6 +109,14 @@ const SHORTHAND: Record<string, string> = {
   hyperextension: "hyper, hyper extension",
   woodchop: "wood chop, wood chopper, woodchopper",
   rollout: "roll out",
+  "external rotation": "ext rotation, ext rot",
+  "knee raise": "knee up",
+  // On its own, "rowing" is the cardio machine.
+  "barbell row": "barbell rowing",
+  "dumbbell row": "dumbbell rowing",
+  "cable row": "cable rowing",
+  "seated row": "seated rowing",
+  "upright row": "upright rowing",
 
   // Initials
   "bench press": "bp",
@@ -107,6 +130,7 @@ const SHORTHAND: Record<string, string> = {
   "front foot elevated": "ffe",
   "handstand pushup": "hspu",
   "kettlebell swing": "kbs",
+  "good morning": "gm",
 };
 
 /** Words that join others or describe the session, and name no exercise. */
@@ -115,7 +139,7 @@ const FILLER = new Set(
     `a an and at for from in of on or the to using w with x
     exercise workout variation version attachment style degree deg
     set reps kg lb rpe rir amrap emom max pr rm top heavy light medium
-    warmup backoff dropset superset myo failure volume day week
+    warmup backoff dropset superset myo failure test belted beltless volume day week
     regular normal standard basic traditional optional gym home`,
   ),
 );

@@ -2,6 +2,8 @@ const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'`\u2019]/g;
 /** Log notes such as "3x10", "x5" and "60kg", which name no exercise. */
 const SETS_AND_LOADS =
   /\d+ ?[x×] ?\d+|\bx ?\d+|\d+ ?(?:kgs?|lbs?|reps?|sets?|secs?|mins?|x)\b/g;
+const COUNTING_NOTES =
+  /\b(?:(?:each|per) (?:side|arm|leg|hand)|singles|doubles|triples)\b/g;
 const WORD = /[a-z]+|\d+(?:s\b)?/g;
 
 /** The words of a text, without case, accents or punctuation. */
@@ -10,7 +12,8 @@ export function splitWords(text: string): string[] {
     .normalize("NFKD")
     .toLowerCase()
     .replace(ACCENTS_AND_APOSTROPHES, "")
-    .replace(SETS_AND_LOADS, " ");
+    .replace(SETS_AND_LOADS, " ")
+    .replace(COUNTING_NOTES, " ");
   return plain.match(WORD) ?? [];
 }
 

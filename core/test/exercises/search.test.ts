@@ -1,0 +1,145 @@
+import { describe, expect, it } from "vitest";
+import { exercises } from "../../src/exercises/library";
+import { findExercises } from "../../src/exercises/search";
+import { CATEGORIES } from "../../src/exercises/vocabulary";
+
+function firstName(query: string): string | undefined {
+  return findExercises(query)[0]?.name;
+}
+
+const FIRST_HITS: Record<string, [query: string, name: string][]> = {
+  "word order, case and punctuation": [
+    ["PRESS bench", "Bench press"],
+    ["Bench Press (Barbell)", "Bench press"],
+    ["Bench Press - Close Grip (Barbell)", "Close-grip barbell bench press"],
+    ["clean & jerk", "Barbell clean and jerk"],
+    ["farmer’s walk", "Dumbbell farmer's carry"],
+    ["plié squat", "Dumbbell sumo squat"],
+  ],
+  "plurals, and joined or split words": [
+    ["pullups", "Pull-up"],
+    ["pull ups", "Pull-up"],
+    ["crunches", "Crunch"],
+    ["incline flies", "Incline dumbbell chest fly"],
+    ["latpulldown", "Cable lat pulldown"],
+    ["dead lift", "Barbell deadlift"],
+    ["cable kick backs", "Cable glute kickback"],
+    ["skullcrushers", "EZ bar skull crusher"],
+  ],
+  shorthand: [
+    ["ohp", "Barbell overhead press"],
+    ["db incline", "Incline dumbbell bench press"],
+    ["db rdl", "Dumbbell Romanian deadlift"],
+    ["one arm kb swing", "Single-arm kettlebell swing"],
+    ["hex bar dl", "Trap bar deadlift"],
+    ["hammer strength row", "Iso-lateral machine row"],
+    ["barbell rowing", "Bent-over barbell row"],
+    ["rowing", "Rowing machine"],
+  ],
+  "a slip of the finger": [
+    ["romainian", "Barbell Romanian deadlift"],
+    ["benhc press", "Bench press"],
+    ["dedlift", "Barbell deadlift"],
+    ["pulups", "Pull-up"],
+    ["lef press", "Leg press"],
+    ["benchpres ", "Bench press"],
+  ],
+  "a half-typed last word": [
+    ["be", "Bench press"],
+    ["bench p", "Bench press"],
+    ["pull u", "Pull-up"],
+    ["dead l", "Barbell deadlift"],
+    ["hex b", "Trap bar deadlift"],
+    ["lat pull d", "Cable lat pulldown"],
+    ["barbell cu", "Barbell biceps curl"],
+  ],
+  "notes and unknown words": [
+    ["bench singles", "Bench press"],
+    ["bench 225x5", "Bench press"],
+    ["squats 5x5 @ RPE 8", "Barbell back squat"],
+    ["lunges (each side)", "Bodyweight lunge"],
+    ["grandpa's deadlift", "Barbell deadlift"],
+  ],
+  "equipment and muscle words": [
+    ["cable rear delt", "Cable rear delt fly"],
+    ["smith squat", "Smith machine squat"],
+    ["hamstrings", "Seated machine leg curl"],
+    ["traps", "Dumbbell shrug"],
+  ],
+  "the plain lift, unless a variation is named": [
+    ["squat", "Barbell back squat"],
+    ["deadlift", "Barbell deadlift"],
+    ["paused squat", "Paused barbell squat"],
+    ["cable fly high to low", "High-to-low cable chest fly"],
+    ["cable fly low to high", "Low-to-high cable chest fly"],
+  ],
+};
+
+describe.each(Object.entries(FIRST_HITS))("%s", (_kind, cases) => {
+  it.each(cases)("%j finds %s", (query, name) => {
+    expect(firstName(query)).toBe(name);
+  });
+});
+
+describe("every exercise", () => {
+  it("is the first hit for its name", () => {
+    const names = exercises.map(({ name }) => name);
+    expect(names.filter((name) => firstName(name) !== name)).toEqual([]);
+  });
+
+  it("is among the first three hits for each of its aliases", () => {
+    const lost = exercises.flatMap((exercise) =>
+      exercise.aliases.filter(
+        (alias) => !findExercises(alias).slice(0, 3).includes(exercise),
+      ),
+    );
+    expect(lost).toEqual([]);
+  });
+});
+
+describe("nonsense", () => {
+  it.each([
+    "asdf",
+    "zzzz qqq",
+    "hello world",
+    "banana bread",
+    "pizza",
+    "?!",
+    "💪",
+    "constructor",
+    "x".repeat(1000),
+  ])("finds nothing (case %#)", (query) => {
+    expect(findExercises(query)).toEqual([]);
+  });
+});
+
+describe("a blank query", () => {
+  it("lists everything by category, common lifts first", () => {
+    const listed = findExercises("  ");
+    const places = listed.map(
+      ({ category, popularity }) =>
+        CATEGORIES.indexOf(category) * 10 - popularity,
+    );
+    expect(listed).toHaveLength(exercises.length);
+    expect(places).toEqual([...places].sort((a, b) => a - b));
+  });
+
+  it("gives each caller a list of its own", () => {
+    findExercises("").reverse();
+    expect(firstName("")).toBe("Bench press");
+  });
+});
+
+describe("filters", () => {
+  it("combine with each other and the query", () => {
+    const [first] = findExercises("press", {
+      category: "chest",
+      equipment: "dumbbell",
+    });
+    expect(first?.name).toBe("Dumbbell bench press");
+  });
+
+  it("hide a match rather than offer a weaker one", () => {
+    expect(findExercises("bench press", { category: "legs" })).toEqual([]);
+  });
+});
