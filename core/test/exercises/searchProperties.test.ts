@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { exercises } from "../../src/exercises/library";
 import { findExercises } from "../../src/exercises/search";
