@@ -1,0 +1,68 @@
+import { LIMITS } from "./limits";
+import { type Checked, refuse } from "./result";
+import { readDecimal } from "./typedNumber";
+
+export const UNITS = ["kg", "lb"] as const;
+export type Unit = (typeof UNITS)[number];
+
+/** A quantum is 1e-10 kg: any weight typed with two decimals, in kg or lb, is a whole number of them. */
+export const QUANTA_PER_KG = 1e10;
+const QUANTA_PER_HUNDREDTH: Record<Unit, number> = { kg: 1e8, lb: 45_359_237 };
+const MAX_QUANTA = LIMITS.maxWeightKg * QUANTA_PER_KG;
+const TYPED_DECIMALS = 2;
+const EXACT_DECIMALS = 10;
+const SURPRISING_JUMP_KG = 20;
+
+export function toQuanta(weightKg: number): number {
+  return Math.round(weightKg * QUANTA_PER_KG);
+}
+
+export function weightRule(unit: Unit): string {
+  const max = Math.floor(MAX_QUANTA / QUANTA_PER_HUNDREDTH[unit]) / 100;
+  return `Weight must be from 0 to ${max} ${unit}.`;
+}
+
+export function readWeight(
+  text: string,
+  unit: Unit,
+): Checked<{ weightKg: number }> {
+  if (text.trim() === "") return refuse("Enter the weight.");
+  const decimal = readDecimal(text);
+  if (!decimal) return refuse("Weight must be a plain number, like 82.5.");
+  if (decimal.tooManyDecimals) {
+    return refuse("Weight takes at most 2 decimals, like 82.5 or 13.75.");
+  }
+  const quanta = decimal.hundredths * QUANTA_PER_HUNDREDTH[unit];
+  if (quanta > MAX_QUANTA) return refuse(weightRule(unit));
+  return { ok: true, weightKg: quanta / QUANTA_PER_KG };
+}
+
+/** The figure alone, without grouping, so that it can be typed back. */
+export function showWeight(
+  weightKg: number,
+  unit: Unit,
+  decimals = TYPED_DECIMALS,
+): string {
+  const kgPerUnit = (QUANTA_PER_HUNDREDTH[unit] * 100) / QUANTA_PER_KG;
+  return (weightKg / kgPerUnit).toFixed(decimals).replace(/\.?0+$/, "") || "0";
+}
+
+/** The fewest decimals, from two up, at which no two different weights read alike. */
+export function decimalsToTellApart(
+  weightsKg: readonly number[],
+  unit: Unit,
+): number {
+  const distinct = [...new Set(weightsKg)];
+  for (let decimals = TYPED_DECIMALS; decimals < EXACT_DECIMALS; decimals++) {
+    const shown = new Set(distinct.map((kg) => showWeight(kg, unit, decimals)));
+    if (shown.size === distinct.length) return decimals;
+  }
+  return EXACT_DECIMALS;
+}
+
+/** True for a likely slip, such as 375 typed for 37.5. */
+export function isSurprisingWeight(weightKg: number, lastKg: number): boolean {
+  const weight = toQuanta(weightKg);
+  const last = toQuanta(lastKg);
+  return weight > 2 * last && weight - last >= toQuanta(SURPRISING_JUMP_KG);
+}
