@@ -1,0 +1,83 @@
+import { LibreCaslonText_400Regular } from "@expo-google-fonts/libre-caslon-text/400Regular";
+import { DarkTheme, DefaultTheme } from "@react-navigation/native";
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { type ReactElement, useEffect, useState } from "react";
+import { ErrorBoundary, useErrorBoundary } from "react-error-boundary";
+import { StyleSheet, View } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { ToastHost } from "./components/ToastHost";
+import { Navigation } from "./navigation";
+import { Crashed } from "./navigation/screens/Crashed";
+import { KeyboardProvider } from "./platform/keyboard";
+import { restartAtHome } from "./platform/reloadApp";
+import { startApp } from "./stores/start";
+import { DARK, useColors } from "./theme/colors";
+import { COLUMN_WIDTH } from "./theme/metrics";
+import { SERIF } from "./theme/type";
+
+const LINKING = {
+  enabled: true,
+  prefixes: ["workoutbattle://"],
+  config: { initialRouteName: "Home" as const },
+};
+const DOCUMENT_TITLE = { formatter: () => "Workout Battle" };
+
+void SplashScreen.preventAutoHideAsync();
+
+function Screens(): ReactElement | null {
+  const colors = useColors();
+  const { showBoundary } = useErrorBoundary();
+  const [isStarted, setStarted] = useState(false);
+  const [fontsLoaded, fontError] = useFonts({
+    [SERIF]: LibreCaslonText_400Regular,
+  });
+
+  useEffect(() => {
+    startApp().then(() => setStarted(true), showBoundary);
+  }, [showBoundary]);
+
+  if (!isStarted || !(fontsLoaded || fontError)) return null;
+  const base = colors === DARK ? DarkTheme : DefaultTheme;
+  const theme = {
+    ...base,
+    colors: { ...base.colors, background: colors.page },
+  };
+  return (
+    <Navigation
+      theme={theme}
+      linking={LINKING}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={SplashScreen.hide}
+    />
+  );
+}
+
+export function App(): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={[styles.page, { backgroundColor: colors.page }]}>
+      <View role="main" style={styles.column}>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <ErrorBoundary
+              FallbackComponent={Crashed}
+              onError={SplashScreen.hide}
+              onReset={restartAtHome}
+            >
+              <Screens />
+            </ErrorBoundary>
+            <ToastHost />
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </View>
+      <StatusBar style="auto" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, alignItems: "center" },
+  column: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH },
+});

@@ -1,0 +1,84 @@
+import { type ReactElement } from "react";
+import {
+  ActivityIndicator,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from "react-native";
+import { type ColorName, useColors } from "../theme/colors";
+import { RADIUS, SPACE } from "../theme/metrics";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+type Kind = "primary" | "secondary" | "quiet" | "danger";
+
+const KINDS: Record<
+  Kind,
+  { ink: ColorName; ground?: ColorName; outline?: ColorName }
+> = {
+  primary: { ink: "onSolid", ground: "text" },
+  secondary: { ink: "text", outline: "text" },
+  quiet: { ink: "text" },
+  danger: { ink: "onDanger", ground: "dangerFill" },
+};
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  kind?: Kind;
+  icon?: IconName;
+  busy?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Button({
+  label,
+  onPress,
+  kind = "primary",
+  icon,
+  busy = false,
+  disabled = false,
+  style,
+}: Props): ReactElement {
+  const colors = useColors();
+  const { ink, ground, outline } = KINDS[kind];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        ground && { backgroundColor: colors[ground] },
+        outline && { borderWidth: 1.5, borderColor: colors[outline] },
+        style,
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        icon && <Icon name={icon} tone={ink} />
+      )}
+      <Text variant="rowTitle" tone={ink} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 54,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.button,
+  },
+  label: { flexShrink: 1, textAlign: "center" },
+});

@@ -1,0 +1,22 @@
+import { type ReactElement, type Ref } from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { useColors } from "../theme/colors";
+import { MAX_FONT_SCALE, TARGET } from "../theme/metrics";
+import { TYPE } from "../theme/type";
+
+export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
+
+export function Input({ style, ...props }: InputProps): ReactElement {
+  const colors = useColors();
+  return (
+    <TextInput
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.muted}
+      cursorColor={colors.text}
+      {...props}
+      style={[TYPE.input, styles.input, { color: colors.text }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ input: { minHeight: TARGET, minWidth: 0 } });

@@ -1,0 +1,121 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { type ReactElement, type ReactNode, useContext, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from "../platform/keyboard";
+import { useColors } from "../theme/colors";
+import { SPACE, TARGET } from "../theme/metrics";
+import { IconButton } from "./IconButton";
+
+/** Room kept under a focused field for its error line. */
+const FIELD_CLEARANCE = 72;
+
+type Props = {
+  children: ReactNode;
+  onBack?: () => void;
+  headerAccessory?: ReactNode;
+  footer?: ReactNode;
+  /** False for a body that scrolls by itself; it then fills the screen, without margins. */
+  scroll?: boolean;
+};
+
+export function Screen({
+  children,
+  onBack,
+  headerAccessory,
+  footer,
+  scroll = true,
+}: Props): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
+  const hasHeader = Boolean(onBack ?? headerAccessory);
+  const footerBox = footer ? (
+    <View
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      style={[styles.footer, { backgroundColor: colors.page }]}
+    >
+      {footer}
+    </View>
+  ) : null;
+
+  return (
+    <View
+      style={[
+        styles.fill,
+        {
+          backgroundColor: colors.page,
+          paddingTop: insets.top,
+          paddingBottom: bottomInset,
+        },
+      ]}
+    >
+      {hasHeader && (
+        <View style={styles.header}>
+          {onBack && (
+            <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+          )}
+          <View style={styles.fill}>{headerAccessory}</View>
+        </View>
+      )}
+      {scroll ? (
+        <>
+          <KeyboardAwareScrollView
+            tabIndex={0}
+            bottomOffset={FIELD_CLEARANCE + (footer ? footerHeight : 0)}
+            keyboardShouldPersistTaps="handled"
+            style={styles.fill}
+            contentContainerStyle={[
+              styles.body,
+              !hasHeader && styles.bodyWithoutHeader,
+            ]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+          <KeyboardStickyView
+            offset={{ opened: tabBarHeight ?? insets.bottom }}
+          >
+            {footerBox}
+          </KeyboardStickyView>
+        </>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View style={styles.fill}>{children}</View>
+          {footerBox}
+        </KeyboardAvoidingView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    minHeight: TARGET + 2 * SPACE.sm,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+  },
+  body: {
+    flexGrow: 1,
+    gap: SPACE.xl,
+    paddingHorizontal: SPACE.side,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xl,
+  },
+  bodyWithoutHeader: { paddingTop: SPACE.xl },
+  footer: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.md,
+  },
+});

@@ -1,0 +1,47 @@
+import { type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useColors } from "../theme/colors";
+import { RADIUS, SPACE, TARGET } from "../theme/metrics";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+type Props = {
+  message: string;
+  action?: { label: string; onPress: () => void };
+};
+
+export function ToastPill({ message, action }: Props): ReactElement {
+  const colors = useColors();
+  return (
+    <View
+      role="alert"
+      aria-live="polite"
+      style={[styles.pill, { backgroundColor: colors.text }]}
+    >
+      <Text variant="compact" tone="onSolid" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="rowTitle" tone="onSolid">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: TARGET,
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.side,
+    paddingHorizontal: SPACE.side,
+    borderRadius: RADIUS.feature,
+  },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.md },
+  action: { justifyContent: "center" },
+});

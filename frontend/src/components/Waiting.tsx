@@ -1,0 +1,67 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from "react-native-reanimated";
+import { useColors } from "../theme/colors";
+import { SPACE } from "../theme/metrics";
+import { Button } from "./Button";
+import { Card } from "./Card";
+import { Text } from "./Text";
+
+const RETRY_AFTER_MS = 10_000;
+const BREATH_MS = 600;
+const ROWS = [0, 1, 2];
+
+type Props = { onRetry: () => void; error?: string | null };
+
+export function Waiting({ onRetry, error }: Props): ReactElement {
+  const colors = useColors();
+  const [isSlow, setSlow] = useState(false);
+  const opacity = useSharedValue(1);
+  const breathing = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.5, { duration: BREATH_MS }), -1, true));
+    const timer = setTimeout(() => setSlow(true), RETRY_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [opacity]);
+
+  return (
+    <View style={styles.stack}>
+      {(isSlow || Boolean(error)) && (
+        <View style={styles.retry}>
+          <Text role="alert" tone="muted">
+            {error ?? "This is taking longer than usual."}
+          </Text>
+          <Button kind="secondary" label="Retry" onPress={onRetry} />
+        </View>
+      )}
+      <Animated.View
+        accessible
+        role="progressbar"
+        aria-label="Loading"
+        style={[styles.stack, breathing]}
+      >
+        {ROWS.map((row) => (
+          <Card key={row}>
+            <View style={[styles.longBar, { backgroundColor: colors.track }]} />
+            <View
+              style={[styles.shortBar, { backgroundColor: colors.track }]}
+            />
+          </Card>
+        ))}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACE.sm },
+  retry: { gap: SPACE.md, marginBottom: SPACE.sm },
+  longBar: { width: "55%", height: 16, borderRadius: SPACE.xs },
+  shortBar: { width: "35%", height: 12, borderRadius: SPACE.xs },
+});

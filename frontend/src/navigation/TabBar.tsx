@@ -1,0 +1,64 @@
+import { type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon, type IconName } from "../components/Icon";
+import { Text } from "../components/Text";
+import { Touchable } from "../components/Touchable";
+import { useColors } from "../theme/colors";
+import { type TabRoutes } from "./routes";
+
+const TABS: readonly {
+  name: keyof TabRoutes;
+  icon: IconName;
+  activeIcon: IconName;
+}[] = [
+  { name: "Battles", icon: "barbell-outline", activeIcon: "barbell" },
+  { name: "Progress", icon: "stats-chart-outline", activeIcon: "stats-chart" },
+  { name: "Profile", icon: "person-outline", activeIcon: "person" },
+];
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        {
+          backgroundColor: colors.page,
+          borderColor: colors.separator,
+          paddingBottom: insets.bottom,
+        },
+      ]}
+    >
+      {TABS.map(({ name, icon, activeIcon }) => {
+        const isActive = state.routes[state.index]?.name === name;
+        const tone = isActive ? "text" : "muted";
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-label={name}
+            aria-selected={isActive}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <Icon name={isActive ? activeIcon : icon} size={22} tone={tone} />
+            <Text variant="fieldLabel" tone={tone}>
+              {name}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", borderTopWidth: StyleSheet.hairlineWidth },
+  tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: 6 },
+});

@@ -1,0 +1,60 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { createStaticNavigation } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useSession } from "../stores/session";
+import { onDemand } from "./onDemand";
+import "./routes";
+import { Battles } from "./screens/Battles";
+import { Join } from "./screens/Join";
+import { Paywall } from "./screens/Paywall";
+import { Profile } from "./screens/Profile";
+import { SignIn } from "./screens/SignIn";
+import { TabBar } from "./TabBar";
+
+const libraryScreens = () => import("./libraryScreens");
+
+const useIsSignedIn = (): boolean => useSession(({ user }) => user !== null);
+const useIsSignedOut = (): boolean => !useIsSignedIn();
+
+const Home = createBottomTabNavigator({
+  screenOptions: { headerShown: false },
+  tabBar: (props) => <TabBar {...props} />,
+  screens: {
+    Battles: { screen: Battles, linking: "" },
+    Progress: {
+      screen: onDemand(async () => (await libraryScreens()).Progress),
+      linking: "app/progress",
+    },
+    Profile: { screen: Profile, linking: "app/profile" },
+  },
+});
+
+const Root = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  // An invite opened while signed out is followed after signing in.
+  UNSTABLE_routeNamesChangeBehavior: "lastUnhandled",
+  groups: {
+    SignedIn: {
+      if: useIsSignedIn,
+      screens: {
+        Home,
+        Wizard: {
+          screen: onDemand(async () => (await libraryScreens()).Wizard),
+          linking: "app/new",
+        },
+        Join: { screen: Join, linking: "join/:code?" },
+        Battle: {
+          screen: onDemand(async () => (await libraryScreens()).Battle),
+          linking: "app/battle/:battleId",
+        },
+        Paywall: { screen: Paywall, linking: "app/premium" },
+      },
+    },
+    SignedOut: {
+      if: useIsSignedOut,
+      screens: { SignIn: { screen: SignIn, linking: "app/sign-in" } },
+    },
+  },
+});
+
+export const Navigation = createStaticNavigation(Root);

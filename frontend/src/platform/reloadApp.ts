@@ -1,0 +1,8 @@
+import { reloadAppAsync } from "expo";
+
+export function reloadApp(): void {
+  void reloadAppAsync();
+}
+
+/** A phone keeps no address, so a reload starts at Home. */
+export const restartAtHome = reloadApp;

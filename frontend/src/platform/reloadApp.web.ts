@@ -1,0 +1,7 @@
+export function reloadApp(): void {
+  window.location.reload();
+}
+
+export function restartAtHome(): void {
+  window.location.assign("/");
+}

@@ -1,0 +1,15 @@
+import { create } from "zustand";
+
+const SHOWN_MS = 4000;
+
+export const useToast = create<{ message: string | null }>(() => ({
+  message: null,
+}));
+
+let hideTimer: ReturnType<typeof setTimeout> | undefined;
+
+export function showToast(message: string): void {
+  clearTimeout(hideTimer);
+  useToast.setState({ message });
+  hideTimer = setTimeout(() => useToast.setState({ message: null }), SHOWN_MS);
+}
