@@ -1,0 +1,89 @@
+import { type BattleState, type Mode, type Unit } from "@workout-battle/core";
+import { type Kysely } from "kysely";
+
+/** SQLite binds no booleans. */
+export type Flag = 0 | 1;
+
+export function flag(value: boolean): Flag {
+  return value ? 1 : 0;
+}
+
+// Times are milliseconds since the epoch, by the server's clock.
+
+export interface UserRow {
+  id: string;
+  /** `google:<subject>` or `local:<hash of the device key>`. */
+  identity: string;
+  display_name: string;
+  unit: Unit;
+  is_premium: Flag;
+  created_at: number;
+}
+
+export interface SessionRow {
+  token_hash: string;
+  user_id: string;
+  last_used_at: number;
+}
+
+export interface BattleRow {
+  id: string;
+  code: string;
+  host_id: string;
+  name: string;
+  mode: Mode;
+  state: BattleState;
+  start_at: number;
+  end_at: number;
+  duration_minutes: number;
+  /** JSON. */
+  exercise_ids: string;
+  /** JSON. */
+  targets: string;
+  max_participants: number;
+  created_at: number;
+  /** When it finished or was cancelled. */
+  closed_at: number | null;
+  /** When the clock next changes it; null once it is final. */
+  due_at: number | null;
+  version: number;
+}
+
+export interface ParticipantRow {
+  battle_id: string;
+  user_id: string;
+  display_name: string;
+  joined_at: number;
+  /** JSON, with the points as text: they outgrow both databases' exact numbers. */
+  tally: string;
+  set_count: number;
+  synced: Flag;
+  /** The battle's place in this user's list, so that a page is one index range. */
+  list_position: number;
+}
+
+export interface SetRow {
+  id: string;
+  battle_id: string;
+  user_id: string;
+  exercise_id: string;
+  weight_kg: number;
+  reps: number;
+  logged_at: number;
+  received_at: number;
+  /** The order of arrival among one participant's sets. */
+  ordinal: number;
+  deleted: Flag;
+}
+
+export interface Tables {
+  users: UserRow;
+  sessions: SessionRow;
+  battles: BattleRow;
+  participants: ParticipantRow;
+  sets: SetRow;
+  code_misses: { user_id: string; missed_at: number };
+}
+
+/** The database, or a transaction on it. */
+export type Db = Kysely<Tables>;

@@ -1,0 +1,122 @@
+import {
+  type Battle,
+  type BattleSummary,
+  type Participant,
+  rank,
+  scoreOf,
+  type SetEntry,
+  type Standings,
+  syncUntil,
+  winnerOf,
+} from "@workout-battle/core";
+import { type BattleRecord, type Member, type SetRecord } from "./battle";
+
+export function isoTime(time: number): string {
+  return new Date(time).toISOString();
+}
+
+function isoTimeOrNull(time: number | null): string | null {
+  return time === null ? null : isoTime(time);
+}
+
+export type Board = Omit<Standings, "now">;
+
+// Records are immutable, so each is put into the API's words once.
+const boards = new WeakMap<BattleRecord, Board>();
+const participants = new WeakMap<Member, Participant>();
+
+function participantOf(
+  battle: BattleRecord,
+  member: Member,
+  place: number,
+): Participant {
+  const known = participants.get(member);
+  if (known?.rank === place) return known;
+  const participant: Participant = {
+    battleId: battle.id,
+    userId: member.userId,
+    displayName: member.displayName,
+    joinedAt: known?.joinedAt ?? isoTime(member.joinedAt),
+    score: scoreOf(battle.mode, member.tally.points),
+    finishedAt: isoTimeOrNull(member.tally.finishedAt),
+    rank: place,
+    reps: member.tally.reps,
+    synced: member.synced,
+  };
+  participants.set(member, participant);
+  return participant;
+}
+
+function battleOf(record: BattleRecord, ranked: Member[]): Battle {
+  return {
+    id: record.id,
+    code: record.code,
+    hostId: record.hostId,
+    name: record.name,
+    mode: record.mode,
+    state: record.state,
+    startAt: isoTime(record.startAt),
+    endAt: isoTime(record.endAt),
+    durationMinutes: record.durationMinutes,
+    exerciseIds: record.exerciseIds,
+    targets: record.targets,
+    maxParticipants: record.maxParticipants,
+    winnerId: winnerOf(record.state, ranked),
+    createdAt: isoTime(record.createdAt),
+    final: record.dueAt === null,
+    syncUntil: isoTimeOrNull(syncUntil(record)),
+  };
+}
+
+export function boardOf(record: BattleRecord): Board {
+  const known = boards.get(record);
+  if (known) return known;
+  const ranked = rank(record.members);
+  const board: Board = {
+    version: record.version,
+    battle: battleOf(record, ranked),
+    leaderboard: ranked.map((member, index) =>
+      participantOf(record, member, index + 1),
+    ),
+  };
+  boards.set(record, board);
+  return board;
+}
+
+export function standingsOf(record: BattleRecord, now: number): Standings {
+  return { now: isoTime(now), ...boardOf(record) };
+}
+
+/** Empty if the user has just left the battle. */
+export function summariesFor(
+  record: BattleRecord,
+  userId: string,
+): BattleSummary[] {
+  const { version, battle, leaderboard } = boardOf(record);
+  const participantCount = leaderboard.length;
+  return leaderboard
+    .filter((participant) => participant.userId === userId)
+    .map(({ rank, score, reps, synced }) => ({
+      ...battle,
+      rank,
+      score,
+      reps,
+      synced,
+      participantCount,
+      version,
+    }));
+}
+
+export function setEntryOf(set: SetRecord): SetEntry {
+  return {
+    id: set.id,
+    battleId: set.battleId,
+    userId: set.userId,
+    exerciseId: set.exerciseId,
+    weightKg: set.weightKg,
+    reps: set.reps,
+    loggedAt: isoTime(set.loggedAt),
+    receivedAt: isoTime(set.receivedAt),
+    deleted: set.deleted,
+  };
+}

@@ -1,0 +1,31 @@
+import { type Db } from "../db/tables";
+
+export async function countCodeMisses(
+  db: Db,
+  userId: string,
+  since: number,
+): Promise<number> {
+  const { count } = await db
+    .selectFrom("code_misses")
+    .select(({ fn }) => fn.countAll<number>().as("count"))
+    .where("user_id", "=", userId)
+    .where("missed_at", ">", since)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function recordCodeMiss(
+  trx: Db,
+  userId: string,
+  times: { now: number; since: number },
+): Promise<void> {
+  await trx
+    .deleteFrom("code_misses")
+    .where("user_id", "=", userId)
+    .where("missed_at", "<=", times.since)
+    .execute();
+  await trx
+    .insertInto("code_misses")
+    .values({ user_id: userId, missed_at: times.now })
+    .execute();
+}

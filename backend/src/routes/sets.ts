@@ -1,0 +1,76 @@
+import {
+  deleteSetQuerySchema,
+  idSchema,
+  newSetSchema,
+  savedSetSchema,
+  setListSchema,
+  standingsSchema,
+} from "@workout-battle/core";
+import { z } from "zod";
+import { type Context } from "../services/context";
+import { deleteSet } from "../services/deleting";
+import { createSetLogger } from "../services/logging";
+import { readSetsOf } from "../services/reading";
+import { type Api, idParams, refusals } from "./api";
+
+const ownerQuery = z.object({
+  userId: idSchema.optional().describe("The caller, if left out"),
+});
+
+export function addSetRoutes(api: Api, context: Context): void {
+  const logSet = createSetLogger(context);
+
+  api.post(
+    "/battles/:id/sets",
+    {
+      schema: {
+        summary: "Log a set; a repeat answers 200",
+        params: idParams,
+        body: newSetSchema,
+        response: { 200: savedSetSchema, 201: savedSetSchema, ...refusals },
+      },
+    },
+    async ({ caller, params, body }, reply) => {
+      const { created, answer } = await logSet({
+        userId: caller.userId,
+        battleId: params.id,
+        set: body,
+      });
+      return reply.code(created ? 201 : 200).send(answer);
+    },
+  );
+
+  api.get(
+    "/battles/:id/sets",
+    {
+      schema: {
+        summary: "One participant's sets, oldest first",
+        params: idParams,
+        querystring: ownerQuery,
+        response: { 200: setListSchema, ...refusals },
+      },
+    },
+    async ({ caller, params, query }) => ({
+      sets: await readSetsOf(
+        context,
+        caller.userId,
+        params.id,
+        query.userId ?? caller.userId,
+      ),
+    }),
+  );
+
+  api.delete(
+    "/sets/:id",
+    {
+      schema: {
+        summary: "Delete one of the caller's sets",
+        params: idParams,
+        querystring: deleteSetQuerySchema,
+        response: { 200: standingsSchema, ...refusals },
+      },
+    },
+    ({ caller, params, query }) =>
+      deleteSet(context, caller.userId, params.id, query.deletedAt),
+  );
+}

@@ -1,0 +1,21 @@
+import { type Db } from "../db/tables";
+import { type Peers } from "../realtime/peers";
+import { type Rooms } from "../realtime/rooms";
+import { type Settings } from "../settings";
+import { type BattleStore } from "./battleStore";
+
+/** What one running server's actions work with. */
+export interface Context {
+  settings: Settings;
+  clock: () => number;
+  db: Db;
+  store: BattleStore;
+  rooms: Rooms;
+  peers: Peers;
+}
+
+/** An answer, and whether this request made the record or repeated an earlier one. */
+export interface Outcome<Answer> {
+  created: boolean;
+  answer: Answer;
+}
