@@ -3,6 +3,7 @@ import {
   decimalsToTellApart,
   type Participant,
   showWeight,
+  type Target,
   totalTargetSets,
   type Unit,
 } from "@workout-battle/core/rules";
@@ -42,4 +43,8 @@ export function showSet(
   return weightKg === 0
     ? count(reps, "rep")
     : `${showWeight(weightKg, unit)} ${unit} × ${reps}`;
+}
+
+export function showTarget({ sets, minReps }: Target): string {
+  return `${count(sets, "set")} of at least ${count(minReps, "rep")}`;
 }

@@ -1,0 +1,84 @@
+import { type ReactElement, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { Button } from "../../../components/Button";
+import { Section } from "../../../components/Section";
+import { scoreFormatter } from "../../../format/score";
+import { useUser } from "../../../stores/session";
+import { MAX_FONT_SCALE } from "../../../theme/metrics";
+import { LeaderboardRow } from "./LeaderboardRow";
+import { OfflineNote } from "./OfflineNote";
+import { RivalSheet } from "./RivalSheet";
+import { type StandingsProps } from "./standingsProps";
+
+const COMPACT_ROWS = 4;
+const ROW_PITCH = 54;
+
+type Props = StandingsProps & { compact?: boolean };
+
+export function Leaderboard({
+  battle,
+  leaderboard,
+  compact = false,
+}: Props): ReactElement {
+  const user = useUser();
+  const { fontScale } = useWindowDimensions();
+  const [isExpanded, setExpanded] = useState(false);
+  const [openUserId, setOpenUserId] = useState<string | null>(null);
+
+  const canFold = compact && leaderboard.length > COMPACT_ROWS;
+  const ownRank =
+    leaderboard.find(({ userId }) => userId === user.id)?.rank ?? 0;
+  // The count of rows never changes with the ranks, so the inputs below stay put.
+  const lastRankShown = Math.max(ownRank, COMPACT_ROWS);
+  const rows =
+    canFold && !isExpanded
+      ? leaderboard.filter(
+          ({ rank }) => rank < COMPACT_ROWS || rank === lastRankShown,
+        )
+      : leaderboard;
+  const pitch = ROW_PITCH * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const showScore = scoreFormatter(battle, leaderboard, user.unit);
+  const rival = leaderboard.find(({ userId }) => userId === openUserId);
+
+  return (
+    <Section label={compact ? "Leaderboard" : "Standings"}>
+      <OfflineNote battleId={battle.id} />
+      <View
+        role="list"
+        aria-label="Leaderboard"
+        style={{ height: rows.length * pitch }}
+      >
+        {rows.map((participant, position) => (
+          <LeaderboardRow
+            key={participant.userId}
+            battle={battle}
+            userId={participant.userId}
+            name={participant.displayName}
+            rank={participant.rank}
+            score={showScore(participant)}
+            isOwn={participant.userId === user.id}
+            position={position}
+            pitch={pitch}
+            onOpen={setOpenUserId}
+          />
+        ))}
+      </View>
+      {canFold && (
+        <Button
+          kind="quiet"
+          label={
+            isExpanded ? "Show leaders only" : `Show all ${leaderboard.length}`
+          }
+          onPress={() => setExpanded(!isExpanded)}
+        />
+      )}
+      {rival && (
+        <RivalSheet
+          battle={battle}
+          rival={rival}
+          onClose={() => setOpenUserId(null)}
+        />
+      )}
+    </Section>
+  );
+}

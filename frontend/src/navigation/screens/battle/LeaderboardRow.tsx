@@ -1,0 +1,106 @@
+import { type Battle } from "@workout-battle/core/rules";
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from "react-native-reanimated";
+import { Icon } from "../../../components/Icon";
+import { Text } from "../../../components/Text";
+import { Touchable } from "../../../components/Touchable";
+import { useColors } from "../../../theme/colors";
+import { RADIUS, SPACE } from "../../../theme/metrics";
+import { PendingScore } from "./PendingScore";
+
+const GAP = 6;
+const OVERTAKE = { duration: 280 };
+
+type Props = {
+  battle: Battle;
+  userId: string;
+  name: string;
+  rank: number;
+  score: string;
+  isOwn: boolean;
+  position: number;
+  pitch: number;
+  onOpen: (userId: string) => void;
+};
+
+export const LeaderboardRow = memo(function LeaderboardRow({
+  battle,
+  userId,
+  name,
+  rank,
+  score,
+  isOwn,
+  position,
+  pitch,
+  onOpen,
+}: Props): ReactElement {
+  const colors = useColors();
+  // Reanimated skips the slide when the system asks for reduced motion.
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateY: withTiming(position * pitch, OVERTAKE) }],
+  }));
+  const ink = isOwn ? "onSolid" : "text";
+  return (
+    <Animated.View
+      role="listitem"
+      style={[styles.slot, { height: pitch - GAP }, slide]}
+    >
+      <Touchable
+        accessibilityHint="Shows their sets"
+        onPress={() => onOpen(userId)}
+        style={[
+          styles.row,
+          {
+            backgroundColor: isOwn ? colors.text : colors.card,
+            borderColor: colors.edge,
+          },
+        ]}
+      >
+        <Text
+          variant="rowTitle"
+          tone={isOwn ? "onSolid" : "muted"}
+          style={styles.rank}
+        >
+          {rank}
+        </Text>
+        <Text
+          variant="rowTitle"
+          tone={ink}
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {name}
+        </Text>
+        {battle.winnerId === userId && (
+          <Icon name="trophy" size={16} tone={ink} />
+        )}
+        <View style={styles.scores}>
+          <Text variant="rowTitle" tone={ink}>
+            {score}
+          </Text>
+          {isOwn && <PendingScore battle={battle} />}
+        </View>
+      </Touchable>
+    </Animated.View>
+  );
+});
+
+const styles = StyleSheet.create({
+  slot: { position: "absolute", top: 0, left: 0, right: 0 },
+  row: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.row,
+    borderWidth: 1,
+  },
+  rank: { minWidth: 20 },
+  name: { flex: 1 },
+  scores: { alignItems: "flex-end" },
+});

@@ -1,0 +1,174 @@
+import { type Exercise } from "@workout-battle/core";
+import {
+  isSurprisingWeight,
+  showWeight,
+  type Unit,
+} from "@workout-battle/core/rules";
+import { type ReactElement, useRef, useState } from "react";
+import { Keyboard, StyleSheet, type TextInput, View } from "react-native";
+import { Button } from "../../../../components/Button";
+import { ConfirmSheet } from "../../../../components/ConfirmSheet";
+import { weightRuleOf } from "../../../../components/exercises/counting";
+import { FieldError } from "../../../../components/FieldError";
+import { Icon } from "../../../../components/Icon";
+import { Text } from "../../../../components/Text";
+import { Touchable } from "../../../../components/Touchable";
+import { lightHaptic } from "../../../../platform/haptics";
+import {
+  chooseUnit,
+  setExerciseUnit,
+  useHabits,
+} from "../../../../stores/habits";
+import { logSet } from "../../../../stores/queue";
+import { useUser } from "../../../../stores/session";
+import { SPACE } from "../../../../theme/metrics";
+import { NumberBox } from "./NumberBox";
+import { type Lift, readEntry, shownEntry, type Typed } from "./readEntry";
+
+const DOUBLE_TAP_MS = 500;
+const NOT_STORED =
+  "Not saved: this device's storage refused the set. Free some space and try again.";
+
+type Errors = Typed & { storage?: string };
+type Props = {
+  battleId: string;
+  exercise: Exercise;
+  unit: Unit;
+  lastSet: Lift | undefined;
+  onSetLogged: () => void;
+};
+
+export function SetEntryRow({
+  battleId,
+  exercise,
+  unit,
+  lastSet,
+  onSetLogged,
+}: Props): ReactElement {
+  const user = useUser();
+  const repsField = useRef<TextInput>(null);
+  const lastSaveAt = useRef(-Infinity);
+  const [typed, setTyped] = useState<Typed>({});
+  const [errors, setErrors] = useState<Errors>({});
+  const [doubtful, setDoubtful] = useState<Lift | null>(null);
+  const shown = shownEntry(typed, lastSet, unit);
+  const otherUnit = unit === "kg" ? "lb" : "kg";
+
+  function type(field: keyof Typed, text: string): void {
+    lastSaveAt.current = -Infinity;
+    setTyped({ ...typed, [field]: text });
+    setErrors({ ...errors, [field]: undefined });
+  }
+
+  function save(lift: Lift): void {
+    lastSaveAt.current = performance.now();
+    setDoubtful(null);
+    setTyped({});
+    Keyboard.dismiss();
+    onSetLogged();
+    if (!useHabits.getState().unitAsked) void chooseUnit(user.unit);
+    logSet({ battleId, exerciseId: exercise.id, ...lift }).then(
+      lightHaptic,
+      () => {
+        lastSaveAt.current = -Infinity;
+        setTyped(typed);
+        setErrors({ storage: NOT_STORED });
+      },
+    );
+  }
+
+  function submit(): void {
+    if (performance.now() - lastSaveAt.current < DOUBLE_TAP_MS) return;
+    const { weight, reps } = readEntry(typed, lastSet, unit, exercise.load);
+    setErrors({
+      weight: weight.ok ? undefined : weight.message,
+      reps: reps.ok ? undefined : reps.message,
+    });
+    if (!weight.ok || !reps.ok) return;
+    const lift = { weightKg: weight.weightKg, reps: reps.value };
+    if (lastSet && isSurprisingWeight(lift.weightKg, lastSet.weightKg))
+      setDoubtful(lift);
+    else save(lift);
+  }
+
+  return (
+    <View style={styles.block}>
+      <Text variant="caption" tone="muted">
+        {weightRuleOf(exercise)}
+      </Text>
+      <View style={styles.fields}>
+        {exercise.load !== "none" && (
+          <NumberBox
+            aria-label={`Weight in ${unit}`}
+            inputMode="decimal"
+            returnKeyType="next"
+            placeholder={exercise.load === "added" ? "0" : "–"}
+            value={shown.weight}
+            isWrong={errors.weight !== undefined}
+            share={3}
+            onChangeText={(text) => type("weight", text)}
+            onSubmitEditing={() => repsField.current?.focus()}
+            suffix={
+              <Touchable
+                aria-label={`${unit}, switch to ${otherUnit}`}
+                onPress={() => void setExerciseUnit(exercise.id, otherUnit)}
+                style={styles.suffix}
+              >
+                <Text variant="compact">{unit}</Text>
+                <Icon name="chevron-expand" size={12} tone="muted" />
+              </Touchable>
+            }
+          />
+        )}
+        <NumberBox
+          ref={repsField}
+          aria-label="Reps"
+          inputMode="numeric"
+          returnKeyType="done"
+          placeholder="–"
+          value={shown.reps}
+          isWrong={errors.reps !== undefined}
+          share={2.2}
+          onChangeText={(text) => type("reps", text)}
+          onSubmitEditing={submit}
+          suffix={
+            <Text
+              aria-hidden
+              variant="compact"
+              tone="muted"
+              style={styles.suffix}
+            >
+              reps
+            </Text>
+          }
+        />
+      </View>
+      <FieldError message={errors.weight} />
+      <FieldError message={errors.reps ?? errors.storage} />
+      <Button icon="add" label="Add set" onPress={submit} />
+      {doubtful && lastSet && (
+        <ConfirmSheet
+          visible
+          title={`Really ${showWeight(doubtful.weightKg, unit)} ${unit}?`}
+          message={`Your last set of this exercise was ${showWeight(lastSet.weightKg, unit)} ${unit}.`}
+          confirmLabel="Yes, save it"
+          cancelLabel="Change the weight"
+          onConfirm={() => save(doubtful)}
+          onClose={() => setDoubtful(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: SPACE.sm },
+  fields: { flexDirection: "row", gap: SPACE.sm },
+  suffix: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: 2,
+    paddingRight: SPACE.sm,
+  },
+});

@@ -1,0 +1,91 @@
+import {
+  addSet,
+  type Battle,
+  EMPTY_TALLY,
+  type Unit,
+} from "@workout-battle/core/rules";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "../../../../components/Text";
+import { Touchable } from "../../../../components/Touchable";
+import { count } from "../../../../format/plural";
+import { type OwnSet } from "../../../../stores/ownSets";
+import { SetRow } from "./SetRow";
+
+const NEWEST = 3;
+const PAGE = 20;
+
+/** In First to finish, why each set that added nothing didn't count. */
+function missedTargets(
+  battle: Battle,
+  sets: readonly OwnSet[],
+): Map<string, string> {
+  const misses = new Map<string, string>();
+  if (battle.mode !== "first_to_finish") return misses;
+  let tally = EMPTY_TALLY;
+  for (const set of sets) {
+    const next = addSet(battle, tally, set);
+    const minReps = battle.targets[set.exerciseId]?.minReps ?? 0;
+    if (next.points === tally.points)
+      misses.set(
+        set.id,
+        `Didn't count: ${set.reps < minReps ? `under ${count(minReps, "rep")}` : "target already met"}`,
+      );
+    tally = next;
+  }
+  return misses;
+}
+
+type Props = {
+  battle: Battle;
+  sets: readonly OwnSet[];
+  surviving: readonly OwnSet[];
+  unit: Unit;
+};
+
+export function SetList({
+  battle,
+  sets,
+  surviving,
+  unit,
+}: Props): ReactElement {
+  const [shownCount, setShownCount] = useState(NEWEST);
+  const misses = missedTargets(battle, surviving);
+  const foldedCount = sets.length - shownCount;
+  // A refused set is never folded away.
+  const shown = sets
+    .filter(({ status }, index) => index >= foldedCount || status === "refused")
+    .reverse();
+
+  return (
+    <View>
+      <View role="list" aria-label="Your sets">
+        {shown.map((set) => (
+          <SetRow
+            key={set.id}
+            battleId={battle.id}
+            set={set}
+            unit={unit}
+            miss={misses.get(set.id)}
+          />
+        ))}
+      </View>
+      {sets.length > NEWEST && (
+        <Touchable
+          onPress={() =>
+            setShownCount(foldedCount > 0 ? shownCount + PAGE : NEWEST)
+          }
+          style={styles.fold}
+        >
+          <Text variant="compact" tone="muted">
+            {foldedCount > 0 ? count(foldedCount, "earlier set") : "Show fewer"}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fold: { alignItems: "center", justifyContent: "center" },
+});
