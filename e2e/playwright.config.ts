@@ -1,5 +1,5 @@
 import { defineConfig } from "@playwright/test";
-import { findChromium } from "./support/chromium";
+import { launchOptions } from "./support/chromium";
 
 export default defineConfig({
   testDir: ".",
@@ -13,6 +13,6 @@ export default defineConfig({
   use: {
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: launchOptions(),
   },
 });

@@ -113,6 +113,8 @@ async function send<Answer>(
   const response = await fetch(url, {
     method,
     headers: {
+      // A kept connection would be dead after a restart of the server.
+      connection: "close",
       ...(token && { authorization: `Bearer ${token}` }),
       ...(body && { "content-type": "application/json" }),
     },

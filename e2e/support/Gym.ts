@@ -58,12 +58,9 @@ export class Gym {
       if (message.type() !== "error") return;
       this.report(`${message.text()} (${message.location().url})`);
     });
-    await phone.route(
-      (url) => !this.isOurs(url),
-      (route) => {
-        this.report(`A request left our server: ${route.request().url()}`);
-        return route.abort();
-      },
+    phone.on("request", (request) => this.checkAddress(request.url()));
+    phone.on("page", (page) =>
+      page.on("websocket", (socket) => this.checkAddress(socket.url())),
     );
     return phone.newPage();
   }
@@ -127,8 +124,11 @@ export class Gym {
     if (problems.length > 0) throw new Error(problems.join("\n"));
   }
 
-  private isOurs({ protocol, origin }: URL): boolean {
-    return !protocol.startsWith("http") || this.origins.has(origin);
+  private checkAddress(url: string): void {
+    const { protocol, origin } = new URL(url.replace(/^ws/, "http"));
+    if (protocol.startsWith("http") && !this.origins.has(origin)) {
+      this.report(`A request left our server: ${url}`);
+    }
   }
 
   private report(problem: string): void {

@@ -1,5 +1,6 @@
 import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
+import type { LaunchOptions } from "@playwright/test";
 
 const NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
@@ -16,4 +17,14 @@ export function findChromium(): string {
   throw new Error(
     "Chromium is needed. Install it (on Debian: apt-get install chromium) or set CHROMIUM_PATH to its executable.",
   );
+}
+
+/** No outside name resolves, so a stray request is reported without being sent. */
+export function launchOptions(): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: [
+      "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost",
+    ],
+  };
 }
