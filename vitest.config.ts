@@ -1,0 +1,17 @@
+import { defineConfig } from "vitest/config";
+
+const ON_POSTGRES = Boolean(process.env.TEST_DATABASE_URL);
+const BACKEND = "backend/test/**/*.test.ts";
+
+export default defineConfig({
+  test: {
+    include: ON_POSTGRES
+      ? [BACKEND]
+      : ["core/test/**/*.test.ts", BACKEND, "frontend/test/sync/**/*.test.ts"],
+    exclude: ON_POSTGRES ? [] : ["**/*.postgres.test.ts"],
+    // Generous, so that a busy machine slows a test down without failing it.
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000 } },
+  },
+});
