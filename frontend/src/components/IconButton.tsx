@@ -1,7 +1,8 @@
 import { type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { type ColorName, useColors } from "../theme/colors";
-import { RADIUS } from "../theme/metrics";
+import { type ColorName } from "../theme/colors";
+import { TARGET } from "../theme/metrics";
+import { FloatingSurface } from "./FloatingSurface";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
@@ -18,26 +19,21 @@ export function IconButton({
   onPress,
   tone,
 }: Props): ReactElement {
-  const colors = useColors();
   return (
-    <Touchable
-      aria-label={label}
-      onPress={() => onPress()}
-      style={[
-        styles.disc,
-        { backgroundColor: colors.card, borderColor: colors.edge },
-      ]}
-    >
-      <Icon name={icon} tone={tone} />
+    <Touchable aria-label={label} onPress={() => onPress()}>
+      <FloatingSurface style={styles.disc}>
+        <Icon name={icon} tone={tone} />
+      </FloatingSurface>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   disc: {
+    width: TARGET,
+    height: TARGET,
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: RADIUS.pill,
-    borderWidth: 1,
+    borderRadius: TARGET / 2,
   },
 });
