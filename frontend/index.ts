@@ -1,4 +1,5 @@
 import { registerRootComponent } from "expo";
 import { App } from "./src/App";
+import { finishSignInPopup } from "./src/platform/google/popup";
 
-registerRootComponent(App);
+if (!finishSignInPopup()) registerRootComponent(App);

@@ -1,0 +1,82 @@
+import { type Battle, type Participant } from "@workout-battle/core/rules";
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import {
+  PixelRatio,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from "react-native";
+import { useAction } from "../../hooks/useAction";
+import { useUser } from "../../stores/session";
+import { showToast } from "../../stores/toast";
+import { Button } from "../Button";
+import { VictoryCard } from "./VictoryCard";
+
+const IMAGE_WIDTH_PX = 1080;
+
+const loadSharing = () => import("../../platform/shareImage");
+
+type Props = {
+  battle: Battle;
+  leaderboard: readonly Participant[];
+  style?: StyleProp<ViewStyle>;
+};
+
+/** A tap lays the card out beyond the screen's edge, and its picture goes to the share sheet. */
+export function ShareVictoryButton({
+  battle,
+  leaderboard,
+  style,
+}: Props): ReactElement | null {
+  const { id, unit } = useUser();
+  const card = useRef<View>(null);
+  const [isSharing, setSharing] = useState(false);
+  const share = useAction(async () => {
+    try {
+      const { shareImage } = await loadSharing();
+      if (!card.current) return;
+      const outcome = await shareImage(card.current, "victory-card");
+      if (outcome === "downloaded") showToast("Victory card downloaded");
+    } catch {
+      showToast("Couldn't share the card. Try again.");
+    } finally {
+      setSharing(false);
+    }
+  });
+
+  // Fetched ahead, because a browser opens its share sheet only soon after the tap.
+  useEffect(() => {
+    loadSharing().catch(() => undefined);
+  }, []);
+
+  const participant = leaderboard.find(({ userId }) => userId === id);
+  if (!participant) return null;
+  return (
+    <View style={style}>
+      <Button
+        label="Share victory card"
+        icon="share-outline"
+        busy={isSharing}
+        onPress={() => setSharing(true)}
+      />
+      {isSharing && (
+        <View aria-hidden style={styles.offstage}>
+          <View ref={card} collapsable={false} onLayout={() => share.run()}>
+            <VictoryCard
+              battle={battle}
+              leaderboard={leaderboard}
+              participant={participant}
+              unit={unit}
+              width={IMAGE_WIDTH_PX / PixelRatio.get()}
+            />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  offstage: { position: "absolute", bottom: 0, left: -4 * IMAGE_WIDTH_PX },
+});

@@ -1,0 +1,37 @@
+import { type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Avatar } from "../../components/Avatar";
+import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { useUser } from "../../stores/session";
+import { SPACE } from "../../theme/metrics";
+import { AccountActions } from "./profile/AccountActions";
+import { NameForm } from "./profile/NameForm";
+import { PlanStatus } from "./profile/PlanStatus";
+import { UnitChoice } from "./profile/UnitChoice";
+
+export function Profile(): ReactElement {
+  const { displayName } = useUser();
+  return (
+    <Screen>
+      <View style={styles.identity}>
+        <Avatar name={displayName} size={64} />
+        <View style={styles.words}>
+          <Text variant="label">Profile</Text>
+          <Text role="heading" variant="figure">
+            {displayName}
+          </Text>
+        </View>
+      </View>
+      <NameForm key={displayName} savedName={displayName} />
+      <UnitChoice />
+      <PlanStatus />
+      <AccountActions />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: "row", alignItems: "center", gap: SPACE.lg },
+  words: { flex: 1, gap: SPACE.xs },
+});

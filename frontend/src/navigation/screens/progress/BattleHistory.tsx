@@ -1,0 +1,80 @@
+import { type Progress, showWeight } from "@workout-battle/core/rules";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
+import { Section } from "../../../components/Section";
+import { Stats } from "../../../components/Stats";
+import { Text } from "../../../components/Text";
+import { showSet } from "../../../format/score";
+import { showDate } from "../../../format/time";
+import { useUser } from "../../../stores/session";
+import { SPACE } from "../../../theme/metrics";
+
+const PAGE_SIZE = 20;
+
+type Props = { progress: Progress };
+
+export function BattleHistory({ progress }: Props): ReactElement {
+  const { unit } = useUser();
+  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const { battles } = progress;
+  const showBest = ({
+    bestWeightKg,
+    bestReps,
+  }: Pick<Progress, "bestWeightKg" | "bestReps">): string =>
+    showSet({ weightKg: bestWeightKg ?? 0, reps: bestReps ?? 0 }, unit);
+
+  return (
+    <>
+      <Stats
+        items={[
+          { label: "Best set", value: showBest(progress) },
+          { label: "Battles", value: String(battles.length) },
+        ]}
+      />
+      <Section label="Volume per battle">
+        <View role="list" style={styles.list}>
+          {battles.slice(0, shownCount).map((battle) => (
+            <Card
+              key={battle.battleId}
+              role="listitem"
+              accessible
+              style={styles.card}
+            >
+              <View style={styles.line}>
+                <Text variant="rowTitle" style={styles.lead}>
+                  {battle.name}
+                </Text>
+                <Text variant="rowTitle">{`${showWeight(battle.volumeKg, unit)} ${unit}`}</Text>
+              </View>
+              <View style={styles.line}>
+                <Text variant="caption" tone="muted" style={styles.lead}>
+                  {showDate(battle.startAt)}
+                </Text>
+                <Text
+                  variant="caption"
+                  tone="muted"
+                >{`Best ${showBest(battle)}`}</Text>
+              </View>
+            </Card>
+          ))}
+        </View>
+        {battles.length > shownCount && (
+          <Button
+            kind="quiet"
+            label="Show older battles"
+            onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+          />
+        )}
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACE.sm },
+  card: { gap: SPACE.xs },
+  line: { flexDirection: "row", gap: SPACE.md },
+  lead: { flex: 1 },
+});
