@@ -1,0 +1,3 @@
+export const serverUrl: string = (
+  process.env.EXPO_PUBLIC_API_URL || window.location.origin
+).replace(/\/+$/, "");

@@ -1,0 +1,33 @@
+import { type NewBattle } from "@workout-battle/core/rules";
+import { NO_BATTLES } from "../sync/battleCache";
+import { client, currentAccount, followAccount } from "./client";
+
+export type { CachedBattle } from "../sync/battleCache";
+
+export const useBattles = followAccount(({ cache }) => cache.store, NO_BATTLES);
+
+/** Keeps a battle current until the result is called. */
+export function watchBattle(battleId: string): () => void {
+  return currentAccount()?.watchBattle(battleId) ?? (() => undefined);
+}
+
+/** Never throws: trouble shows in `errors`. */
+export async function refreshBattle(battleId: string): Promise<void> {
+  await currentAccount()?.watcher.refresh(battleId);
+}
+
+export async function createBattle(battle: NewBattle): Promise<string> {
+  return client.account.createBattle(battle);
+}
+
+export async function joinBattle(code: string): Promise<string> {
+  return client.account.joinBattle(code);
+}
+
+export async function startBattle(battleId: string): Promise<void> {
+  await client.account.startBattle(battleId);
+}
+
+export async function cancelBattle(battleId: string): Promise<void> {
+  await client.account.cancelBattle(battleId);
+}

@@ -1,0 +1,5 @@
+import { client } from "./client";
+
+export function serverNow(): number {
+  return client.clock.now();
+}

@@ -1,0 +1,35 @@
+import { z } from "zod";
+import { type Device } from "./device";
+import { slot } from "./stored";
+
+export interface Clock {
+  /** The server's time, by the device's clock and the last measured offset. */
+  now(): number;
+  /** Call as a request leaves, and give the result the time in its answer. */
+  measure(): (serverTime: number) => void;
+  restore(): Promise<void>;
+}
+
+export function createClock(device: Pick<Device, "now" | "storage">): Clock {
+  const stored = slot(device.storage, "clock", z.object({ offsetMs: z.int() }));
+  let offsetMs = 0;
+
+  return {
+    now: () => device.now() + offsetMs,
+    measure() {
+      const sentAt = device.now();
+      return (serverTime) => {
+        // The server read its clock somewhere in the round trip. An offset that
+        // fits stays, so a slow answer never spoils a good measurement.
+        const least = serverTime - device.now();
+        const most = serverTime - sentAt;
+        if (offsetMs >= least && offsetMs <= most) return;
+        offsetMs = Math.round((least + most) / 2);
+        void stored.write({ offsetMs });
+      };
+    },
+    async restore() {
+      offsetMs = (await stored.read())?.offsetMs ?? 0;
+    },
+  };
+}
