@@ -11,6 +11,8 @@ type Props = {
   visible: boolean;
   onClose: () => void;
   title: string;
+  /** Content under a new key starts from the top. */
+  contentKey?: string;
   children: ReactNode;
 };
 
@@ -18,6 +20,7 @@ export function Sheet({
   visible,
   onClose,
   title,
+  contentKey,
   children,
 }: Props): ReactElement | null {
   const colors = useColors();
@@ -62,6 +65,7 @@ export function Sheet({
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
           <ScrollView
+            key={contentKey}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.body}

@@ -1,0 +1,111 @@
+import { type Exercise } from "@workout-battle/core";
+import { memo, type ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useColors } from "../../theme/colors";
+import { MAX_FONT_SCALE, RADIUS, SPACE, TARGET } from "../../theme/metrics";
+import { Icon } from "../Icon";
+import { Text } from "../Text";
+import { Touchable } from "../Touchable";
+import { CategoryBadge } from "./CategoryBadge";
+import { labelOf } from "./labels";
+import { TutorialLink } from "./TutorialLink";
+
+const TUTORIAL_WIDTH = 72;
+
+type Props = {
+  exercise: Exercise;
+  selected: boolean;
+  onPick: (exercise: Exercise) => void;
+  onInspect: (exercise: Exercise) => void;
+};
+
+/** The links lie over the card rather than in it, so that a screen reader reaches all three. */
+export const ExerciseCard = memo(function ExerciseCard({
+  exercise,
+  selected,
+  onPick,
+  onInspect,
+}: Props): ReactElement {
+  const colors = useColors();
+  const { fontScale } = useWindowDimensions();
+  const linksWidth =
+    TARGET + TUTORIAL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  return (
+    <View style={styles.slot}>
+      <Touchable
+        role="checkbox"
+        aria-label={exercise.name}
+        aria-checked={selected}
+        onPress={() => onPick(exercise)}
+        style={[
+          styles.card,
+          {
+            backgroundColor: colors.card,
+            borderColor: selected ? colors.text : colors.edge,
+          },
+        ]}
+      >
+        <View style={styles.title}>
+          <Text variant="rowTitle" style={styles.name}>
+            {exercise.name}
+          </Text>
+          <Icon
+            name={selected ? "checkmark-circle" : "add-circle-outline"}
+            size={26}
+            tone={selected ? "text" : "muted"}
+          />
+        </View>
+        <View style={[styles.facts, { paddingRight: linksWidth }]}>
+          <CategoryBadge category={exercise.category} />
+          <Text variant="caption" tone="muted">
+            {labelOf(exercise.equipment)}
+          </Text>
+        </View>
+      </Touchable>
+      <View style={styles.links}>
+        <TutorialLink exercise={exercise} />
+        <Touchable
+          aria-label={`About ${exercise.name}`}
+          onPress={() => onInspect(exercise)}
+          style={styles.about}
+        >
+          <Icon name="information-circle-outline" size={22} tone="muted" />
+        </Touchable>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  slot: { paddingHorizontal: SPACE.side, paddingBottom: SPACE.sm },
+  card: {
+    gap: SPACE.sm,
+    paddingLeft: 14,
+    paddingTop: SPACE.sm,
+    paddingBottom: 10,
+    borderRadius: RADIUS.row,
+    borderWidth: 1.5,
+  },
+  title: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+    minHeight: 32,
+    paddingRight: SPACE.sm,
+  },
+  name: { flex: 1 },
+  facts: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACE.sm,
+    rowGap: SPACE.xs,
+  },
+  links: {
+    position: "absolute",
+    right: SPACE.side,
+    bottom: SPACE.sm,
+    flexDirection: "row",
+  },
+  about: { alignItems: "center", justifyContent: "center" },
+});

@@ -1,0 +1,96 @@
+import { type Exercise, variationsOf } from "@workout-battle/core";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useColors } from "../../theme/colors";
+import { SPACE } from "../../theme/metrics";
+import { Icon } from "../Icon";
+import { Section } from "../Section";
+import { Sheet } from "../Sheet";
+import { Text } from "../Text";
+import { Touchable } from "../Touchable";
+import { CategoryBadge } from "./CategoryBadge";
+import { weightRuleOf } from "./counting";
+import { labelOf } from "./labels";
+import { MuscleMap } from "./MuscleMap";
+import { TutorialLink } from "./TutorialLink";
+
+type Props = {
+  exercise: Exercise | null;
+  onClose: () => void;
+  /** A button for the exercise on show, which may be a variation of the one opened. */
+  renderAction?: (shown: Exercise) => ReactNode;
+};
+
+export function ExerciseSheet({
+  exercise,
+  ...props
+}: Props): ReactElement | null {
+  return (
+    exercise && <OpenSheet key={exercise.id} exercise={exercise} {...props} />
+  );
+}
+
+function OpenSheet({
+  exercise,
+  onClose,
+  renderAction,
+}: Props & { exercise: Exercise }): ReactElement {
+  const colors = useColors();
+  const [shown, setShown] = useState(exercise);
+  const variations = variationsOf(shown);
+  return (
+    <Sheet visible title={shown.name} contentKey={shown.id} onClose={onClose}>
+      <View style={styles.facts}>
+        <CategoryBadge category={shown.category} />
+        <Text variant="caption" tone="muted" style={styles.grow}>
+          {labelOf(shown.equipment)}
+        </Text>
+        <TutorialLink exercise={shown} />
+      </View>
+      {shown.primaryMuscles.length > 0 && <MuscleMap exercise={shown} />}
+      <Section label="How to enter the weight">
+        <Text>{weightRuleOf(shown)}</Text>
+      </Section>
+      <Section label="What makes a rep count">
+        <Text>{shown.repRule}</Text>
+      </Section>
+      {renderAction?.(shown)}
+      {variations.length > 0 && (
+        <Section label="Variations">
+          <View>
+            {variations.map((variation) => (
+              <Touchable
+                key={variation.id}
+                aria-label={variation.name}
+                onPress={() => setShown(variation)}
+                style={[styles.variation, { borderColor: colors.separator }]}
+              >
+                <Text variant="compact" style={styles.grow}>
+                  {variation.name}
+                </Text>
+                <Icon name="chevron-forward" size={16} tone="faint" />
+              </Touchable>
+            ))}
+          </View>
+        </Section>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+    marginBottom: -SPACE.sm,
+  },
+  grow: { flex: 1 },
+  variation: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+    paddingVertical: SPACE.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+});

@@ -1,0 +1,59 @@
+import { type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useColors } from "../../theme/colors";
+import { RADIUS, SPACE } from "../../theme/metrics";
+import { Icon, type IconName } from "../Icon";
+import { Text } from "../Text";
+import { Touchable } from "../Touchable";
+
+type Props = {
+  label: string;
+  actionLabel: string;
+  icon: IconName;
+  solid: boolean;
+  onPress: () => void;
+};
+
+/** A chip that does something, named by its trailing icon, where `Chip` is one of a choice. */
+export function Pill({
+  label,
+  actionLabel,
+  icon,
+  solid,
+  onPress,
+}: Props): ReactElement {
+  const colors = useColors();
+  const ink = solid ? "onSolid" : "text";
+  return (
+    <Touchable
+      aria-label={actionLabel}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View
+        style={[
+          styles.pill,
+          { backgroundColor: solid ? colors.text : colors.fill },
+        ]}
+      >
+        <Text variant="compact" tone={ink}>
+          {label}
+        </Text>
+        <Icon name={icon} size={16} tone={ink} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: "center" },
+  pill: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.xs,
+    paddingLeft: 14,
+    paddingRight: 10,
+    paddingVertical: 9,
+    borderRadius: RADIUS.pill,
+  },
+});

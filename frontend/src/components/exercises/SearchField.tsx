@@ -1,0 +1,72 @@
+import { type ReactElement, useRef } from "react";
+import { StyleSheet, type TextInput, View } from "react-native";
+import { useColors } from "../../theme/colors";
+import { RADIUS, SPACE, TARGET } from "../../theme/metrics";
+import { Icon } from "../Icon";
+import { Input } from "../Input";
+import { Touchable } from "../Touchable";
+
+type Props = {
+  query: string;
+  onChange: (query: string) => void;
+  onFocus: () => void;
+};
+
+export function SearchField({ query, onChange, onFocus }: Props): ReactElement {
+  const colors = useColors();
+  const input = useRef<TextInput>(null);
+  return (
+    <View style={styles.field}>
+      <Input
+        ref={input}
+        aria-label="Search exercises"
+        placeholder="Search exercises"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="search"
+        value={query}
+        onChangeText={onChange}
+        onFocus={onFocus}
+        style={[
+          styles.input,
+          { backgroundColor: colors.card, borderColor: colors.outline },
+        ]}
+      />
+      <View style={[styles.end, styles.magnifier]}>
+        <Icon name="search" tone="muted" />
+      </View>
+      {query !== "" && (
+        <Touchable
+          aria-label="Clear search"
+          onPress={() => {
+            onChange("");
+            input.current?.focus();
+          }}
+          style={[styles.end, styles.clear]}
+        >
+          <Icon name="close-circle" tone="muted" />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { marginHorizontal: SPACE.side },
+  input: {
+    paddingHorizontal: TARGET,
+    borderRadius: RADIUS.row,
+    borderWidth: 1,
+  },
+  end: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    width: TARGET,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  magnifier: { left: 0, pointerEvents: "none" },
+  clear: { right: 0 },
+});

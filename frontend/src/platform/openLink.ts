@@ -1,0 +1,6 @@
+import { openURL } from "expo-linking";
+
+/** Opens an address outside the app. */
+export async function openLink(url: string): Promise<void> {
+  await openURL(url);
+}
