@@ -10,7 +10,7 @@ import { Chip } from "../Chip";
 import { ChipRow } from "../ChipRow";
 import { Sheet } from "../Sheet";
 import { labelOf } from "./labels";
-import { Pill } from "./Pill";
+import { Pill } from "../Pill";
 
 type Props = {
   filter: ExerciseFilter;

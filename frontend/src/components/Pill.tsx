@@ -1,10 +1,10 @@
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useColors } from "../../theme/colors";
-import { RADIUS, SPACE } from "../../theme/metrics";
-import { Icon, type IconName } from "../Icon";
-import { Text } from "../Text";
-import { Touchable } from "../Touchable";
+import { useColors } from "../theme/colors";
+import { RADIUS, SPACE } from "../theme/metrics";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 type Props = {
   label: string;

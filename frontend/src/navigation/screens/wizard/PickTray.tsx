@@ -1,0 +1,49 @@
+import { type Exercise } from "@workout-battle/core";
+import { type ReactElement, useRef } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { Pill } from "../../../components/Pill";
+import { SPACE } from "../../../theme/metrics";
+
+type Props = {
+  picks: readonly Exercise[];
+  onRemove: (exercise: Exercise) => void;
+};
+
+export function PickTray({ picks, onRemove }: Props): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const lastWidth = useRef(0);
+
+  function revealNewPick(width: number): void {
+    if (width > lastWidth.current) scroller.current?.scrollToEnd();
+    lastWidth.current = width;
+  }
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={revealNewPick}
+      style={styles.tray}
+      contentContainerStyle={styles.picks}
+    >
+      {picks.map((pick) => (
+        <Pill
+          key={pick.id}
+          solid
+          label={pick.name}
+          actionLabel={`Remove ${pick.name}`}
+          icon="close"
+          onPress={() => onRemove(pick)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Runs to the screen's edges, past the footer's margins.
+  tray: { flexGrow: 0, marginHorizontal: -SPACE.md, marginBottom: -SPACE.xs },
+  picks: { gap: SPACE.sm, paddingHorizontal: SPACE.side },
+});

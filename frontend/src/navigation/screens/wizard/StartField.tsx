@@ -1,0 +1,75 @@
+import {
+  DAY_MS,
+  HOUR_MS,
+  LIMITS,
+  LOBBY_MINUTES,
+} from "@workout-battle/core/rules";
+import { startOfHour } from "date-fns/startOfHour";
+import { type ReactElement, useState } from "react";
+import { Keyboard } from "react-native";
+import { Chip } from "../../../components/Chip";
+import { ChipRow } from "../../../components/ChipRow";
+import { FieldError } from "../../../components/FieldError";
+import { Section } from "../../../components/Section";
+import { Text } from "../../../components/Text";
+import { StartTimePicker } from "../../../platform/StartTimePicker";
+import { serverNow } from "../../../stores/clock";
+import { Pill } from "../../../components/Pill";
+import { showMoment } from "../../../format/time";
+
+type Props = {
+  startAt: number | null;
+  error?: string;
+  onChange: (startAt: number | null) => void;
+};
+
+export function StartField({ startAt, error, onChange }: Props): ReactElement {
+  /** When the picker was opened, while it is. */
+  const [openedAt, setOpenedAt] = useState<number | null>(null);
+  const [shownAt] = useState(serverNow);
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setOpenedAt(serverNow());
+  }
+
+  return (
+    <Section label="Start">
+      <ChipRow>
+        <Chip
+          label="Now"
+          selected={startAt === null}
+          onPress={() => onChange(null)}
+        />
+        <Chip label="Later" selected={startAt !== null} onPress={openPicker} />
+        {startAt !== null && (
+          <Pill
+            label={showMoment(startAt, shownAt)}
+            actionLabel={`Change start time, ${showMoment(startAt, shownAt)}`}
+            icon="chevron-down"
+            solid={false}
+            onPress={openPicker}
+          />
+        )}
+      </ChipRow>
+      {startAt === null && (
+        <Text variant="caption" tone="muted">
+          {`A lobby opens for your friends. The battle begins when you say, or after ${LOBBY_MINUTES} minutes.`}
+        </Text>
+      )}
+      <FieldError message={error} />
+      {openedAt !== null && (
+        <StartTimePicker
+          initial={startAt ?? startOfHour(openedAt + 2 * HOUR_MS).getTime()}
+          earliest={openedAt}
+          latest={openedAt + LIMITS.maxStartDelayDays * DAY_MS}
+          onConfirm={(picked) => {
+            setOpenedAt(null);
+            onChange(picked);
+          }}
+          onClose={() => setOpenedAt(null)}
+        />
+      )}
+    </Section>
+  );
+}

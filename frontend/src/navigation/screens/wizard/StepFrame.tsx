@@ -1,0 +1,59 @@
+import { type ComponentProps, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Screen } from "../../../components/Screen";
+import { Text } from "../../../components/Text";
+import { useColors } from "../../../theme/colors";
+import { RADIUS, SPACE } from "../../../theme/metrics";
+import { type ChangeDraft, type Draft } from "./draft";
+import { type DraftErrors, type Step, STEPS } from "./readDraft";
+
+/** What the wizard hands to each step that takes input. */
+export type StepProps = {
+  draft: Draft;
+  /** Empty until the host has tried to go on. */
+  errors: DraftErrors;
+  onChange: ChangeDraft;
+  onBack: () => void;
+  onNext: () => void;
+};
+
+type Props = Omit<ComponentProps<typeof Screen>, "headerAccessory"> & {
+  step: Step;
+};
+
+export function StepFrame({ step, ...screen }: Props): ReactElement {
+  const colors = useColors();
+  const position = STEPS.indexOf(step);
+  return (
+    <Screen
+      {...screen}
+      headerAccessory={
+        <View style={styles.progress}>
+          <Text variant="label" aria-live="polite" numberOfLines={1}>
+            {`Step ${position + 1} of ${STEPS.length} · ${step}`}
+          </Text>
+          <View style={styles.track}>
+            {STEPS.map((name, index) => (
+              <View
+                key={name}
+                style={[
+                  styles.segment,
+                  {
+                    backgroundColor:
+                      index <= position ? colors.text : colors.track,
+                  },
+                ]}
+              />
+            ))}
+          </View>
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: SPACE.sm, paddingRight: SPACE.xs },
+  track: { flexDirection: "row", gap: SPACE.xs },
+  segment: { flex: 1, height: 4, borderRadius: RADIUS.pill },
+});
