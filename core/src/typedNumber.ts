@@ -5,7 +5,7 @@ const DIGIT = /\p{Nd}/u;
 const DIGITS = /\p{Nd}/gu;
 // Right-to-left keyboards wrap numbers in direction marks.
 const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
-const DECIMAL = /^(\d*)(?:[.,\u066b\u060c\u3002](\d*))?$/;
+const DECIMAL = /^(\d*)(?:[.,\u066b\u060c\u3002\uff0c\uff0e\uff61](\d*))?$/;
 const MAX_LENGTH = 32;
 
 export interface Decimal {
@@ -27,7 +27,7 @@ function digitValue(digit: string): string {
 export function readDecimal(text: string): Decimal | null {
   const trimmed = text.replace(DIRECTION_MARKS, "").trim();
   if (trimmed.length > MAX_LENGTH) return null;
-  const plain = trimmed.normalize("NFKC").replace(DIGITS, digitValue);
+  const plain = trimmed.replace(DIGITS, digitValue);
   const [, whole = "", fraction = ""] = DECIMAL.exec(plain) ?? [];
   if (whole === "" && fraction === "") return null;
   return {

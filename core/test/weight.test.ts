@@ -1,0 +1,128 @@
+import * as fc from "fast-check";
+import { describe, expect, test } from "vitest";
+import {
+  decimalsToTellApart,
+  isSurprisingWeight,
+  readWeight,
+  refuse,
+  showWeight,
+  toQuanta,
+  UNITS,
+} from "../src/rules";
+import { SEEDED, typedKg } from "./support";
+
+const MAX_HUNDREDTHS = { kg: 50_000, lb: 110_231 };
+
+describe("reading a weight", () => {
+  test("pounds are converted without rounding", () => {
+    expect(typedKg("225", "lb")).toBe(102.05828325);
+    expect(typedKg("1", "lb")).toBe(0.45359237);
+  });
+
+  test.each([
+    ["82,5", 82.5],
+    ["82.5", 82.5],
+    [" 82.50 ", 82.5],
+    [".5", 0.5],
+    ["80.", 80],
+    ["0", 0],
+    ["500", 500],
+    ["８２．５", 82.5],
+    ["٨٢٫٥", 82.5],
+  ])("%j is %d kg", (text, weightKg) => {
+    expect(readWeight(text, "kg")).toEqual({ ok: true, weightKg });
+  });
+
+  test.each([
+    "",
+    " ",
+    ".",
+    "1,000",
+    "1 000",
+    "1e2",
+    "0x10",
+    "-5",
+    "+5",
+    "8.2.5",
+    "Infinity",
+    "80kg",
+    "10²",
+    "½",
+    "9".repeat(400),
+  ])("%j is refused", (text) => {
+    expect(readWeight(text, "kg")).toEqual({
+      ok: false,
+      message: expect.stringMatching(/weight/i),
+    });
+  });
+
+  test("the limit is stated in the lifter's unit", () => {
+    expect(readWeight("500.01", "kg")).toEqual(
+      refuse("Weight must be from 0 to 500 kg."),
+    );
+    expect(readWeight("1102.31", "lb").ok).toBe(true);
+    expect(readWeight("1102.32", "lb")).toEqual(
+      refuse("Weight must be from 0 to 1102.31 lb."),
+    );
+  });
+});
+
+describe("showing a weight", () => {
+  test.each(UNITS)(
+    "every weight in %s reads back as typed, and scores exactly",
+    (unit) => {
+      const quantaPerHundredth = { kg: 1e8, lb: 45_359_237 }[unit];
+      const wrong: string[] = [];
+      for (
+        let hundredths = 0;
+        hundredths <= MAX_HUNDREDTHS[unit];
+        hundredths++
+      ) {
+        const text = String(hundredths / 100);
+        const weightKg = typedKg(text, unit);
+        if (
+          showWeight(weightKg, unit) !== text ||
+          toQuanta(weightKg) !== hundredths * quantaPerHundredth
+        )
+          wrong.push(text);
+      }
+      expect(wrong).toEqual([]);
+    },
+  );
+
+  test("each viewer gets their own unit", () => {
+    expect(showWeight(100, "lb")).toBe("220.46");
+    expect(showWeight(typedKg("225", "lb"), "kg")).toBe("102.06");
+  });
+
+  test("equal scores need no further decimals", () => {
+    expect(decimalsToTellApart([500, 500, 82.5], "kg")).toBe(2);
+  });
+
+  test("a weight in pounds and its nearest in kilos never look equal", () => {
+    const pounds = fc.integer({ min: 1, max: MAX_HUNDREDTHS.lb });
+    fc.assert(
+      fc.property(pounds, fc.constantFrom(...UNITS), (hundredths, unit) => {
+        const exact = typedKg(String(hundredths / 100), "lb");
+        const near = typedKg(showWeight(exact, "kg"));
+        const decimals = decimalsToTellApart([exact, near], unit);
+        expect(showWeight(exact, unit, decimals)).not.toBe(
+          showWeight(near, unit, decimals),
+        );
+      }),
+      SEEDED,
+    );
+  });
+});
+
+test.each([
+  [375, 37.5, true],
+  [75, 37.5, false],
+  [75.01, 37.5, true],
+  [24.99, 5, false],
+  [25, 5, true],
+  [20, 0, true],
+  [20, 100, false],
+])("%d kg after %d kg is a likely slip: %s", (weightKg, lastKg, surprising) => {
+  expect(isSurprisingWeight(weightKg, lastKg)).toBe(surprising);
+});
