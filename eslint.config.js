@@ -11,6 +11,7 @@ const LAYERS = {
     "realtime",
     "repositories",
     "db",
+    "model",
   ],
   "frontend/src": [
     "navigation",

@@ -39,10 +39,13 @@ function install(command) {
   }
 }
 
-const [major = 0, minor = 0] = process.versions.node.split(".").map(Number);
-if (major < 20 || (major === 20 && minor < 19)) {
+const { engines } = JSON.parse(readFileSync("package.json", "utf8"));
+const oldestNode = engines.node.replace(">=", "");
+if (
+  process.versions.node.localeCompare(oldestNode, "en", { numeric: true }) < 0
+) {
   console.error(
-    `Workout Battle needs Node 20.19 or newer; this is ${process.version}.`,
+    `Workout Battle needs Node ${oldestNode} or newer; this is ${process.version}.`,
   );
   process.exit(1);
 }
