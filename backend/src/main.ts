@@ -2,9 +2,11 @@
 import { existsSync } from "node:fs";
 import { networkInterfaces } from "node:os";
 import { fileURLToPath } from "node:url";
-import manifest from "../../package.json";
+import { version } from "../../package.json";
 import { logFailure, StartupError } from "./errors";
 import { LOOPBACK_FOR, startServer } from "./server";
+
+const STOP_DEADLINE_MS = 15_000;
 
 const HELP = `Usage: workout-battle [--help | --version]
 
@@ -41,7 +43,11 @@ async function serve(): Promise<void> {
     webDir: existsSync(webDir) ? webDir : undefined,
   });
   for (const signal of ["SIGINT", "SIGTERM"]) {
-    process.on(signal, () => void server.close().catch(fail));
+    process.on(signal, () => {
+      // A stalled database connection must not keep the process alive.
+      setTimeout(() => process.exit(1), STOP_DEADLINE_MS).unref();
+      server.close().catch(fail);
+    });
   }
   console.log(`Workout Battle is running at ${server.url}`);
   if (!LOOPBACK_FOR[process.env.HOST?.trim() ?? ""]) return;
@@ -54,7 +60,7 @@ async function run([argument]: string[]): Promise<void> {
   if (argument === undefined) return serve();
   if (argument === "--help" || argument === "-h") return console.log(HELP);
   if (argument === "--version" || argument === "-v")
-    return console.log(manifest.version);
+    return console.log(version);
   throw new StartupError(
     `Unknown option ${argument}. Try workout-battle --help.`,
   );

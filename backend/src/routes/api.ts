@@ -27,4 +27,4 @@ export type Api = FastifyInstance<
 
 export const idParams = z.object({ id: idSchema });
 export const noContent = z.undefined().describe("Done");
-export const refusals = { default: errorSchema.describe("A refusal") };
+export const refusals = { default: errorSchema };

@@ -42,6 +42,7 @@ export function createApp(settings: Settings): FastifyInstance {
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
     return503OnClosing: false,
+    routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: answerFailure,
     clientErrorHandler: answerBrokenHttp,
   });

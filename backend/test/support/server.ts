@@ -2,7 +2,7 @@ import { type NewBattle, type Standings } from "@workout-battle/core";
 import { onTestFinished } from "vitest";
 import { type ServerOptions, startServer } from "../../src/server";
 import { type Environment } from "../../src/settings";
-import { Client, type Player, signIn } from "./client";
+import { type Answer, Client, type Player, signIn } from "./client";
 import { CLUSTER_URL, createDatabase } from "./database";
 
 /** A time of day, such as "18:45" or "18:44:59.999", on the tests' first day or a later one. */
@@ -89,4 +89,11 @@ export function scores({
   leaderboard,
 }: Pick<Standings, "leaderboard">): string[] {
   return leaderboard.map(({ displayName, score }) => `${displayName} ${score}`);
+}
+
+/** The statuses of racing requests, lowest first. */
+export async function statusesOf(
+  requests: Promise<Answer>[],
+): Promise<number[]> {
+  return (await Promise.all(requests)).map(({ status }) => status).sort();
 }
