@@ -9,6 +9,7 @@ import { StyleSheet, View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ToastHost } from "./components/ToastHost";
 import { Navigation } from "./navigation";
+import { preloadLibraryScreens } from "./navigation/onDemand";
 import { Crashed } from "./navigation/screens/Crashed";
 import { KeyboardProvider } from "./platform/keyboard";
 import { restartAtHome } from "./platform/reloadApp";
@@ -25,6 +26,11 @@ const LINKING = {
 const DOCUMENT_TITLE = { formatter: () => "Workout Battle" };
 
 void SplashScreen.preventAutoHideAsync();
+
+function onFirstScreen(): void {
+  SplashScreen.hide();
+  preloadLibraryScreens();
+}
 
 function Screens(): ReactElement | null {
   const colors = useColors();
@@ -49,7 +55,7 @@ function Screens(): ReactElement | null {
       theme={theme}
       linking={LINKING}
       documentTitle={DOCUMENT_TITLE}
-      onReady={SplashScreen.hide}
+      onReady={onFirstScreen}
     />
   );
 }

@@ -20,7 +20,7 @@ export function EmptyState({
   return (
     <View style={styles.centre}>
       {icon && <Icon name={icon} size={44} tone="faint" />}
-      <Text variant="serifTitle" style={[styles.words, styles.title]}>
+      <Text variant="serifLine" style={styles.words}>
         {title}
       </Text>
       {hint !== undefined && (
@@ -42,5 +42,4 @@ const styles = StyleSheet.create({
     padding: SPACE.lg,
   },
   words: { textAlign: "center" },
-  title: { fontSize: 24, lineHeight: 32 },
 });

@@ -34,6 +34,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setScrolled] = useState(false);
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const hasHeader = Boolean(onBack ?? headerAccessory);
   const footerBox = footer ? (
@@ -57,7 +58,12 @@ export function Screen({
       ]}
     >
       {hasHeader && (
-        <View style={styles.header}>
+        <View
+          style={[
+            styles.header,
+            { borderColor: isScrolled ? colors.separator : colors.page },
+          ]}
+        >
           {onBack && (
             <IconButton icon="chevron-back" label="Back" onPress={onBack} />
           )}
@@ -69,6 +75,10 @@ export function Screen({
           <KeyboardAwareScrollView
             tabIndex={0}
             bottomOffset={FIELD_CLEARANCE + (footer ? footerHeight : 0)}
+            onScroll={(event) =>
+              setScrolled(event.nativeEvent.contentOffset.y > 0)
+            }
+            scrollEventThrottle={16}
             keyboardShouldPersistTaps="handled"
             style={styles.fill}
             contentContainerStyle={[
@@ -103,6 +113,7 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
   },
   body: {
     flexGrow: 1,

@@ -11,8 +11,6 @@ import { Profile } from "./screens/Profile";
 import { SignIn } from "./screens/SignIn";
 import { TabBar } from "./TabBar";
 
-const libraryScreens = () => import("./libraryScreens");
-
 const useIsSignedIn = (): boolean => useSession(({ user }) => user !== null);
 const useIsSignedOut = (): boolean => !useIsSignedIn();
 
@@ -22,7 +20,7 @@ const Home = createBottomTabNavigator({
   screens: {
     Battles: { screen: Battles, linking: "" },
     Progress: {
-      screen: onDemand(async () => (await libraryScreens()).Progress),
+      screen: onDemand(({ Progress }) => Progress),
       linking: "app/progress",
     },
     Profile: { screen: Profile, linking: "app/profile" },
@@ -39,12 +37,12 @@ const Root = createNativeStackNavigator({
       screens: {
         Home,
         Wizard: {
-          screen: onDemand(async () => (await libraryScreens()).Wizard),
+          screen: onDemand(({ Wizard }) => Wizard),
           linking: "app/new",
         },
         Join: { screen: Join, linking: "join/:code?" },
         Battle: {
-          screen: onDemand(async () => (await libraryScreens()).Battle),
+          screen: onDemand(({ Battle }) => Battle),
           linking: "app/battle/:battleId",
         },
         Paywall: { screen: Paywall, linking: "app/premium" },

@@ -8,23 +8,31 @@ import {
 import { Screen } from "../components/Screen";
 import { Waiting } from "../components/Waiting";
 import { reloadApp } from "../platform/reloadApp";
+import type * as LibraryScreens from "./libraryScreens";
 
-/** A screen whose code is fetched after the first screen is up. */
+type Screens = typeof LibraryScreens;
+
+let loaded: Screens | undefined;
+
+async function load(): Promise<Screens> {
+  loaded = await import("./libraryScreens");
+  return loaded;
+}
+
+/** Called once the first screen is up, so that the others open at once and without a signal. */
+export function preloadLibraryScreens(): void {
+  // Opening one of them tries again.
+  load().catch(() => undefined);
+}
+
+/** A screen that needs the exercise library, which the first screen does not wait for. */
 export function onDemand<Props extends object>(
-  load: () => Promise<ComponentType<Props>>,
+  pick: (screens: Screens) => ComponentType<Props>,
 ): (props: Props) => ReactElement {
-  let Loaded: ComponentType<Props> | undefined;
-  const Pending = lazy(async () => ({ default: await load() }));
-  // Fetched ahead of the tap, so that the screen opens at once and without a signal.
-  setTimeout(() =>
-    load().then(
-      (component) => (Loaded = component),
-      () => undefined,
-    ),
-  );
+  const Pending = lazy(async () => ({ default: pick(await load()) }));
 
   return function OnDemand(props) {
-    const [Component] = useState(() => Loaded ?? Pending);
+    const [Component] = useState(() => (loaded ? pick(loaded) : Pending));
     return (
       <Suspense
         fallback={

@@ -17,6 +17,7 @@ export const TYPE = StyleSheet.create({
     lineHeight: 38,
     letterSpacing: -0.2,
   },
+  serifLine: { fontFamily: SERIF, fontSize: 23, lineHeight: 30 },
   title: {
     fontSize: 32,
     lineHeight: 38,
@@ -67,3 +68,14 @@ export const TYPE = StyleSheet.create({
 });
 
 export type TypeName = keyof typeof TYPE;
+
+const LONG_TITLE = 18;
+
+/** A long name steps down a size, so that it neither breaks mid-word nor fills a small screen. */
+export function serifFor(
+  text: string,
+  size: "headline" | "serifTitle",
+): TypeName {
+  if (text.length <= LONG_TITLE) return size;
+  return size === "headline" ? "serifTitle" : "serifLine";
+}

@@ -50,7 +50,7 @@ export const BattleRow = memo(function BattleRow({
             {STATUS[state](battle)}
           </Text>
           {state === "lobby" && (
-            <Badge label={`${battle.participantCount} in`} />
+            <Badge label={`${battle.participantCount} joined`} />
           )}
           {(state === "live" || state === "finished") && (
             <Badge

@@ -80,11 +80,12 @@ export function Battles(): ReactElement {
         <Button
           kind="secondary"
           label="Show older battles"
+
           busy={more.busy}
           onPress={more.run}
         />
       )}
-      <FieldError message={more.error} />
+      {battles && <FieldError message={error} />}
     </Screen>
   );
 }

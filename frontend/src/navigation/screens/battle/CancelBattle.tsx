@@ -1,38 +1,33 @@
 import { type ReactElement, useState } from "react";
-import { messageOf } from "../../../api/errors";
 import { Button } from "../../../components/Button";
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
+import { useToastAction } from "../../../hooks/useToastAction";
 import { cancelBattle } from "../../../stores/battles";
-import { showToast } from "../../../stores/toast";
 
 type Props = { battleId: string };
 
 export function CancelBattle({ battleId }: Props): ReactElement {
-  const [step, setStep] = useState<"idle" | "asking" | "sending">("idle");
-
-  function confirm(): void {
-    setStep("sending");
-    cancelBattle(battleId)
-      .catch((failure: unknown) => showToast(messageOf(failure)))
-      .finally(() => setStep("idle"));
-  }
+  const [isAsking, setAsking] = useState(false);
+  const cancel = useToastAction(() =>
+    cancelBattle(battleId).finally(() => setAsking(false)),
+  );
 
   return (
     <>
       <Button
         kind="quiet"
         label="Cancel battle"
-        onPress={() => setStep("asking")}
+        onPress={() => setAsking(true)}
       />
       <ConfirmSheet
-        visible={step !== "idle"}
-        busy={step === "sending"}
+        visible={isAsking}
+        busy={cancel.busy}
         title="Cancel this battle?"
         message="It ends for everyone, with no winner. Logged sets are kept."
         confirmLabel="Yes, cancel it"
         cancelLabel="Keep the battle"
-        onConfirm={confirm}
-        onClose={() => setStep("idle")}
+        onConfirm={cancel.run}
+        onClose={() => setAsking(false)}
       />
     </>
   );

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { Button } from "../../../components/Button";
 import { Section } from "../../../components/Section";
 import { scoreFormatter } from "../../../format/score";
 import { useUser } from "../../../stores/session";
 import { MAX_FONT_SCALE } from "../../../theme/metrics";
+import { FoldToggle } from "./FoldToggle";
 import { LeaderboardRow } from "./LeaderboardRow";
 import { OfflineNote } from "./OfflineNote";
 import { RivalSheet } from "./RivalSheet";
@@ -43,35 +43,39 @@ export function Leaderboard({
   return (
     <Section label={compact ? "Leaderboard" : "Standings"}>
       <OfflineNote battleId={battle.id} />
-      <View
-        role="list"
-        aria-label="Leaderboard"
-        style={{ height: rows.length * pitch }}
-      >
-        {rows.map((participant, position) => (
-          <LeaderboardRow
-            key={participant.userId}
-            battle={battle}
-            userId={participant.userId}
-            name={participant.displayName}
-            rank={participant.rank}
-            score={showScore(participant)}
-            isOwn={participant.userId === user.id}
-            position={position}
-            pitch={pitch}
-            onOpen={setOpenUserId}
+      <View>
+        <View
+          role="list"
+          aria-label="Leaderboard"
+          style={{ height: rows.length * pitch }}
+        >
+          {rows.map((participant, position) => (
+            <LeaderboardRow
+              key={participant.userId}
+              battle={battle}
+              userId={participant.userId}
+              name={participant.displayName}
+              rank={participant.rank}
+              score={showScore(participant)}
+              isOwn={participant.userId === user.id}
+              position={position}
+              pitch={pitch}
+              onOpen={setOpenUserId}
+            />
+          ))}
+        </View>
+        {canFold && (
+          <FoldToggle
+            hasMore={!isExpanded}
+            label={
+              isExpanded
+                ? "Show leaders only"
+                : `Show all ${leaderboard.length}`
+            }
+            onPress={() => setExpanded(!isExpanded)}
           />
-        ))}
+        )}
       </View>
-      {canFold && (
-        <Button
-          kind="quiet"
-          label={
-            isExpanded ? "Show leaders only" : `Show all ${leaderboard.length}`
-          }
-          onPress={() => setExpanded(!isExpanded)}
-        />
-      )}
       {rival && (
         <RivalSheet
           battle={battle}

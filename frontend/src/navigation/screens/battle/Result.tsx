@@ -13,6 +13,7 @@ import { useGoBack } from "../../../hooks/useGoBack";
 import { serverNow } from "../../../stores/clock";
 import { useUser } from "../../../stores/session";
 import { SPACE } from "../../../theme/metrics";
+import { serifFor } from "../../../theme/type";
 import { Leaderboard } from "./Leaderboard";
 import { tieLines, waitingLine } from "./raceWords";
 import { type StandingsProps } from "./standingsProps";
@@ -35,7 +36,7 @@ function verdict(
       notes: ["Nobody wins. Logged sets are kept."],
     };
   const winner = leaderboard.find((entry) => entry.userId === battle.winnerId);
-  const waiting = waitingLine(standings, serverNow());
+  const waiting = waitingLine(standings, userId, serverNow());
   return {
     headline: winner ? `${winner.displayName} wins` : "No sets logged",
     notes: [...tieLines(standings, userId), ...(waiting ? [waiting] : [])],
@@ -65,7 +66,7 @@ export function Result(standings: StandingsProps): ReactElement {
     >
       <View style={styles.verdict}>
         <Text variant="label">{`${MODE_INFO[battle.mode].name} · ${showDate(battle.state === "cancelled" ? battle.startAt : battle.endAt)}`}</Text>
-        <Text role="heading" variant="headline">
+        <Text role="heading" variant={serifFor(headline, "headline")}>
           {headline}
         </Text>
         <Text variant="rowTitle">{battle.name}</Text>

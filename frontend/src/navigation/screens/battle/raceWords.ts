@@ -76,13 +76,14 @@ export function tieLines(
   });
 }
 
-/** Whose phone may still hold sets that were made in time. */
+/** Which rival's phone may still hold sets that were made in time. */
 export function waitingLine(
   { battle, leaderboard }: StandingsProps,
+  userId: string,
   now: number,
 ): string | null {
   const names = leaderboard
-    .filter(({ synced }) => !synced)
+    .filter((entry) => !entry.synced && entry.userId !== userId)
     .map(({ displayName }) => displayName);
   if (battle.final || battle.syncUntil === null || names.length === 0)
     return null;

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { FloatingSurface } from "../../../../components/FloatingSurface";
+import { Icon } from "../../../../components/Icon";
 import { IconButton } from "../../../../components/IconButton";
 import { LiveDot } from "../../../../components/LiveDot";
 import { Screen } from "../../../../components/Screen";
@@ -9,7 +11,8 @@ import { Text } from "../../../../components/Text";
 import { MODE_INFO } from "../../../../format/modes";
 import { useGoBack } from "../../../../hooks/useGoBack";
 import { useUser } from "../../../../stores/session";
-import { SPACE } from "../../../../theme/metrics";
+import { RADIUS, SPACE, TARGET } from "../../../../theme/metrics";
+import { serifFor } from "../../../../theme/type";
 import { CancelBattle } from "../CancelBattle";
 import { Countdown } from "../Countdown";
 import { Invite } from "../Invite";
@@ -46,9 +49,12 @@ export function Live({ onSetLogged, ...standings }: Props): ReactElement {
           <>
             <UndoToasts battleId={battle.id} />
             {/* Pinned, so that the race stays in view from the last card too. */}
-            <Text role="status" variant="rowTitle" style={styles.race}>
-              {raceLine(standings, user.id, user.unit)}
-            </Text>
+            <FloatingSurface style={styles.race}>
+              <Icon name={MODE_INFO[battle.mode].icon} size={18} />
+              <Text role="status" variant="compact" style={styles.raceWords}>
+                {raceLine(standings, user.id, user.unit)}
+              </Text>
+            </FloatingSurface>
           </>
         }
       >
@@ -57,7 +63,7 @@ export function Live({ onSetLogged, ...standings }: Props): ReactElement {
             <LiveDot />
             <Text variant="label">{`Live · ${MODE_INFO[battle.mode].name}`}</Text>
           </View>
-          <Text role="heading" variant="serifTitle">
+          <Text role="heading" variant={serifFor(battle.name, "serifTitle")}>
             {battle.name}
           </Text>
         </View>
@@ -91,5 +97,15 @@ const styles = StyleSheet.create({
   title: { gap: SPACE.xs },
   status: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
   cards: { gap: SPACE.md },
-  race: { paddingTop: SPACE.sm, textAlign: "center" },
+  race: {
+    minHeight: TARGET,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.feature,
+  },
+  raceWords: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Input, type InputProps } from "../../../../components/Input";
 import { useColors } from "../../../../theme/colors";
@@ -18,6 +18,8 @@ export function NumberBox({
   ...input
 }: Props): ReactElement {
   const colors = useColors();
+  const [isFocused, setFocused] = useState(false);
+  const restingEdge = isFocused ? colors.text : colors.panel;
   return (
     <View
       style={[
@@ -25,7 +27,7 @@ export function NumberBox({
         {
           flex: share,
           backgroundColor: colors.panel,
-          borderColor: isWrong ? colors.danger : colors.panel,
+          borderColor: isWrong ? colors.danger : restingEdge,
         },
       ]}
     >
@@ -34,6 +36,8 @@ export function NumberBox({
         submitBehavior="submit"
         blurOnSubmit={false}
         autoComplete="off"
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         {...input}
         style={[TYPE.stat, styles.input]}
       />
@@ -54,6 +58,8 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingLeft: SPACE.md,
     paddingRight: 0,
-    borderRadius: RADIUS.row,
+    // The box shows the focus, in place of the browser's ring.
+    outlineStyle: "solid",
+    outlineWidth: 0,
   },
 });

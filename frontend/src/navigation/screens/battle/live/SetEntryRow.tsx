@@ -6,6 +6,7 @@ import {
 } from "@workout-battle/core/rules";
 import { type ReactElement, useRef, useState } from "react";
 import { Keyboard, StyleSheet, type TextInput, View } from "react-native";
+import { messageOf } from "../../../../api/errors";
 import { Button } from "../../../../components/Button";
 import { ConfirmSheet } from "../../../../components/ConfirmSheet";
 import { weightRuleOf } from "../../../../components/exercises/counting";
@@ -14,20 +15,13 @@ import { Icon } from "../../../../components/Icon";
 import { Text } from "../../../../components/Text";
 import { Touchable } from "../../../../components/Touchable";
 import { lightHaptic } from "../../../../platform/haptics";
-import {
-  chooseUnit,
-  setExerciseUnit,
-  useHabits,
-} from "../../../../stores/habits";
+import { setExerciseUnit } from "../../../../stores/habits";
 import { logSet } from "../../../../stores/queue";
-import { useUser } from "../../../../stores/session";
 import { SPACE } from "../../../../theme/metrics";
 import { NumberBox } from "./NumberBox";
 import { type Lift, readEntry, shownEntry, type Typed } from "./readEntry";
 
 const DOUBLE_TAP_MS = 500;
-const NOT_STORED =
-  "Not saved: this device's storage refused the set. Free some space and try again.";
 
 type Errors = Typed & { storage?: string };
 type Props = {
@@ -45,7 +39,6 @@ export function SetEntryRow({
   lastSet,
   onSetLogged,
 }: Props): ReactElement {
-  const user = useUser();
   const repsField = useRef<TextInput>(null);
   const lastSaveAt = useRef(-Infinity);
   const [typed, setTyped] = useState<Typed>({});
@@ -66,13 +59,12 @@ export function SetEntryRow({
     setTyped({});
     Keyboard.dismiss();
     onSetLogged();
-    if (!useHabits.getState().unitAsked) void chooseUnit(user.unit);
     logSet({ battleId, exerciseId: exercise.id, ...lift }).then(
       lightHaptic,
-      () => {
+      (failure: unknown) => {
         lastSaveAt.current = -Infinity;
         setTyped(typed);
-        setErrors({ storage: NOT_STORED });
+        setErrors({ storage: messageOf(failure) });
       },
     );
   }
@@ -111,7 +103,7 @@ export function SetEntryRow({
             suffix={
               <Touchable
                 aria-label={`${unit}, switch to ${otherUnit}`}
-                onPress={() => void setExerciseUnit(exercise.id, otherUnit)}
+                onPress={() => setExerciseUnit(exercise.id, otherUnit)}
                 style={styles.suffix}
               >
                 <Text variant="compact">{unit}</Text>

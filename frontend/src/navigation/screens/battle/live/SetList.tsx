@@ -5,11 +5,10 @@ import {
   type Unit,
 } from "@workout-battle/core/rules";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { Text } from "../../../../components/Text";
-import { Touchable } from "../../../../components/Touchable";
+import { View } from "react-native";
 import { count } from "../../../../format/plural";
 import { type OwnSet } from "../../../../stores/ownSets";
+import { FoldToggle } from "../FoldToggle";
 import { SetRow } from "./SetRow";
 
 const NEWEST = 3;
@@ -71,21 +70,16 @@ export function SetList({
         ))}
       </View>
       {sets.length > NEWEST && (
-        <Touchable
+        <FoldToggle
+          hasMore={foldedCount > 0}
+          label={
+            foldedCount > 0 ? count(foldedCount, "earlier set") : "Show fewer"
+          }
           onPress={() =>
             setShownCount(foldedCount > 0 ? shownCount + PAGE : NEWEST)
           }
-          style={styles.fold}
-        >
-          <Text variant="compact" tone="muted">
-            {foldedCount > 0 ? count(foldedCount, "earlier set") : "Show fewer"}
-          </Text>
-        </Touchable>
+        />
       )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  fold: { alignItems: "center", justifyContent: "center" },
-});

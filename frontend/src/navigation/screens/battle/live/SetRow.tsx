@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "../../../../components/Icon";
 import { Touchable } from "../../../../components/Touchable";
 import { showSet } from "../../../../format/score";
+import { useToastAction } from "../../../../hooks/useToastAction";
 import { type OwnSet } from "../../../../stores/ownSets";
-import { deleteSet, dismissRefused } from "../../../../stores/queue";
-import { showToast } from "../../../../stores/toast";
+import { deleteSet } from "../../../../stores/queue";
 import { useColors } from "../../../../theme/colors";
 import { SetLine } from "../SetLine";
 import { SwipeToDelete } from "./SwipeToDelete";
@@ -32,15 +32,7 @@ export const SetRow = memo(function SetRow({
   const colors = useColors();
   const isDeleting = set.status === "deleting";
 
-  function remove(): void {
-    const removal =
-      set.status === "refused"
-        ? dismissRefused(set.id)
-        : deleteSet(battleId, set.id);
-    removal.catch(() =>
-      showToast("Not deleted: this device's storage failed."),
-    );
-  }
+  const remove = useToastAction(() => deleteSet(battleId, set.id)).run;
 
   return (
     <View role="listitem">
@@ -61,7 +53,7 @@ export const SetRow = memo(function SetRow({
           <Touchable
             aria-label={`Delete ${showSet(set, unit)}`}
             disabled={isDeleting}
-            onPress={remove}
+            onPress={() => remove()}
             style={styles.bin}
           >
             <Icon name="trash-outline" size={18} tone="muted" />

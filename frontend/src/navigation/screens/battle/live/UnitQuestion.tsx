@@ -23,7 +23,7 @@ export function UnitQuestion(): ReactElement | null {
           key={unit}
           label={unit}
           selected={unit === user.unit}
-          onPress={() => void chooseUnit(unit)}
+          onPress={() => chooseUnit(unit)}
         />
       ))}
     </Card>

@@ -1,0 +1,33 @@
+import { type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Icon } from "../../../components/Icon";
+import { Text } from "../../../components/Text";
+import { Touchable } from "../../../components/Touchable";
+import { SPACE } from "../../../theme/metrics";
+
+type Props = { label: string; hasMore: boolean; onPress: () => void };
+
+export function FoldToggle({ label, hasMore, onPress }: Props): ReactElement {
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.toggle}>
+      <Text variant="compact" tone="muted">
+        {label}
+      </Text>
+      <Icon
+        name={hasMore ? "chevron-down" : "chevron-up"}
+        size={16}
+        tone="muted"
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACE.xs,
+    marginBottom: -SPACE.md,
+  },
+});
