@@ -17,6 +17,7 @@ const LAYERS = {
     "navigation",
     "components",
     "hooks",
+    "format",
     "stores",
     "billing",
     "sync",
@@ -82,6 +83,15 @@ export default defineConfig(
       {},
       ...typescript.configs.recommended.map(({ rules }) => rules),
       {
+        // React Navigation learns the app's routes by declaration merging.
+        "@typescript-eslint/no-namespace": [
+          "error",
+          { allowDeclarations: true },
+        ],
+        "@typescript-eslint/no-empty-object-type": [
+          "error",
+          { allowInterfaces: "with-single-extends" },
+        ],
         "@typescript-eslint/no-unused-vars": [
           "error",
           { argsIgnorePattern: "^_", ignoreRestSiblings: true },
