@@ -56,7 +56,11 @@ export async function describeApi(): Promise<unknown> {
   });
   await addApi(app, context);
   await app.ready();
-  const document: unknown = JSON.parse(JSON.stringify(app.swagger()));
+  // The generator adds an "Input" twin of each named shape, which no request uses.
+  const document: unknown = JSON.parse(
+    JSON.stringify(app.swagger()),
+    (key, value: unknown) => (key.endsWith("Input") ? undefined : value),
+  );
   await app.close();
   await closeContext(context);
   return document;

@@ -26,5 +26,5 @@ export type Api = FastifyInstance<
 >;
 
 export const idParams = z.object({ id: idSchema });
-export const noContent = z.undefined().describe("Done");
+export const noContent = z.undefined();
 export const refusals = { default: errorSchema };
