@@ -1,5 +1,8 @@
-import { type BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { type ReactElement } from "react";
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from "@react-navigation/bottom-tabs";
+import { type ReactElement, useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "../components/Icon";
 import { Text } from "../components/Text";
@@ -23,8 +26,10 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const colors = useColors();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       role="tablist"
       style={[
         styles.bar,
