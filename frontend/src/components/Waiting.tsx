@@ -1,11 +1,6 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from "react-native-reanimated";
+import { Breathing } from "../platform/Breathing";
 import { useColors } from "../theme/colors";
 import { SPACE } from "../theme/metrics";
 import { Button } from "./Button";
@@ -21,14 +16,11 @@ type Props = { onRetry: () => void; error?: string | null };
 export function Waiting({ onRetry, error }: Props): ReactElement {
   const colors = useColors();
   const [isSlow, setSlow] = useState(false);
-  const opacity = useSharedValue(1);
-  const breathing = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: BREATH_MS }), -1, true));
     const timer = setTimeout(() => setSlow(true), RETRY_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [opacity]);
+  }, []);
 
   return (
     <View style={styles.stack}>
@@ -40,21 +32,25 @@ export function Waiting({ onRetry, error }: Props): ReactElement {
           <Button kind="secondary" label="Retry" onPress={onRetry} />
         </View>
       )}
-      <Animated.View
-        accessible
-        role="progressbar"
-        aria-label="Loading"
-        style={[styles.stack, breathing]}
-      >
-        {ROWS.map((row) => (
-          <Card key={row}>
-            <View style={[styles.longBar, { backgroundColor: colors.track }]} />
-            <View
-              style={[styles.shortBar, { backgroundColor: colors.track }]}
-            />
-          </Card>
-        ))}
-      </Animated.View>
+      <Breathing dimTo={0.5} duration={BREATH_MS}>
+        <View
+          accessible
+          role="progressbar"
+          aria-label="Loading"
+          style={styles.stack}
+        >
+          {ROWS.map((row) => (
+            <Card key={row}>
+              <View
+                style={[styles.longBar, { backgroundColor: colors.track }]}
+              />
+              <View
+                style={[styles.shortBar, { backgroundColor: colors.track }]}
+              />
+            </Card>
+          ))}
+        </View>
+      </Breathing>
     </View>
   );
 }
