@@ -34,7 +34,7 @@ export function Chip({ label, selected, onPress }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: "center" },
+  target: { paddingVertical: 3, justifyContent: "center" },
   pill: {
     alignItems: "center",
     paddingHorizontal: 14,

@@ -3,7 +3,7 @@ import { type Mode } from "@workout-battle/core/rules";
 export const MODE_INFO = {
   max_volume: {
     name: "Max volume",
-    howToWin: "Most weight × reps when time runs out wins.",
+    howToWin: "Most weight × reps, added up, wins.",
     icon: "layers-outline",
   },
   first_to_finish: {

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Section } from "../../../components/Section";
 import { scoreFormatter } from "../../../format/score";
 import { useUser } from "../../../stores/session";
-import { MAX_FONT_SCALE } from "../../../theme/metrics";
+import { useTextScale } from "../../../theme/useTextScale";
 import { FoldToggle } from "./FoldToggle";
 import { LeaderboardRow } from "./LeaderboardRow";
 import { OfflineNote } from "./OfflineNote";
@@ -21,7 +21,7 @@ export function Leaderboard({
   compact = false,
 }: Props): ReactElement {
   const user = useUser();
-  const { fontScale } = useWindowDimensions();
+  const pitch = ROW_PITCH * useTextScale();
   const [isExpanded, setExpanded] = useState(false);
   const [openUserId, setOpenUserId] = useState<string | null>(null);
 
@@ -36,7 +36,6 @@ export function Leaderboard({
           ({ rank }) => rank < COMPACT_ROWS || rank === lastRankShown,
         )
       : leaderboard;
-  const pitch = ROW_PITCH * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   const showScore = scoreFormatter(battle, leaderboard, user.unit);
   const rival = leaderboard.find(({ userId }) => userId === openUserId);
 

@@ -4,20 +4,23 @@ import { Input, type InputProps } from "../../../../components/Input";
 import { useColors } from "../../../../theme/colors";
 import { RADIUS, SPACE } from "../../../../theme/metrics";
 import { TYPE } from "../../../../theme/type";
+import { useTextScale } from "../../../../theme/useTextScale";
 
 type Props = InputProps & {
   suffix: ReactNode;
   isWrong: boolean;
-  share: number;
+  /** The least width at which its longest number fits. */
+  width: number;
 };
 
 export function NumberBox({
   suffix,
   isWrong,
-  share,
+  width,
   ...input
 }: Props): ReactElement {
   const colors = useColors();
+  const textScale = useTextScale();
   const [isFocused, setFocused] = useState(false);
   const restingEdge = isFocused ? colors.text : colors.panel;
   return (
@@ -25,7 +28,8 @@ export function NumberBox({
       style={[
         styles.box,
         {
-          flex: share,
+          flexGrow: width,
+          flexBasis: width * textScale,
           backgroundColor: colors.panel,
           borderColor: isWrong ? colors.danger : restingEdge,
         },
@@ -55,6 +59,7 @@ const styles = StyleSheet.create({
   },
   input: {
     flex: 1,
+    width: 0,
     minHeight: 52,
     paddingLeft: SPACE.md,
     paddingRight: 0,

@@ -97,7 +97,7 @@ export function SetEntryRow({
             placeholder={exercise.load === "added" ? "0" : "–"}
             value={shown.weight}
             isWrong={errors.weight !== undefined}
-            share={3}
+            width={140}
             onChangeText={(text) => type("weight", text)}
             onSubmitEditing={() => repsField.current?.focus()}
             suffix={
@@ -120,7 +120,7 @@ export function SetEntryRow({
           placeholder="–"
           value={shown.reps}
           isWrong={errors.reps !== undefined}
-          share={2.2}
+          width={96}
           onChangeText={(text) => type("reps", text)}
           onSubmitEditing={submit}
           suffix={
@@ -155,7 +155,7 @@ export function SetEntryRow({
 
 const styles = StyleSheet.create({
   block: { gap: SPACE.sm },
-  fields: { flexDirection: "row", gap: SPACE.sm },
+  fields: { flexWrap: "wrap", flexDirection: "row", gap: SPACE.sm },
   suffix: {
     flexDirection: "row",
     alignItems: "center",
