@@ -1,7 +1,13 @@
 import { runScript, runTool } from "./lib/commands";
 import { FRONTEND } from "./lib/paths";
 
-const TYPESCRIPT_PROJECTS = ["core", "backend", "frontend", "."];
+const TYPESCRIPT_PROJECTS = [
+  "core",
+  "backend",
+  "frontend",
+  "frontend/test/screens",
+  ".",
+];
 
 async function checkTypes(): Promise<void> {
   for (const project of TYPESCRIPT_PROJECTS) {

@@ -52,6 +52,18 @@ function shuffled<Item>(items: Item[]): fc.Arbitrary<Item[]> {
   return fc.shuffledSubarray(items, { minLength: items.length });
 }
 
+function withArrivalOrder(
+  lifters: Lifter[],
+): fc.Arbitrary<{ lifters: Lifter[]; arrived: Lifter[] }> {
+  const mixed = lifters.map((lifter) =>
+    shuffled(lifter.sets).map((sets) => ({ ...lifter, sets })),
+  );
+  return fc
+    .tuple(...mixed)
+    .chain(shuffled)
+    .map((arrived) => ({ lifters, arrived }));
+}
+
 function scored({ hundredths, unit, ...set }: TypedSet): ScoredSet {
   return { ...set, weightKg: typedKg((hundredths / 100).toFixed(2), unit) };
 }
@@ -70,15 +82,15 @@ function standings(rules: ScoringRules, lifters: Lifter[]): Standing[] {
 describe.each(MODES)("%s", (mode) => {
   test("in whatever order sets arrive, the standings are a referee's", () => {
     fc.assert(
-      fc.property(rulesOf(mode), fields, fc.gen(), (rules, lifters, pick) => {
-        const arrived = pick(shuffled<Lifter>, lifters).map((lifter) => ({
-          ...lifter,
-          sets: pick(shuffled<TypedSet>, lifter.sets),
-        }));
-        expect(standings(rules, arrived)).toEqual(
-          refereeStandings(rules, lifters),
-        );
-      }),
+      fc.property(
+        rulesOf(mode),
+        fields.chain(withArrivalOrder),
+        (rules, { lifters, arrived }) => {
+          expect(standings(rules, arrived)).toEqual(
+            refereeStandings(rules, lifters),
+          );
+        },
+      ),
       SEEDED,
     );
   });
