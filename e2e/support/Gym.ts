@@ -77,17 +77,30 @@ export class Gym {
   /** Fills in the Sign-in screen that `page` shows. */
   async signIn(page: Page, name: string): Promise<Lifter> {
     await page.getByRole("textbox").fill(name);
+    const api = await this.sessionOf(page, () => page.keyboard.press("Enter"));
+    return { page, api };
+  }
+
+  /** The account that `submit` signs in to. */
+  async sessionOf(page: Page, submit: () => Promise<void>): Promise<Account> {
     const [answer] = await Promise.all([
       page.waitForResponse("**/auth/local"),
-      page.keyboard.press("Enter"),
+      submit(),
     ]);
-    const session = (await answer.json()) as Session;
-    return { page, api: new Account(this.backend.url, session) };
+    return new Account(this.backend.url, (await answer.json()) as Session);
   }
 
   /** A user without a phone. */
   register(name: string): Promise<Account> {
     return Account.register(this.backend.url, name);
+  }
+
+  registerRivals(count: number): Promise<Account[]> {
+    return Promise.all(
+      Array.from({ length: count }, (_, index) =>
+        this.register(`Rival ${index + 1}`),
+      ),
+    );
   }
 
   /** A connection that a test can spoil: give its `url` to a phone as `baseURL`. */
