@@ -59,7 +59,8 @@ const ITERATOR_HELPER =
 
 const NODE = { regex: "^node:", message: "This code runs on phones too." };
 const REACT = {
-  regex: "^(react|expo|zustand)($|[-/])",
+  // zustand/vanilla is the store without React.
+  regex: "^(?!zustand/vanilla$)(react|expo|zustand)($|[-/])",
   message: "This layer is plain TypeScript; pass in what it needs.",
 };
 
