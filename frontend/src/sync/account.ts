@@ -32,6 +32,7 @@ interface Options {
   user(): User | null;
   setUser(user: User): void;
   onSessionEnded(token: string): void;
+  onServerReached(): void;
 }
 
 /**
@@ -59,8 +60,6 @@ export class Account {
     const userId = session.user.id;
     const storage = folder(device.storage, `user/${userId}/`);
     const flush = (): void => void this.sender.flush();
-    const refreshBattle = (id: string): Promise<void> =>
-      this.watcher.refresh(id);
 
     this.storage = storage;
     this.api = createApi({
@@ -91,7 +90,7 @@ export class Account {
       tellUser,
       onSaved: (set) => habits.noteSaved(set),
       onDeleted: (entry) => habits.noteDeleted(entry),
-      onRefused: (id) => void refreshBattle(id),
+      onRefused: (id) => void this.watcher.refresh(id),
     });
     const reporter = new FinishReporter({
       userId,
@@ -99,7 +98,6 @@ export class Account {
       queue,
       cache,
       clock,
-      refreshBattle,
       listed: () => this.list.battles,
     });
 
@@ -152,9 +150,7 @@ export class Account {
   /** The network may be back, or the app in front again. */
   wake(): void {
     void this.sender.flush();
-    void this.list.refresh();
-    void this.profile.refresh();
-    void this.habits.refresh();
+    void this.catchUp();
     this.watcher.wake();
   }
 
@@ -193,15 +189,29 @@ export class Account {
     return empty(this.storage);
   }
 
+  /**
+   * The list goes first and alone. A browser has six connections to a server,
+   * and on a dead link more would keep the app's own files from loading.
+   */
+  private async catchUp(): Promise<void> {
+    await this.list.refresh();
+    if (this.list.store.getState().error) return;
+    void this.profile.refresh();
+    void this.habits.refresh();
+    this.options.onServerReached();
+  }
+
   private sendUnsent(): void {
     void this.sender.flush();
     if (this.profile.unsentUnit) void this.profile.refresh();
   }
 
   private poll(): void {
-    const { error } = this.list.store.getState();
-    if (error || this.list.battles.some(({ final }) => !final))
+    if (this.list.store.getState().error) {
+      void this.catchUp();
+    } else if (this.list.battles.some(({ final }) => !final)) {
       void this.list.refresh();
+    }
   }
 
   private onBattleChanged(

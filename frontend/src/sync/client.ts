@@ -71,16 +71,11 @@ export class Client {
       this.clock.restore(),
     ]);
     this.store.setState({ config, rememberedName });
-    if (!session) return;
-    await this.open(session);
-    this.checkServer();
+    if (session) await this.open(session);
   }
 
   wake(): void {
-    const { account } = this.store.getState();
-    if (!account) return;
-    account.wake();
-    this.checkServer();
+    this.store.getState().account?.wake();
   }
 
   async loadConfig(): Promise<void> {
@@ -172,6 +167,7 @@ export class Client {
       user: () => this.store.getState().user,
       setUser: (user) => this.setUser(user),
       onSessionEnded: (token) => this.onSessionEnded(token),
+      onServerReached: () => this.checkServer(),
     });
     await account.restore();
     this.close();

@@ -23,7 +23,8 @@ export function createClock(device: Pick<Device, "now" | "storage">): Clock {
         // fits stays, so a slow answer never spoils a good measurement.
         const least = serverTime - device.now();
         const most = serverTime - sentAt;
-        if (offsetMs >= least && offsetMs <= most) return;
+        const wasSetBack = least > most;
+        if (wasSetBack || (offsetMs >= least && offsetMs <= most)) return;
         offsetMs = Math.round((least + most) / 2);
         void stored.write({ offsetMs });
       };

@@ -16,7 +16,6 @@ interface Options {
   cache: BattleCache;
   clock: Clock;
   listed(): BattleSummary[];
-  refreshBattle(battleId: string): Promise<void>;
 }
 
 /** Tells the server when an ended battle has nothing more coming from this device. */
@@ -27,35 +26,30 @@ export class FinishReporter {
   async reportDue(): Promise<number> {
     const { queue, clock } = this.options;
     let waitMs = Infinity;
-    for (const { id, endAt } of this.unreported()) {
+    for (const battle of this.unreported()) {
       // Until our own clock is past the end, a tap still makes a set that counts.
-      const dueInMs = Date.parse(endAt) + LAST_TAP_GRACE_MS - clock.now();
+      const dueInMs =
+        Date.parse(battle.endAt) + LAST_TAP_GRACE_MS - clock.now();
       if (dueInMs > 0) {
         waitMs = Math.min(waitMs, dueInMs);
         continue;
       }
       await queue.reload();
-      if (countUnsent(queue.entries, id) > 0) continue;
-      waitMs = Math.min(waitMs, await this.report(id));
+      if (countUnsent(queue.entries, battle.id) > 0) continue;
+      waitMs = Math.min(waitMs, await this.report(battle));
     }
     return waitMs;
   }
 
-  private async report(battleId: string): Promise<number> {
-    const { api, cache, refreshBattle } = this.options;
-    const isKnownFinished = (): boolean =>
-      this.unreported().some(
-        ({ id, state }) => id === battleId && state === "finished",
-      );
-    if (!isKnownFinished()) {
-      // Only the clock says so. The fetch measures it again, and the next pass judges by that.
-      await cache.takeDetail(await api.get(battleId));
-      return LAST_TAP_GRACE_MS;
-    }
+  private async report({ id, state }: Battle): Promise<number> {
+    const { api, cache } = this.options;
     try {
-      const hasSets = cache.get(battleId) !== undefined;
-      await cache.takeStandings(await api.reportSynced(battleId));
-      if (!hasSets) await refreshBattle(battleId);
+      // Where only the device's clock says that it ended, the fetch checks that clock too.
+      if (state !== "finished" || !cache.get(id)) {
+        await cache.takeDetail(await api.get(id));
+        return LAST_TAP_GRACE_MS;
+      }
+      await cache.takeStandings(await api.reportSynced(id));
     } catch (error) {
       if (!isRefusal(error)) throw error;
     }

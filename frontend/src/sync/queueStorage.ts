@@ -32,6 +32,7 @@ export class QueueStorage {
   readonly store: StoreApi<QueueState> = createStore(() => EMPTY_QUEUE);
   private readonly stored = new Map<string, QueueEntry>();
   private readonly beingWritten = new Map<string, QueueEntry>();
+  private readonly beingRemoved = new Set<string>();
   private lastTurn: Promise<unknown> = Promise.resolve();
   private undoTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -45,8 +46,10 @@ export class QueueStorage {
     return this.store.getState().entries;
   }
 
+  /** False while it is being written, which may fail, or removed, as by an undo. */
   isStored(entry: QueueEntry): boolean {
-    return this.stored.has(keyOf(entry));
+    const key = keyOf(entry);
+    return this.stored.has(key) && !this.beingRemoved.has(key);
   }
 
   find<Kind extends QueueEntry["kind"]>(
@@ -76,10 +79,16 @@ export class QueueStorage {
   }
 
   remove(entry: QueueEntry): Promise<void> {
+    const key = keyOf(entry);
+    this.beingRemoved.add(key);
     return this.inTurn(async () => {
-      await this.options.storage.removeItem(keyOf(entry));
-      this.stored.delete(keyOf(entry));
-      this.publish();
+      try {
+        await this.options.storage.removeItem(key);
+        this.stored.delete(key);
+      } finally {
+        this.beingRemoved.delete(key);
+        this.publish();
+      }
     });
   }
 
