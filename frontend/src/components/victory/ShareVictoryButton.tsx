@@ -62,7 +62,12 @@ export function ShareVictoryButton({
       />
       {isSharing && (
         <View aria-hidden style={styles.offstage}>
-          <View ref={card} collapsable={false} onLayout={() => share.run()}>
+          <View
+            testID="victory-card"
+            ref={card}
+            collapsable={false}
+            onLayout={() => share.run()}
+          >
             <VictoryCard
               battle={battle}
               leaderboard={leaderboard}

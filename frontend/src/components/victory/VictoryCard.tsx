@@ -35,8 +35,6 @@ export function VictoryCard({
   const scale = width / DESIGN_WIDTH;
   const hasWon = battle.winnerId === participant.userId;
   const accent = hasWon ? DARK.gold : DARK.text;
-  const isCancelled = battle.state === "cancelled";
-  const outcome = isCancelled ? "Battle cancelled" : "Battle result";
   const score = scoreFormatter(battle, leaderboard, unit)(participant);
 
   function line(
@@ -79,14 +77,14 @@ export function VictoryCard({
     >
       <View style={group}>
         {line(
-          hasWon ? "Winner" : outcome,
+          hasWon ? "Winner" : "Battle result",
           TYPE.label,
           13,
           hasWon ? accent : DARK.muted,
         )}
         {line(battle.name, TYPE.serifTitle, 24)}
         {line(
-          `${MODE_INFO[battle.mode].name} · ${showDate(isCancelled ? battle.startAt : battle.endAt)}`,
+          `${MODE_INFO[battle.mode].name} · ${showDate(battle.endAt)}`,
           TYPE.compact,
           14,
           DARK.muted,

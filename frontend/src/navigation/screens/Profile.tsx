@@ -10,6 +10,9 @@ import { NameForm } from "./profile/NameForm";
 import { PlanStatus } from "./profile/PlanStatus";
 import { UnitChoice } from "./profile/UnitChoice";
 
+/** The most characters that fit one line of large type on a small phone. */
+const SHORT_NAME = 10;
+
 export function Profile(): ReactElement {
   const { displayName } = useUser();
   return (
@@ -18,7 +21,10 @@ export function Profile(): ReactElement {
         <Avatar name={displayName} size={64} />
         <View style={styles.words}>
           <Text variant="label">Profile</Text>
-          <Text role="heading" variant="figure">
+          <Text
+            role="heading"
+            variant={displayName.length > SHORT_NAME ? "heading" : "figure"}
+          >
             {displayName}
           </Text>
         </View>

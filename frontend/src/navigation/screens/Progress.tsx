@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
@@ -14,7 +14,7 @@ const NONE_SELECTED: string[] = [];
 
 export function Progress(): ReactElement {
   const lastSets = useHabits((habits) => habits.lastSets);
-  const loggedIds = Object.keys(lastSets);
+  const loggedIds = useMemo(() => Object.keys(lastSets), [lastSets]);
   const [pickedId, setPickedId] = useState<string>();
   const [isPicking, setPicking] = useState(false);
   const exerciseId = pickedId ?? loggedIds[0];

@@ -18,7 +18,7 @@ export function UnitChoice(): ReactElement {
               key={unit}
               label={unit}
               selected={unit === user.unit}
-              onPress={() => void chooseUnit(unit)}
+              onPress={() => chooseUnit(unit)}
             />
           ))}
         </ChipRow>
