@@ -1,8 +1,9 @@
 import { type Exercise } from "@workout-battle/core";
 import { memo, type ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useColors } from "../../theme/colors";
-import { MAX_FONT_SCALE, RADIUS, SPACE, TARGET } from "../../theme/metrics";
+import { RADIUS, SPACE, TARGET } from "../../theme/metrics";
+import { useTextScale } from "../../theme/useTextScale";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
@@ -10,7 +11,7 @@ import { CategoryBadge } from "./CategoryBadge";
 import { labelOf } from "./labels";
 import { TutorialLink } from "./TutorialLink";
 
-const TUTORIAL_WIDTH = 72;
+const TUTORIAL_WIDTH = 76;
 
 type Props = {
   exercise: Exercise;
@@ -27,9 +28,8 @@ export const ExerciseCard = memo(function ExerciseCard({
   onInspect,
 }: Props): ReactElement {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
-  const linksWidth =
-    TARGET + TUTORIAL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+
+  const linksWidth = TARGET + TUTORIAL_WIDTH * useTextScale();
   return (
     <View style={styles.slot}>
       <Touchable

@@ -10,7 +10,8 @@ import {
   useMemo,
   useState,
 } from "react";
-import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useVisibleHeight } from "../../hooks/useVisibleHeight";
 import { SPACE } from "../../theme/metrics";
 import { Button } from "../Button";
 import { ExerciseList } from "./ExerciseList";
@@ -21,6 +22,8 @@ import { browsingRows } from "./pickerRows";
 import { SearchField } from "./SearchField";
 
 const MIN_HEIGHT_FOR_HEADER = 640;
+/** Below this, a small phone's keyboard leaves room for the filters or a result, not both. */
+const MIN_HEIGHT_FOR_FILTERS = 360;
 
 type Props = {
   selectedIds: readonly string[];
@@ -40,7 +43,7 @@ export function ExercisePicker({
   firstLabel,
   header,
 }: Props): ReactElement {
-  const { height } = useWindowDimensions();
+  const height = useVisibleHeight();
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState<ExerciseFilter>({});
   const [hasSearched, setHasSearched] = useState(false);
@@ -69,7 +72,9 @@ export function ExercisePicker({
           onChange={setQuery}
           onFocus={() => setHasSearched(true)}
         />
-        <FilterBar filter={filter} onChange={setFilter} />
+        {height >= MIN_HEIGHT_FOR_FILTERS && (
+          <FilterBar filter={filter} onChange={setFilter} />
+        )}
       </View>
       <ExerciseList
         rows={rows}

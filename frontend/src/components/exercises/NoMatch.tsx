@@ -1,5 +1,6 @@
 import { type ExerciseFilter, findExercises } from "@workout-battle/core";
 import { type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { Button } from "../Button";
 import { EmptyState } from "../EmptyState";
 import { labelOf } from "./labels";
@@ -58,6 +59,7 @@ export function NoMatch({
         <Button
           key={way.label}
           kind="secondary"
+          style={styles.button}
           label={way.label}
           onPress={() => onChangeFilter(way.filter)}
         />
@@ -65,3 +67,5 @@ export function NoMatch({
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({ button: { alignSelf: "stretch" } });

@@ -58,7 +58,7 @@ export function BasicsStep({
       <TextField
         ref={nameField}
         label="Battle name"
-        placeholder="Friday push day"
+        placeholder="e.g. Friday push day"
         returnKeyType="done"
         value={draft.name}
         error={errors.name}

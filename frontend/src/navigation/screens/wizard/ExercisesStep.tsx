@@ -7,13 +7,16 @@ import { ExercisePicker } from "../../../components/exercises/ExercisePicker";
 import { FieldError } from "../../../components/FieldError";
 import { Heading } from "../../../components/Heading";
 import { Text } from "../../../components/Text";
+import { useVisibleHeight } from "../../../hooks/useVisibleHeight";
 import { lightHaptic } from "../../../platform/haptics";
 import { useHabits } from "../../../stores/habits";
-import { SPACE } from "../../../theme/metrics";
+import { SPACE, TARGET } from "../../../theme/metrics";
 import { PickTray } from "./PickTray";
 import { StepFrame, type StepProps } from "./StepFrame";
 import { ZeroScoreNotice } from "./ZeroScoreNotice";
 
+/** With less height, as above a keyboard, the footer is one row so that results stay in view. */
+const ROOMY_HEIGHT = 540;
 const MAX_PICKS = LIMITS.exercises.max;
 const TOO_MANY = `A battle holds ${MAX_PICKS} exercises. Remove one to add another.`;
 
@@ -26,6 +29,7 @@ export function ExercisesStep({
 }: StepProps): ReactElement {
   const recentPicks = useHabits((habits) => habits.recentPicks);
   const [isOverLimit, setOverLimit] = useState(false);
+  const isCramped = useVisibleHeight() < ROOMY_HEIGHT;
   const { exerciseIds } = draft;
 
   function toggle({ id }: Exercise): void {
@@ -38,6 +42,14 @@ export function ExercisesStep({
     onChange({ exerciseIds: toggled });
   }
 
+  const tray = exerciseIds.length > 0 && (
+    <PickTray
+      inline={isCramped}
+      picks={exerciseIds.map(describeExercise)}
+      onRemove={toggle}
+    />
+  );
+
   return (
     <StepFrame
       step="Exercises"
@@ -45,22 +57,20 @@ export function ExercisesStep({
       onBack={onBack}
       footer={
         <>
-          <ZeroScoreNotice draft={draft} onChange={onChange} />
-          {exerciseIds.length > 0 && (
-            <PickTray
-              picks={exerciseIds.map(describeExercise)}
-              onRemove={toggle}
-            />
-          )}
+          {!isCramped && <ZeroScoreNotice draft={draft} onChange={onChange} />}
+          <FieldError message={isOverLimit ? TOO_MANY : errors.exercises} />
+          {!isCramped && tray}
           <View style={styles.bar}>
-            <View style={styles.tally}>
-              <Text
-                variant="stat"
-                aria-live="polite"
-              >{`${exerciseIds.length} of ${MAX_PICKS}`}</Text>
-              <FieldError message={isOverLimit ? TOO_MANY : errors.exercises} />
-            </View>
-            <Button label="Next" onPress={onNext} style={styles.next} />
+            <Text
+              variant={isCramped ? "compact" : "stat"}
+              aria-live="polite"
+            >{`${exerciseIds.length} of ${MAX_PICKS}`}</Text>
+            {isCramped && tray}
+            <Button
+              label="Next"
+              onPress={onNext}
+              style={isCramped ? styles.narrowNext : styles.next}
+            />
           </View>
         </>
       }
@@ -80,9 +90,9 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACE.md,
-    paddingLeft: SPACE.sm,
+    justifyContent: "space-between",
+    gap: SPACE.sm,
   },
-  tally: { flex: 1 },
-  next: { width: "40%" },
+  next: { width: "50%" },
+  narrowNext: { minHeight: TARGET, paddingHorizontal: SPACE.lg },
 });

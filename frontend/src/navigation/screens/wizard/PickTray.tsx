@@ -6,10 +6,12 @@ import { SPACE } from "../../../theme/metrics";
 
 type Props = {
   picks: readonly Exercise[];
+  /** Shares a row, rather than having its own. */
+  inline: boolean;
   onRemove: (exercise: Exercise) => void;
 };
 
-export function PickTray({ picks, onRemove }: Props): ReactElement {
+export function PickTray({ picks, onRemove, inline }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const lastWidth = useRef(0);
 
@@ -25,8 +27,8 @@ export function PickTray({ picks, onRemove }: Props): ReactElement {
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       onContentSizeChange={revealNewPick}
-      style={styles.tray}
-      contentContainerStyle={styles.picks}
+      style={inline ? styles.inline : styles.row}
+      contentContainerStyle={[styles.picks, !inline && styles.rowMargins]}
     >
       {picks.map((pick) => (
         <Pill
@@ -44,6 +46,12 @@ export function PickTray({ picks, onRemove }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   // Runs to the screen's edges, past the footer's margins.
-  tray: { flexGrow: 0, marginHorizontal: -SPACE.md, marginBottom: -SPACE.xs },
-  picks: { gap: SPACE.sm, paddingHorizontal: SPACE.side },
+  row: {
+    flexGrow: 0,
+    marginHorizontal: -SPACE.side,
+    marginVertical: -SPACE.xs,
+  },
+  rowMargins: { paddingHorizontal: SPACE.side },
+  inline: { flex: 1 },
+  picks: { gap: SPACE.sm },
 });

@@ -19,6 +19,7 @@ import { Stats } from "../../../components/Stats";
 import { Text } from "../../../components/Text";
 import { MODE_INFO } from "../../../format/modes";
 import { count } from "../../../format/plural";
+import { showTarget } from "../../../format/score";
 import { showDuration, showMoment } from "../../../format/time";
 import { serverNow } from "../../../stores/clock";
 import { useUser } from "../../../stores/session";
@@ -103,9 +104,7 @@ export function ReviewStep({
                 </Text>
                 <CategoryBadge category={exercise.category} />
               </View>
-              {target && (
-                <Text>{`${count(target.sets, "set")} of at least ${count(target.minReps, "rep")}`}</Text>
-              )}
+              {target && <Text>{showTarget(target)}</Text>}
               <Text variant="caption" tone="muted">
                 {weightRuleOf(exercise)}
               </Text>

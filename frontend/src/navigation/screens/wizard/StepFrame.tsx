@@ -21,15 +21,16 @@ type Props = Omit<ComponentProps<typeof Screen>, "headerAccessory"> & {
   step: Step;
 };
 
-export function StepFrame({ step, ...screen }: Props): ReactElement {
+export function StepFrame({ step, footer, ...screen }: Props): ReactElement {
   const colors = useColors();
   const position = STEPS.indexOf(step);
   return (
     <Screen
       {...screen}
+      footer={<View style={styles.footer}>{footer}</View>}
       headerAccessory={
         <View style={styles.progress}>
-          <Text variant="label" aria-live="polite" numberOfLines={1}>
+          <Text variant="label" aria-live="polite">
             {`Step ${position + 1} of ${STEPS.length} · ${step}`}
           </Text>
           <View style={styles.track}>
@@ -53,6 +54,8 @@ export function StepFrame({ step, ...screen }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Lines the buttons up with the content above.
+  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.sm, paddingTop: SPACE.xs },
   progress: { gap: SPACE.sm, paddingRight: SPACE.xs },
   track: { flexDirection: "row", gap: SPACE.xs },
   segment: { flex: 1, height: 4, borderRadius: RADIUS.pill },

@@ -8,8 +8,7 @@ import { Text } from "../../../components/Text";
 import { useColors } from "../../../theme/colors";
 import { RADIUS, SPACE } from "../../../theme/metrics";
 import { TYPE } from "../../../theme/type";
-
-const ANY_AMOUNT = { min: 0, max: Infinity };
+import { ANY_AMOUNT } from "./readDraft";
 
 type Props = {
   label: string;

@@ -13,6 +13,7 @@ import { SPACE } from "../../../theme/metrics";
 import { type TypedTarget, typedTargetOf } from "./draft";
 import { StepFrame, type StepProps } from "./StepFrame";
 import { Stepper } from "./Stepper";
+import { ZeroScoreNotice } from "./ZeroScoreNotice";
 
 export function TargetsStep({
   draft,
@@ -39,6 +40,7 @@ export function TargetsStep({
       onBack={onBack}
       footer={
         <>
+          <ZeroScoreNotice draft={draft} onChange={onChange} />
           <FieldError
             message={
               firstInvalidId &&

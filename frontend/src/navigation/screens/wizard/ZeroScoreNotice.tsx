@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: "row",
     alignItems: "center",
-    marginHorizontal: SPACE.sm,
+
     borderRadius: RADIUS.row,
   },
   warning: { flex: 1, paddingLeft: SPACE.md, paddingVertical: SPACE.sm },

@@ -17,7 +17,7 @@ export type Step = (typeof STEPS)[number];
 
 export const MINUTES_IN = { days: 24 * 60, hours: 60, minutes: 1 } as const;
 export const DURATION_PARTS = ["days", "hours", "minutes"] as const;
-const ANY_AMOUNT = { min: 0, max: Infinity };
+export const ANY_AMOUNT = { min: 0, max: Infinity };
 
 export interface DraftErrors {
   name?: string;

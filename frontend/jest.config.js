@@ -1,0 +1,44 @@
+const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+
+/** Packages that ship only ES modules, beyond those that jest-expo compiles. */
+const ALSO_COMPILED = ["@shopify/flash-list", "uuid"];
+
+function projectFor(platform) {
+  const { transform, watchPlugins, setupFiles, ...preset } = require(
+    `jest-expo/${platform}/jest-preset`,
+  );
+  const SCRIPTS = "\\.[jt]sx?$";
+  const [babel, babelOptions] = transform[SCRIPTS];
+  return {
+    ...preset,
+    testMatch: ["<rootDir>/test/screens/*.test.ts?(x)"],
+    resolver: "react-native-worklets/jest/resolver",
+    transform: {
+      ...transform,
+      [SCRIPTS]: [babel, { ...babelOptions, plugins: ["dynamic-import-node"] }],
+    },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", `(?!(${ALSO_COMPILED.join("|")}|`),
+    ),
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // Its own mocks replace modules under src/.
+      "^react-native-gesture-handler$": "react-native-gesture-handler/src",
+    },
+    setupFiles: [...setupFiles, "react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: [
+      "<rootDir>/test/screens/support/nativeModules.ts",
+      "<rootDir>/test/screens/support/network.ts",
+    ],
+    fakeTimers: {
+      enableGlobally: true,
+      doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
+    },
+  };
+}
+
+module.exports = {
+  projects: ["ios", "android"].map(projectFor),
+  // The first test of a file compiles React Native.
+  testTimeout: 180_000,
+};

@@ -1,0 +1,155 @@
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { type NewBattle } from "@workout-battle/core/rules";
+import * as Haptics from "expo-haptics";
+import { State } from "react-native-gesture-handler";
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from "react-native-gesture-handler/src/jestUtils";
+import { FakeServer } from "./support/FakeServer";
+import { FakeSocket } from "./support/FakeSocket";
+import { expectText, openBattle, pass, tap, type } from "./support/phone";
+
+const UNDO_WINDOW_MS = 5000;
+
+async function openLive(change?: Partial<NewBattle>): Promise<FakeServer> {
+  const server = new FakeServer();
+  server.hostLiveBattle(change);
+  await openBattle(server);
+  return server;
+}
+
+async function logSet(weight: string, reps: string): Promise<void> {
+  await type("Weight in kg", weight);
+  await type("Reps", reps);
+  await tap("Add set");
+}
+
+/** The leaderboard's rows as "rank name score", best first. */
+function leaderboard(): string[] {
+  const board = within(screen.getByLabelText("Leaderboard"));
+  return board.getAllByRole("button").map((row) =>
+    within(row)
+      .getAllByText(/\w/)
+      .map(({ children }) => children.join(""))
+      .join(" "),
+  );
+}
+
+async function swipeLeft(): Promise<void> {
+  act(() =>
+    fireGestureHandler(getByGestureTestId("swipe-to-delete"), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE, translationX: -40 },
+      { state: State.END, translationX: -160 },
+    ]),
+  );
+  await pass(50);
+}
+
+test("sets are typed on number pads, add up, and each gives a light haptic", async () => {
+  await openLive();
+  expect(screen.getByLabelText("Weight in kg")).toHaveProp(
+    "inputMode",
+    "decimal",
+  );
+  expect(screen.getByLabelText("Reps")).toHaveProp("inputMode", "numeric");
+
+  await logSet("100", "5");
+  await type("Weight in kg", "80");
+  await type("Reps", "10");
+  fireEvent(screen.getByLabelText("Reps"), "submitEditing");
+  await pass(100);
+
+  expect(leaderboard()).toEqual(["1 Ann 1300 kg"]);
+  expect(jest.mocked(Haptics.impactAsync).mock.calls).toEqual([
+    ["light"],
+    ["light"],
+  ]);
+});
+
+test("0 reps or 600 kg is refused beside the field", async () => {
+  const server = await openLive();
+  await logSet("600", "0");
+  await expectText("Weight must be from 0 to 500 kg.");
+  await expectText("Reps must be a whole number from 1 to 200.");
+  expect(server.battle.sets).toEqual([]);
+});
+
+test("the socket carries the session, and its events move the leaderboard and end the battle", async () => {
+  const { battle, user } = await openLive();
+  expect(FakeSocket.open).toMatchObject([
+    {
+      url: expect.stringContaining(`/ws?battleId=${battle.battle.id}`),
+      options: { headers: { Authorization: `Bearer token-of-${user.id}` } },
+    },
+  ]);
+
+  await act(async () =>
+    battle.log(battle.join("Bo"), {
+      exerciseId: "bench_press",
+      weightKg: 50,
+      reps: 10,
+    }),
+  );
+  expect(leaderboard()).toEqual(["1 Bo 500 kg", "2 Ann 0 kg"]);
+
+  await logSet("100", "4");
+  expect(Haptics.notificationAsync).not.toHaveBeenCalled();
+  await logSet("100", "2");
+  expect(leaderboard()).toEqual(["1 Ann 600 kg", "2 Bo 500 kg"]);
+  expect(jest.mocked(Haptics.notificationAsync).mock.calls).toEqual([
+    ["success"],
+  ]);
+
+  await act(async () => battle.finish());
+  await expectText("Ann wins");
+});
+
+test("a swipe deletes after five seconds, unless Undo is tapped", async () => {
+  await openLive();
+  await logSet("80", "10");
+
+  await swipeLeft();
+  await tap("Undo");
+  await pass(2 * UNDO_WINDOW_MS);
+  expect(leaderboard()).toEqual(["1 Ann 800 kg"]);
+
+  await swipeLeft();
+  await pass(UNDO_WINDOW_MS - 1000);
+  expect(leaderboard()[0]).toMatch(/^1 Ann 800 kg/);
+  await pass(2000);
+  expect(leaderboard()).toEqual(["1 Ann 0 kg"]);
+});
+
+test("a set logged without signal is pending until the signal returns", async () => {
+  const server = await openLive();
+  server.isReachable = false;
+  await act(async () => FakeSocket.drop());
+  await logSet("100", "5");
+  await expectText(/^Offline – last updated .*\d\d:\d\d$/);
+  await expectText("pending");
+
+  server.isReachable = true;
+  await pass(20_000);
+  expect(leaderboard()).toEqual(["1 Ann 500 kg"]);
+  expect(screen.queryByText("pending")).toBeNull();
+});
+
+test("First to finish says when a set is short of the target", async () => {
+  await openLive({
+    mode: "first_to_finish",
+    targets: { bench_press: { sets: 3, minReps: 5 } },
+  });
+  await logSet("60", "4");
+  await expectText("Didn't count: under 5 reps");
+  await logSet("60", "5");
+  expect(leaderboard()).toEqual(["1 Ann 1 of 3 sets"]);
+});
+
+test("an exercise from a newer library can still be logged", async () => {
+  await openLive({ exerciseIds: ["moon_press"] });
+  await expectText("Moon press");
+  await logSet("20", "5");
+  expect(leaderboard()).toEqual(["1 Ann 100 kg"]);
+});

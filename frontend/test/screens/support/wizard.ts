@@ -1,0 +1,28 @@
+import { type FakeServer } from "./FakeServer";
+import { openApp, tap, type } from "./phone";
+
+export async function openWizard(server?: FakeServer): Promise<FakeServer> {
+  const opened = await openApp(server);
+  await tap("New battle");
+  return opened;
+}
+
+export async function openPicker(server?: FakeServer): Promise<FakeServer> {
+  const opened = await openWizard(server);
+  await type("Battle name", "Push day");
+  await tap("Next");
+  return opened;
+}
+
+export async function pick(name: string): Promise<void> {
+  await type("Search exercises", name);
+  await tap(name, "checkbox");
+}
+
+export async function openReview(server?: FakeServer): Promise<FakeServer> {
+  const opened = await openPicker(server);
+  await pick("Bench press");
+  await tap("Next");
+  await tap("Next");
+  return opened;
+}
