@@ -28,7 +28,9 @@ export function Battles(): ReactElement {
   const refresh = useCallback(() => void refreshBattleList(), []);
   useFocusEffect(refresh);
 
-  const active = battles?.filter(({ state }) => isOpen(state)) ?? [];
+  const active = ["live", "lobby"].flatMap(
+    (wanted) => battles?.filter(({ state }) => state === wanted) ?? [],
+  );
   const ended = battles?.filter(({ state }) => !isOpen(state)) ?? [];
 
   function startNewBattle(): void {
