@@ -2,13 +2,14 @@ import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Avatar } from "../../components/Avatar";
 import { Screen } from "../../components/Screen";
+import { Section } from "../../components/Section";
 import { Text } from "../../components/Text";
+import { UnitChips } from "../../components/UnitChips";
 import { useUser } from "../../stores/session";
 import { SPACE } from "../../theme/metrics";
 import { AccountActions } from "./profile/AccountActions";
 import { NameForm } from "./profile/NameForm";
 import { PlanStatus } from "./profile/PlanStatus";
-import { UnitChoice } from "./profile/UnitChoice";
 
 /** The most characters that fit one line of large type on a small phone. */
 const SHORT_NAME = 10;
@@ -30,7 +31,9 @@ export function Profile(): ReactElement {
         </View>
       </View>
       <NameForm key={displayName} savedName={displayName} />
-      <UnitChoice />
+      <Section label="Unit">
+        <UnitChips />
+      </Section>
       <PlanStatus />
       <AccountActions />
     </Screen>
