@@ -6,11 +6,11 @@ const REQUIRE_SHIM = `import { createRequire as createBundleRequire } from "node
 const require = createBundleRequire(import.meta.url);`;
 
 /** One file that holds every dependency but the native SQLite driver. */
-export async function buildServer(): Promise<void> {
+export async function buildServer(outfile = SERVER_FILE): Promise<void> {
   await build({
     absWorkingDir: ROOT,
     entryPoints: ["backend/src/main.ts"],
-    outfile: SERVER_FILE,
+    outfile,
     bundle: true,
     platform: "node",
     format: "esm",
