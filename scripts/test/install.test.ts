@@ -22,6 +22,9 @@ const USER_ENV: NodeJS.ProcessEnv = {
         ),
     ),
   ),
+  // Where SQLite has to be compiled, optimising it takes most of the time.
+  CFLAGS: "-O0",
+  CXXFLAGS: "-O0",
   PATH: process.env.PATH?.split(":")
     .filter((folder) => !folder.startsWith(ROOT))
     .join(":"),
