@@ -6,12 +6,11 @@ const NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 /** The browser to drive: `CHROMIUM_PATH`, or else the first one on `PATH`. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = "" } = process.env;
-  const candidates = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
-    : NAMES.flatMap((name) =>
-        PATH.split(delimiter).map((folder) => join(folder, name)),
-      );
+  const chosen = process.env.CHROMIUM_PATH;
+  const folders = (process.env.PATH ?? "").split(delimiter);
+  const candidates = chosen
+    ? [chosen]
+    : NAMES.flatMap((name) => folders.map((folder) => join(folder, name)));
   const found = candidates.find((path) => existsSync(path));
   if (found) return found;
   throw new Error(
