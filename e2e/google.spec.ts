@@ -7,7 +7,7 @@ import { expect, test as base } from "./support/test";
 const CLIENT_ID = "web-client";
 
 const test = base.extend<{ provider: OAuth2Server }>({
-  provider: async ({}, provide) => {
+  provider: async ({ playwright: _playwright }, provide) => {
     const provider = new OAuth2Server();
     await provider.issuer.keys.generate("RS256");
     await provider.start(0, "127.0.0.1");

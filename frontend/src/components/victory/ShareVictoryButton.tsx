@@ -15,6 +15,11 @@ import { VictoryCard } from "./VictoryCard";
 
 const IMAGE_WIDTH_PX = 1080;
 
+/** A multiple of 9, so that both sides are whole points and the picture gets no pale edge. */
+function cardWidth(): number {
+  return 9 * Math.round(IMAGE_WIDTH_PX / PixelRatio.get() / 9);
+}
+
 const loadSharing = () => import("../../platform/shareImage");
 
 type Props = {
@@ -73,7 +78,7 @@ export function ShareVictoryButton({
               leaderboard={leaderboard}
               participant={participant}
               unit={unit}
-              width={IMAGE_WIDTH_PX / PixelRatio.get()}
+              width={cardWidth()}
             />
           </View>
         </View>

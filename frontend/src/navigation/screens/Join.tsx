@@ -3,8 +3,8 @@ import {
   StackActions,
   useNavigation,
 } from "@react-navigation/native";
-import { codeSchema, CODE_LENGTH } from "@workout-battle/core/rules";
-import { type ReactElement, useEffect, useEffectEvent } from "react";
+import { codeSchema, CODE_LENGTH, tidyCode } from "@workout-battle/core/rules";
+import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { Heading } from "../../components/Heading";
@@ -28,12 +28,16 @@ export function Join({ route }: Props): ReactElement {
 function JoinForm({ invitedCode }: { invitedCode?: string }): ReactElement {
   const navigation = useNavigation();
   const goBack = useGoBack();
+  const [triedCode, setTriedCode] = useState<string>();
   const join = useAction(async (code: string) => {
+    setTriedCode(code);
     const battleId = await joinBattle(code);
     if (navigation.isFocused())
       navigation.dispatch(StackActions.replace("Battle", { battleId }));
   });
   const { field, submit } = useCheckedField(codeSchema, join.run, invitedCode);
+
+  const refusal = tidyCode(field.value) === triedCode ? join.error : null;
 
   const followInvite = useEffectEvent(submit);
   useEffect(() => {
@@ -55,7 +59,7 @@ function JoinForm({ invitedCode }: { invitedCode?: string }): ReactElement {
         <TextField
           {...field}
           label="Invite code"
-          error={field.error ?? join.error}
+          error={field.error ?? refusal}
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}

@@ -1,9 +1,6 @@
 import { type ProductId } from "@workout-battle/core/rules";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { billing } from "../../billing";
-import { RestoreButton } from "../../billing/RestoreButton";
-import { TestCheckoutSheet } from "../../billing/TestCheckoutSheet";
 import { Badge } from "../../components/Badge";
 import { Button } from "../../components/Button";
 import { FieldError } from "../../components/FieldError";
@@ -15,9 +12,12 @@ import { Waiting } from "../../components/Waiting";
 import { useAction } from "../../hooks/useAction";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useRemote } from "../../hooks/useRemote";
+import { billing } from "../../stores/billing";
 import { useUser } from "../../stores/session";
 import { SPACE } from "../../theme/metrics";
 import { PlanComparison } from "./paywall/PlanComparison";
+import { RestoreButton } from "./paywall/RestoreButton";
+import { TestCheckoutSheet } from "./paywall/TestCheckoutSheet";
 
 export function Paywall(): ReactElement {
   const goBack = useGoBack();

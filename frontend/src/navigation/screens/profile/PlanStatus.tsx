@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { planOf } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
-import { RestoreButton } from "../../../billing/RestoreButton";
 import { Badge } from "../../../components/Badge";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
@@ -9,6 +8,7 @@ import { Section } from "../../../components/Section";
 import { Text } from "../../../components/Text";
 import { count } from "../../../format/plural";
 import { useUser } from "../../../stores/session";
+import { RestoreButton } from "../paywall/RestoreButton";
 
 export function PlanStatus(): ReactElement {
   const navigation = useNavigation();

@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   list: { gap: SPACE.sm },
   card: { gap: SPACE.xs },
   line: { flexDirection: "row", gap: SPACE.md },
-  lead: { flex: 1 },
+  lead: { flex: 1, minWidth: 0 },
 });

@@ -1,8 +1,8 @@
 import { type ReactElement } from "react";
-import { Button } from "../components/Button";
-import { useToastAction } from "../hooks/useToastAction";
-import { showToast } from "../stores/toast";
-import { billing } from ".";
+import { Button } from "../../../components/Button";
+import { useToastAction } from "../../../hooks/useToastAction";
+import { showToast } from "../../../stores/toast";
+import { billing } from "../../../stores/billing";
 
 export function RestoreButton(): ReactElement {
   const restore = useToastAction(async () => {
