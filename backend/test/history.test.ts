@@ -8,11 +8,14 @@ import { bodyOf, refusalOf } from "./support/client";
 import { at, liveDuel, testServer } from "./support/server";
 
 describe("the list of battles", () => {
-  test("puts open battles first, and states the caller's own standing", async () => {
+  test("puts live battles before lobbies before ended ones, and states the caller's own standing", async () => {
     const { server, ann, bo, id } = await liveDuel();
     await ann.log(id, 100, 5);
     await bo.log(id, 50, 5);
     const later = await bo.create({ startAt: at("18:00", 2) });
+    expect((await bo.get("/battles")).body).toMatchObject({
+      battles: [{ id }, { id: later.battle.id }],
+    });
     server.setTime(at("18:45"));
     expect(bodyOf(await bo.get("/battles"), battlePageSchema)).toMatchObject({
       cursor: null,

@@ -4,6 +4,7 @@ import { type BattleRecord, type Member } from "../model/battle";
 
 /** Above every time, so that open battles are listed before all ended ones. */
 export const OPEN_POSITIONS_FROM = 2 ** 52;
+const LIVE_POSITIONS_FROM = OPEN_POSITIONS_FROM + 2 ** 51;
 
 type StoredTally = Omit<Tally, "points"> & { points: string };
 
@@ -50,6 +51,11 @@ export function fromBattleRow(row: BattleRow, members: Member[]): BattleRecord {
   };
 }
 
+function listPosition({ state, createdAt, closedAt }: BattleRecord): number {
+  const base = state === "live" ? LIVE_POSITIONS_FROM : OPEN_POSITIONS_FROM;
+  return closedAt ?? base + createdAt;
+}
+
 export function toParticipantRow(
   battle: BattleRecord,
   member: Member,
@@ -66,7 +72,7 @@ export function toParticipantRow(
     tally: JSON.stringify(tally),
     set_count: member.setCount,
     synced: flag(member.synced),
-    list_position: battle.closedAt ?? OPEN_POSITIONS_FROM + battle.createdAt,
+    list_position: listPosition(battle),
   };
 }
 

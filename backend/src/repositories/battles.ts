@@ -106,8 +106,8 @@ function changedParticipantRows({
   before,
   after,
 }: BattleChange): ParticipantRow[] {
-  // Closing a battle moves it in everyone's list.
-  const kept = before?.closedAt === after.closedAt ? before.members : [];
+  // A new state moves the battle in everyone's list.
+  const kept = before?.state === after.state ? before.members : [];
   return after.members
     .filter((member) => !kept.includes(member))
     .map((member) => toParticipantRow(after, member));

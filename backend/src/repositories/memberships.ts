@@ -35,7 +35,7 @@ export async function findAllBattleIds(
   return rows.map((row) => row.battle_id);
 }
 
-/** Open battles first, then ended ones, each newest first. */
+/** Live battles, then lobbies, then ended ones, each newest first. */
 export function findListPlaces(
   db: Db,
   userId: string,

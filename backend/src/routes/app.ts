@@ -43,7 +43,12 @@ export function createApp(settings: Settings): FastifyInstance {
     trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
     return503OnClosing: false,
     routerOptions: { ignoreTrailingSlash: true },
-    frameworkErrors: answerFailure,
+    frameworkErrors: (error, request, reply) => {
+      // No hook runs for an unreadable address, so nothing else would close a refused upgrade.
+      if (request.headers.upgrade)
+        reply.raw.once("finish", () => request.socket.destroySoon());
+      answerFailure(error, request, reply);
+    },
     clientErrorHandler: answerBrokenHttp,
   });
   acceptEmptyJson(app);

@@ -78,7 +78,7 @@ export function addBattleRoutes(api: Api, context: Context): void {
     {
       schema: {
         summary:
-          "The caller's battles: open ones, then ended ones, newest first",
+          "The caller's battles: live ones, lobbies, then ended ones, each newest first",
         querystring: pageQuery,
         response: { 200: battlePageSchema, ...refusals },
       },

@@ -1,8 +1,8 @@
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import { MINUTE_MS } from "@workout-battle/core";
 import { type FastifyInstance } from "fastify";
+import helmet from "helmet";
 import { type Settings } from "../settings";
 import { tooManyRequests } from "./failures";
 
@@ -38,7 +38,8 @@ export async function addGuards(
   app: FastifyInstance,
   settings: Settings,
 ): Promise<void> {
-  await app.register(helmet, {
+  // Built once: Fastify's helmet plugin would parse the policy again for each request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: contentPolicy(settings),
@@ -51,6 +52,9 @@ export async function addGuards(
       ? { includeSubDomains: false }
       : false,
     xFrameOptions: { action: "deny" },
+  });
+  app.addHook("onRequest", (request, reply, done) => {
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   // Sessions are bearer tokens, not cookies, so another origin gains nothing by calling.
   await app.register(cors, {
