@@ -25,6 +25,7 @@ export function authApi(send: Send): AuthApi {
       send(sessionSchema, { method: "POST", url: "/auth/local", data }),
     signInWithGoogle: (data) =>
       send(sessionSchema, { method: "POST", url: "/auth/google", data }),
-    signOut: () => send(noContent, { method: "POST", url: "/auth/sign-out" }),
+    signOut: () =>
+      send(noContent, { method: "POST", url: "/auth/sign-out", data: {} }),
   };
 }

@@ -32,7 +32,8 @@ function pathOf(battleId: string): string {
 }
 
 export function battlesApi(send: Send): BattlesApi {
-  const post = (url: string, data?: object): Promise<Standings> =>
+  // Always JSON: a phone may label an empty body as a form, which the server refuses.
+  const post = (url: string, data: object = {}): Promise<Standings> =>
     send(standingsSchema, { method: "POST", url, data });
   return {
     list: (cursor) =>

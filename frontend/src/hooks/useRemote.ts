@@ -8,10 +8,11 @@ interface Remote<Data> {
   reload: () => void;
 }
 
-/** Loads when the screen is shown and when `key` changes. An answer for another key is never shown. */
+/** Loads when the screen is shown and when `key` or `revision` changes. An answer for another key is never shown. */
 export function useRemote<Data>(
   load: () => Promise<Data>,
   key: string,
+  revision?: number,
 ): Remote<Data> {
   const isFocused = useIsFocused();
   const [attempt, setAttempt] = useState(0);
@@ -39,7 +40,7 @@ export function useRemote<Data>(
     return () => {
       isCurrent = false;
     };
-  }, [key, attempt, isFocused]);
+  }, [key, revision, attempt, isFocused]);
 
   return {
     data: loaded?.key === key ? loaded.data : null,

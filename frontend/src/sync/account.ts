@@ -9,6 +9,7 @@ import { type Api, createApi } from "../api/client";
 import { socketUrl } from "../api/socket";
 import { BattleCache, type CachedBattle } from "./battleCache";
 import { BattleList } from "./battleList";
+import { EARLIER_PLAN_STANDS, followsPlan } from "./battlePlan";
 import { BattleWatcher } from "./battleWatcher";
 import { type Clock } from "./clock";
 import { Courier } from "./courier";
@@ -161,6 +162,8 @@ export class Account {
 
   async createBattle(battle: NewBattle): Promise<string> {
     const standings = await this.api.battles.create(battle);
+    if (!followsPlan(standings.battle, battle))
+      this.options.device.tellUser(EARLIER_PLAN_STANDS);
     await this.cache.takeStandings(standings);
     return standings.battle.id;
   }

@@ -2,6 +2,8 @@ import { z } from "zod";
 import { type Device } from "./device";
 import { slot } from "./stored";
 
+const QUICK_TRIP_MS = 1000;
+
 export interface Clock {
   /** The server's time, by the device's clock and the last measured offset. */
   now(): number;
@@ -25,7 +27,10 @@ export function createClock(device: Pick<Device, "now" | "storage">): Clock {
         const most = serverTime - sentAt;
         const wasSetBack = least > most;
         if (wasSetBack || (offsetMs >= least && offsetMs <= most)) return;
-        offsetMs = Math.round((least + most) / 2);
+        // A slow trip may be slow one way only, so it moves the offset no further than it must.
+        const nearest = offsetMs < least ? least : most;
+        const isQuick = most - least <= QUICK_TRIP_MS;
+        offsetMs = Math.round(isQuick ? (least + most) / 2 : nearest);
         void stored.write({ offsetMs });
       };
     },

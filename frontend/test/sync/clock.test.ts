@@ -46,6 +46,21 @@ test("a slow answer does not spoil a good measurement", () => {
   expect(clock.now()).toBe(12_000);
 });
 
+test("an answer read minutes late moves the clock only as far as it proves", () => {
+  let deviceTime = 0;
+  const clock = createClock({
+    now: () => deviceTime,
+    storage: new Disk().open(new AbortController().signal),
+  });
+  const lopsided = clock.measure();
+  deviceTime = 320;
+  lopsided(300);
+  const beforeLocking = clock.measure();
+  deviceTime += 10 * MINUTE_MS;
+  beforeLocking(340);
+  expect(clock.now() - deviceTime).toBe(20);
+});
+
 test("a set that reaches the server just before the start is retried, and counts from the start", async () => {
   const { phone, id, bo, setTime } = await lobbyGym();
   setTime("17:59:59");

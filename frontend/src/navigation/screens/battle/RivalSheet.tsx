@@ -28,7 +28,8 @@ export function RivalSheet({ battle, rival, onClose }: Props): ReactElement {
     reload,
   } = useRemote(
     () => api.battles.setsOf(battle.id, rival.userId),
-    `${rival.userId} ${rival.reps}`,
+    rival.userId,
+    rival.reps,
   );
   const newestFirst = sets?.slice(-shownCount).reverse() ?? [];
 

@@ -64,6 +64,13 @@ export const LoggingCard = memo(function LoggingCard({
   const surviving = sets.filter(
     ({ status }) => status === "saved" || status === "pending",
   );
+  // The server's last set may be one that was just swiped away.
+  const isLastEverSwiped = sets.some(
+    ({ status, loggedAt }) =>
+      status === "deleting" && loggedAt === lastEverSet?.loggedAt,
+  );
+  const lastSet =
+    surviving.at(-1) ?? (isLastEverSwiped ? undefined : lastEverSet);
   const target = battle.targets[exerciseId];
 
   return (
@@ -77,7 +84,7 @@ export const LoggingCard = memo(function LoggingCard({
         battleId={battle.id}
         exercise={exercise}
         unit={unit}
-        lastSet={surviving.at(-1) ?? lastEverSet}
+        lastSet={lastSet}
         onSetLogged={onSetLogged}
       />
       {sets.length > 0 && (
