@@ -54,11 +54,11 @@ test("an answer read minutes late moves the clock only as far as it proves", () 
   });
   const lopsided = clock.measure();
   deviceTime = 320;
-  lopsided(300);
+  lopsided(5300);
   const beforeLocking = clock.measure();
   deviceTime += 10 * MINUTE_MS;
-  beforeLocking(340);
-  expect(clock.now() - deviceTime).toBe(20);
+  beforeLocking(5340);
+  expect(clock.now() - deviceTime).toBe(5020);
 });
 
 test("a set that reaches the server just before the start is retried, and counts from the start", async () => {
