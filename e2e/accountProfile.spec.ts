@@ -92,7 +92,7 @@ test("Progress lists the best set and each battle's volume, newest first, in the
   await expect(shownText(page, "12 reps")).toBeVisible();
 
   await button(page, "Pick an exercise").click();
-  await pickExercise(page, "Deadlift");
+  await pickExercise(page, "Barbell deadlift");
   await expect(shownText(page, NO_PROGRESS)).toBeVisible();
 });
 
