@@ -24,6 +24,8 @@ function projectFor(platform) {
       ...preset.moduleNameMapper,
       // Its own mocks replace modules under src/.
       "^react-native-gesture-handler$": "react-native-gesture-handler/src",
+      "^react-native-gesture-handler/jest-utils$":
+        "react-native-gesture-handler/src/jestUtils",
     },
     setupFiles: [...setupFiles, "react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: [

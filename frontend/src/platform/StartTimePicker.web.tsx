@@ -1,9 +1,6 @@
 import { format } from "date-fns/format";
 import { type ReactElement, useState } from "react";
 import { useColorScheme } from "react-native";
-import { Button } from "../components/Button";
-import { FieldError } from "../components/FieldError";
-import { Sheet } from "../components/Sheet";
 import { useColors } from "../theme/colors";
 import { RADIUS, SPACE } from "../theme/metrics";
 import { type StartTimePickerProps } from "./startTimePickerProps";
@@ -16,41 +13,32 @@ export function StartTimePicker({
   initial,
   earliest,
   latest,
-  onConfirm,
-  onClose,
+  renderFrame,
 }: StartTimePickerProps): ReactElement {
   const colors = useColors();
   const colorScheme = useColorScheme() === "dark" ? "dark" : "light";
   const [typed, setTyped] = useState(() => asFieldValue(initial));
   const moment = new Date(typed).getTime();
-  const isComplete = !Number.isNaN(moment);
-  return (
-    <Sheet visible title="Start time" onClose={onClose}>
-      <input
-        type="datetime-local"
-        aria-label="Date and time"
-        value={typed}
-        min={asFieldValue(earliest)}
-        max={asFieldValue(latest)}
-        onChange={(event) => setTyped(event.target.value)}
-        style={{
-          colorScheme,
-          boxSizing: "border-box",
-          width: "100%",
-          padding: SPACE.lg,
-          font: "500 18px system-ui, sans-serif",
-          color: colors.text,
-          background: colors.card,
-          border: `1.5px solid ${colors.outline}`,
-          borderRadius: RADIUS.field,
-        }}
-      />
-      <FieldError message={isComplete ? null : "Enter a date and a time."} />
-      <Button
-        label="Done"
-        disabled={!isComplete}
-        onPress={() => onConfirm(moment)}
-      />
-    </Sheet>
+  return renderFrame(
+    <input
+      type="datetime-local"
+      aria-label="Date and time"
+      value={typed}
+      min={asFieldValue(earliest)}
+      max={asFieldValue(latest)}
+      onChange={(event) => setTyped(event.target.value)}
+      style={{
+        colorScheme,
+        boxSizing: "border-box",
+        width: "100%",
+        padding: SPACE.lg,
+        font: "500 18px system-ui, sans-serif",
+        color: colors.text,
+        background: colors.card,
+        border: `1.5px solid ${colors.outline}`,
+        borderRadius: RADIUS.field,
+      }}
+    />,
+    Number.isNaN(moment) ? null : moment,
   );
 }

@@ -5,7 +5,7 @@ import { State } from "react-native-gesture-handler";
 import {
   fireGestureHandler,
   getByGestureTestId,
-} from "react-native-gesture-handler/src/jestUtils";
+} from "react-native-gesture-handler/jest-utils";
 import { FakeServer } from "./support/FakeServer";
 import { FakeSocket } from "./support/FakeSocket";
 import { expectText, openBattle, pass, tap, type } from "./support/phone";

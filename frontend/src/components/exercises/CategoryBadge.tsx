@@ -1,10 +1,12 @@
 import { type Category } from "@workout-battle/core";
-import { type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Badge } from "../Badge";
 import { labelOf } from "./labels";
 
 type Props = { category: Category };
 
-export function CategoryBadge({ category }: Props): ReactElement {
+export const CategoryBadge = memo(function CategoryBadge({
+  category,
+}: Props): ReactElement {
   return <Badge label={labelOf(category)} />;
-}
+});

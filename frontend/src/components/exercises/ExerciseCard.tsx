@@ -13,6 +13,13 @@ import { TutorialLink } from "./TutorialLink";
 
 const TUTORIAL_WIDTH = 76;
 
+// Made once, so that React skips them when a card is reused for another result.
+const PICK_ICON = <Icon name="add-circle-outline" size={26} tone="muted" />;
+const PICKED_ICON = <Icon name="checkmark-circle" size={26} />;
+const ABOUT_ICON = (
+  <Icon name="information-circle-outline" size={22} tone="muted" />
+);
+
 type Props = {
   exercise: Exercise;
   selected: boolean;
@@ -49,11 +56,7 @@ export const ExerciseCard = memo(function ExerciseCard({
           <Text variant="rowTitle" style={styles.name}>
             {exercise.name}
           </Text>
-          <Icon
-            name={selected ? "checkmark-circle" : "add-circle-outline"}
-            size={26}
-            tone={selected ? "text" : "muted"}
-          />
+          {selected ? PICKED_ICON : PICK_ICON}
         </View>
         <View style={[styles.facts, { paddingRight: linksWidth }]}>
           <CategoryBadge category={exercise.category} />
@@ -69,7 +72,7 @@ export const ExerciseCard = memo(function ExerciseCard({
           onPress={() => onInspect(exercise)}
           style={styles.about}
         >
-          <Icon name="information-circle-outline" size={22} tone="muted" />
+          {ABOUT_ICON}
         </Touchable>
       </View>
     </View>

@@ -6,6 +6,7 @@ import {
   useEffect,
   useMemo,
   useRef,
+  useState,
 } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useColors } from "../../theme/colors";
@@ -15,7 +16,11 @@ import { ExerciseCard } from "./ExerciseCard";
 import { type GroupHeading, isHeading, type PickerRow } from "./pickerRows";
 
 /** Every card drawn beyond the screen is redrawn on each key, so few are. */
-const DRAW_DISTANCE = 100;
+const DRAW_DISTANCE = 60;
+/** The list lays out every row it is given, so it gets the rest only once it is scrolled. */
+const FIRST_ROWS = 24;
+/** Draws the first screenful in one pass, rather than a row or two at a time. */
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
 // New results start at the top; they must not follow a row that was in view.
 const FREE_POSITION = { disabled: true };
 
@@ -55,14 +60,19 @@ export function ExerciseList({
   whenEmpty,
 }: Props): ReactElement {
   const list = useRef<FlashListRef<PickerRow>>(null);
-  const isScrolled = useRef(false);
+
+  const [scrolledRows, setScrolledRows] = useState<Props["rows"]>();
+  const reachedRows = useMemo(
+    () => (rows === scrolledRows ? rows : rows.slice(0, FIRST_ROWS)),
+    [rows, scrolledRows],
+  );
   const headingIndices = useMemo(
-    () => rows.flatMap((row, index) => (isHeading(row) ? index : [])),
-    [rows],
+    () => reachedRows.flatMap((row, index) => (isHeading(row) ? index : [])),
+    [reachedRows],
   );
 
   useEffect(() => {
-    if (isScrolled.current)
+    if (list.current?.getAbsoluteLastScrollOffset())
       list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [rows]);
 
@@ -84,7 +94,8 @@ export function ExerciseList({
   return (
     <FlashList
       ref={list}
-      data={rows}
+      data={reachedRows}
+      overrideProps={FIRST_DRAW}
       renderItem={renderRow}
       getItemType={kindOf}
       stickyHeaderIndices={headingIndices}
@@ -93,7 +104,7 @@ export function ExerciseList({
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       onScroll={({ nativeEvent }) => {
-        isScrolled.current = nativeEvent.contentOffset.y > 0;
+        if (nativeEvent.contentOffset.y > 0) setScrolledRows(rows);
       }}
       ListEmptyComponent={whenEmpty}
     />

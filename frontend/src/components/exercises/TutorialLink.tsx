@@ -8,6 +8,14 @@ import { Icon } from "../Icon";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 
+// One element for every card, which React then skips when the results change.
+const FACE = (
+  <>
+    <Icon name="logo-youtube" size={16} />
+    <Text variant="fieldLabel">Tutorial</Text>
+  </>
+);
+
 type Props = { exercise: Exercise };
 
 export function TutorialLink({ exercise }: Props): ReactElement {
@@ -23,8 +31,7 @@ export function TutorialLink({ exercise }: Props): ReactElement {
       onPress={open}
       style={styles.link}
     >
-      <Icon name="logo-youtube" size={16} />
-      <Text variant="fieldLabel">Tutorial</Text>
+      {FACE}
     </Touchable>
   );
 }

@@ -7,15 +7,17 @@ import {
 import { startOfHour } from "date-fns/startOfHour";
 import { type ReactElement, useState } from "react";
 import { Keyboard } from "react-native";
+import { Button } from "../../../components/Button";
 import { Chip } from "../../../components/Chip";
 import { ChipRow } from "../../../components/ChipRow";
 import { FieldError } from "../../../components/FieldError";
+import { Pill } from "../../../components/Pill";
 import { Section } from "../../../components/Section";
+import { Sheet } from "../../../components/Sheet";
 import { Text } from "../../../components/Text";
+import { showMoment } from "../../../format/time";
 import { StartTimePicker } from "../../../platform/StartTimePicker";
 import { serverNow } from "../../../stores/clock";
-import { Pill } from "../../../components/Pill";
-import { showMoment } from "../../../format/time";
 
 type Props = {
   startAt: number | null;
@@ -31,6 +33,15 @@ export function StartField({ startAt, error, onChange }: Props): ReactElement {
   function openPicker(): void {
     Keyboard.dismiss();
     setOpenedAt(serverNow());
+  }
+
+  function close(): void {
+    setOpenedAt(null);
+  }
+
+  function confirm(moment: number): void {
+    close();
+    onChange(moment);
   }
 
   return (
@@ -63,11 +74,18 @@ export function StartField({ startAt, error, onChange }: Props): ReactElement {
           initial={startAt ?? startOfHour(openedAt + 2 * HOUR_MS).getTime()}
           earliest={openedAt}
           latest={openedAt + LIMITS.maxStartDelayDays * DAY_MS}
-          onConfirm={(picked) => {
-            setOpenedAt(null);
-            onChange(picked);
-          }}
-          onClose={() => setOpenedAt(null)}
+          onConfirm={confirm}
+          onClose={close}
+          renderFrame={(control, moment) => (
+            <Sheet visible title="Start time" onClose={close}>
+              {control}
+              {moment === null ? (
+                <FieldError message="Enter a date and a time." />
+              ) : (
+                <Button label="Done" onPress={() => confirm(moment)} />
+              )}
+            </Sheet>
+          )}
         />
       )}
     </Section>
