@@ -48,7 +48,11 @@ async function pack(folder: string): Promise<string> {
   return `./${manifest.name}-${manifest.version}.tgz`;
 }
 
-async function expectWebApp(expect: ExpectStatic, url: string): Promise<void> {
+async function expectWebApp(
+  expect: ExpectStatic,
+  url: string,
+  webDir: string,
+): Promise<void> {
   const page = await fetch(`${url}/join/K7M2QX`);
   expect(page.headers.get("cache-control")).toMatch(/no-cache|max-age=0/);
   const [, script] = /<script[^>]+src="([^"]+)"/.exec(await page.text()) ?? [];
@@ -58,7 +62,9 @@ async function expectWebApp(expect: ExpectStatic, url: string): Promise<void> {
     });
     expect(answer.headers.get("content-encoding")).toBe(encoding);
     expect(answer.headers.get("cache-control")).toContain("immutable");
-    expect(await answer.text()).toContain("__d(");
+    expect(await answer.text()).toBe(
+      await readFile(`${webDir}${script}`, "utf8"),
+    );
   }
   const decoder = await fetch(`${url}/zxing_reader.wasm`);
   expect(WebAssembly.validate(await decoder.arrayBuffer())).toBe(true);
@@ -87,7 +93,11 @@ async function expectServer(
     });
     expect(await signIn.json()).toMatchObject({ user: { displayName: "Ann" } });
     expect(await readdir(join(folder, "data"))).toContain("workout-battle.db");
-    await expectWebApp(expect, url);
+    await expectWebApp(
+      expect,
+      url,
+      join(folder, "node_modules/workout-battle/dist/web"),
+    );
   } finally {
     server.kill("SIGTERM");
   }
