@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 
 /** Packages that ship only ES modules, beyond those that jest-expo compiles. */
-const ALSO_COMPILED = ["@shopify/flash-list", "uuid"];
+const ALSO_COMPILED = ["uuid"];
 
 function projectFor(platform) {
   const { transform, watchPlugins, setupFiles, ...preset } = require(

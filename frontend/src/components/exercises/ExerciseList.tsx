@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type Exercise } from "@workout-battle/core";
 import {
   type ReactElement,
@@ -8,24 +7,19 @@ import {
   useRef,
   useState,
 } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { FlatList, Keyboard, StyleSheet, View } from "react-native";
 import { useColors } from "../../theme/colors";
 import { SPACE } from "../../theme/metrics";
 import { Text } from "../Text";
 import { ExerciseCard } from "./ExerciseCard";
 import { type GroupHeading, isHeading, type PickerRow } from "./pickerRows";
 
-/** Every card drawn beyond the screen is redrawn on each key, so few are. */
-const DRAW_DISTANCE = 60;
-/** The list lays out every row it is given, so it gets the rest only once it is scrolled. */
-const FIRST_ROWS = 24;
-/** Draws the first screenful in one pass, rather than a row or two at a time. */
-const FIRST_DRAW = { initialDrawBatchSize: 8 };
-// New results start at the top; they must not follow a row that was in view.
-const FREE_POSITION = { disabled: true };
+const FIRST_ROWS = 7;
+/** Screenfuls kept drawn. Each key redraws them all, so there is a reserve only once the list is scrolled. */
+const WINDOW = { atRest: 1.2, scrolled: 11 };
 
-const kindOf = (row: PickerRow): string =>
-  isHeading(row) ? "heading" : "card";
+// Keyed by place, a card is reused for the next result rather than made anew.
+const placeOf = (_row: PickerRow, index: number): string => String(index);
 
 function HeadingRow({ title, size }: GroupHeading): ReactElement {
   const colors = useColors();
@@ -59,20 +53,16 @@ export function ExerciseList({
   onInspect,
   whenEmpty,
 }: Props): ReactElement {
-  const list = useRef<FlashListRef<PickerRow>>(null);
-
+  const list = useRef<FlatList<PickerRow>>(null);
+  const offset = useRef(0);
   const [scrolledRows, setScrolledRows] = useState<Props["rows"]>();
-  const reachedRows = useMemo(
-    () => (rows === scrolledRows ? rows : rows.slice(0, FIRST_ROWS)),
-    [rows, scrolledRows],
-  );
   const headingIndices = useMemo(
-    () => reachedRows.flatMap((row, index) => (isHeading(row) ? index : [])),
-    [reachedRows],
+    () => rows.flatMap((row, index) => (isHeading(row) ? index : [])),
+    [rows],
   );
 
   useEffect(() => {
-    if (list.current?.getAbsoluteLastScrollOffset())
+    if (offset.current > 0)
       list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [rows]);
 
@@ -92,19 +82,21 @@ export function ExerciseList({
   );
 
   return (
-    <FlashList
+    <FlatList
       ref={list}
-      data={reachedRows}
-      overrideProps={FIRST_DRAW}
+      data={rows}
       renderItem={renderRow}
-      getItemType={kindOf}
+      keyExtractor={placeOf}
       stickyHeaderIndices={headingIndices}
-      drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={FREE_POSITION}
+      initialNumToRender={FIRST_ROWS}
+      windowSize={rows === scrolledRows ? WINDOW.scrolled : WINDOW.atRest}
+      // Android's clipping of rows does not mix with sticky headings.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       onScroll={({ nativeEvent }) => {
-        if (nativeEvent.contentOffset.y > 0) setScrolledRows(rows);
+        offset.current = nativeEvent.contentOffset.y;
+        if (offset.current > 0) setScrolledRows(rows);
       }}
       ListEmptyComponent={whenEmpty}
     />

@@ -29,23 +29,6 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
-  const ofHeight = (height: number) => () => ({
-    x: 0,
-    y: 0,
-    width: 390,
-    height,
-  });
-  return {
-    ...jest.requireActual<object>(
-      "@shopify/flash-list/dist/recyclerview/utils/measureLayout",
-    ),
-    measureParentSize: ofHeight(600),
-    measureFirstChildLayout: ofHeight(0),
-    measureItemLayout: ofHeight(90),
-  };
-});
-
 jest.mock("expo-secure-store", () => {
   const values = new Map<string, string>();
   return {
