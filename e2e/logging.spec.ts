@@ -130,8 +130,6 @@ test("among 20 the leaderboard stays compact, and rivals' sets leave half-typed 
   const battle = await api.hostLiveBattle(rivals);
   await openBattle(page, battle);
   await weightField(page).focus();
-  // The field selects its text from a timer, which must not land between two keys.
-  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
   await page.keyboard.type("82.");
 
   for (const [index, rival] of rivals.entries()) {

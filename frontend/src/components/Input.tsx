@@ -1,12 +1,17 @@
 import { type ReactElement, type Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { selectOnFocus } from "../platform/selectOnFocus";
 import { useColors } from "../theme/colors";
 import { MAX_FONT_SCALE, TARGET } from "../theme/metrics";
 import { TYPE } from "../theme/type";
 
 export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
-export function Input({ style, ...props }: InputProps): ReactElement {
+export function Input({
+  style,
+  selectTextOnFocus,
+  ...props
+}: InputProps): ReactElement {
   const colors = useColors();
   return (
     <TextInput
@@ -14,6 +19,7 @@ export function Input({ style, ...props }: InputProps): ReactElement {
       placeholderTextColor={colors.muted}
       cursorColor={colors.text}
       {...props}
+      {...(selectTextOnFocus && selectOnFocus(props.onFocus))}
       style={[TYPE.input, styles.input, { color: colors.text }, style]}
     />
   );

@@ -1,5 +1,5 @@
 import { type ReactElement } from "react";
-import { Text as NativeText, type TextProps } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
 import { type ColorName, useColors } from "../theme/colors";
 import { MAX_FONT_SCALE } from "../theme/metrics";
 import { TYPE, type TypeName } from "../theme/type";
@@ -17,7 +17,10 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
-      style={[TYPE[variant], { color: colors[tone] }, style]}
+      style={[styles.wrapping, TYPE[variant], { color: colors[tone] }, style]}
     />
   );
 }
+
+// Lets a long unbroken name wrap inside a row in browsers too.
+const styles = StyleSheet.create({ wrapping: { minWidth: 0 } });
