@@ -107,7 +107,9 @@ export class Account {
     this.queue = queue;
     this.profile = new Profile({ api: this.api.me, habits, user, setUser });
     this.sender = new Sender({ queue, courier, reporter, deviceNow, signal });
-    this.sets = new SetLog({ queue, cache, clock, device, onChanged: flush });
+    // Sending waits a turn, so that the screen paints the set first.
+    const onChanged = (): void => void setTimeout(flush);
+    this.sets = new SetLog({ queue, cache, clock, device, onChanged });
     this.list = new BattleList({
       userId,
       api,
