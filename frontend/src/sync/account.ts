@@ -107,9 +107,7 @@ export class Account {
     this.queue = queue;
     this.profile = new Profile({ api: this.api.me, habits, user, setUser });
     this.sender = new Sender({ queue, courier, reporter, deviceNow, signal });
-    // Sending waits a turn, so that the screen paints the set first.
-    const onChanged = (): void => void setTimeout(flush);
-    this.sets = new SetLog({ queue, cache, clock, device, onChanged });
+    this.sets = new SetLog({ queue, cache, clock, device, onChanged: flush });
     this.list = new BattleList({
       userId,
       api,

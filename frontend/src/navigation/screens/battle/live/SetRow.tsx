@@ -1,5 +1,5 @@
 import { type Unit } from "@workout-battle/core/rules";
-import { memo, type ReactElement, useDeferredValue } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "../../../../components/Icon";
 import { Touchable } from "../../../../components/Touchable";
@@ -30,46 +30,36 @@ export const SetRow = memo(function SetRow({
   miss,
 }: Props): ReactElement {
   const colors = useColors();
-  // The gesture is the dearest part of a row, so a new set is painted before it is attached.
-  const canSwipe = useDeferredValue(true, false);
   const isDeleting = set.status === "deleting";
 
   const remove = useToastAction(() => deleteSet(battleId, set.id)).run;
 
-  const row = (
-    <View
-      style={[
-        styles.row,
-        { backgroundColor: colors.card, borderColor: colors.separator },
-      ]}
-    >
-      <SetLine
-        set={set}
-        unit={unit}
-        badge={BADGES[set.status]}
-        note={set.reason ?? miss}
-        struck={isDeleting}
-      />
-      <Touchable
-        aria-label={`Delete ${showSet(set, unit)}`}
-        disabled={isDeleting}
-        onPress={() => remove()}
-        style={styles.bin}
-      >
-        <Icon name="trash-outline" size={18} tone="muted" />
-      </Touchable>
-    </View>
-  );
-
   return (
     <View role="listitem">
-      {canSwipe ? (
-        <SwipeToDelete enabled={!isDeleting} onDelete={remove}>
-          {row}
-        </SwipeToDelete>
-      ) : (
-        row
-      )}
+      <SwipeToDelete enabled={!isDeleting} onDelete={remove}>
+        <View
+          style={[
+            styles.row,
+            { backgroundColor: colors.card, borderColor: colors.separator },
+          ]}
+        >
+          <SetLine
+            set={set}
+            unit={unit}
+            badge={BADGES[set.status]}
+            note={set.reason ?? miss}
+            struck={isDeleting}
+          />
+          <Touchable
+            aria-label={`Delete ${showSet(set, unit)}`}
+            disabled={isDeleting}
+            onPress={() => remove()}
+            style={styles.bin}
+          >
+            <Icon name="trash-outline" size={18} tone="muted" />
+          </Touchable>
+        </View>
+      </SwipeToDelete>
     </View>
   );
 });
