@@ -9,6 +9,7 @@ export * from "./contract/answers";
 export * from "./contract/events";
 export * from "./contract/fields";
 export * from "./contract/requests";
+export * from "./contract/summary";
 export * from "./limits";
 export * from "./reasons";
 export * from "./result";

@@ -102,7 +102,10 @@ export function changeMember(
   return { ...battle, members };
 }
 
-export function isDue({ dueAt }: BattleRecord, now: number): boolean {
+export function isDue(
+  { dueAt }: Pick<BattleRecord, "dueAt">,
+  now: number,
+): boolean {
   return dueAt !== null && dueAt <= now;
 }
 

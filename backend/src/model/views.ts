@@ -1,6 +1,5 @@
 import {
   type Battle,
-  type BattleSummary,
   type Participant,
   rank,
   scoreOf,
@@ -85,26 +84,6 @@ export function boardOf(record: BattleRecord): Board {
 
 export function standingsOf(record: BattleRecord, now: number): Standings {
   return { now: isoTime(now), ...boardOf(record) };
-}
-
-/** Empty if the user has just left the battle. */
-export function summariesFor(
-  record: BattleRecord,
-  userId: string,
-): BattleSummary[] {
-  const { version, battle, leaderboard } = boardOf(record);
-  const participantCount = leaderboard.length;
-  return leaderboard
-    .filter((participant) => participant.userId === userId)
-    .map(({ rank, score, reps, synced }) => ({
-      ...battle,
-      rank,
-      score,
-      reps,
-      synced,
-      participantCount,
-      version,
-    }));
 }
 
 export function setEntryOf(set: SetRecord): SetEntry {

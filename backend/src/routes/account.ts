@@ -7,7 +7,7 @@ import {
   userSchema,
 } from "@workout-battle/core";
 import {
-  changeProfile,
+  changeUser,
   deleteAccount,
   grantPremium,
   requireUser,
@@ -50,7 +50,7 @@ export function addAccountRoutes(api: Api, context: Context): void {
         response: user,
       },
     },
-    ({ caller, body }) => changeProfile(context, caller.userId, body),
+    ({ caller, body }) => changeUser(context, caller.userId, body),
   );
 
   api.delete(

@@ -2,7 +2,6 @@ import {
   cancel,
   isOpen,
   planOf,
-  type ProfileChange,
   type Session,
   type User,
 } from "@workout-battle/core";
@@ -94,7 +93,7 @@ function reflectUser(
     : battle;
 }
 
-function changeUser(
+export function changeUser(
   { store }: Context,
   userId: string,
   change: Partial<User>,
@@ -112,14 +111,6 @@ function changeUser(
     }
     return user;
   });
-}
-
-export function changeProfile(
-  context: Context,
-  userId: string,
-  change: ProfileChange,
-): Promise<User> {
-  return changeUser(context, userId, change);
 }
 
 export async function grantPremium(

@@ -3,10 +3,11 @@ import {
   type BattlePage,
   LIMITS,
   type SetEntry,
+  summaryFor,
 } from "@workout-battle/core";
 import { ApiError } from "../errors";
-import { type BattleRecord, findMember, seatIn } from "../model/battle";
-import { setEntryOf, standingsOf, summariesFor } from "../model/views";
+import { isDue, type BattleRecord, findMember, seatIn } from "../model/battle";
+import { setEntryOf, standingsOf, boardOf } from "../model/views";
 import {
   findListPlaces,
   findOpenBattles,
@@ -75,9 +76,7 @@ export async function listBattles(
   const open = await findOpenBattles(db, userId);
   const now = clock();
   await store.advance(
-    open
-      .filter(({ dueAt }) => dueAt !== null && dueAt <= now)
-      .map(({ id }) => id),
+    open.filter((battle) => isDue(battle, now)).map(({ id }) => id),
   );
 
   const places = await findListPlaces(
@@ -94,7 +93,9 @@ export async function listBattles(
   );
   const last = places.length > ids.length ? places[ids.length - 1] : undefined;
   return {
-    battles: battles.flatMap((battle) => summariesFor(battle, userId)),
+    battles: battles.flatMap(
+      (battle) => summaryFor(boardOf(battle), userId) ?? [],
+    ),
     cursor: last ? `${last.position}_${last.battleId}` : null,
   };
 }

@@ -6,7 +6,7 @@ import { type BattleState } from "./kinds";
 /** A battle created for "now" waits this long for friends, unless its host starts it. */
 export const LOBBY_MINUTES = 15;
 /** How long after the end a phone may still deliver sets that were made in time. */
-export const SYNC_WINDOW_MS = DAY_MS;
+const SYNC_WINDOW_MS = DAY_MS;
 
 /** Times are milliseconds since the epoch. */
 export interface Timeline {

@@ -27,7 +27,7 @@ function nameSchema(subject: string, { min, max }: Range) {
     );
 }
 
-export function wholeNumberSchema(subject: string, range: Range) {
+function wholeNumberSchema(subject: string, range: Range) {
   const rule = wholeNumberRule(subject, range);
   return z.int(rule).min(range.min, rule).max(range.max, rule);
 }

@@ -15,7 +15,7 @@ import {
   weightKgSchema,
 } from "./fields";
 
-export const PRODUCT_IDS = ["premium_monthly", "premium_yearly"] as const;
+const PRODUCT_IDS = ["premium_monthly", "premium_yearly"] as const;
 export type ProductId = (typeof PRODUCT_IDS)[number];
 
 export const googleSignInSchema = z.object({

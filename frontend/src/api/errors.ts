@@ -10,7 +10,6 @@ export class ApiError extends ExplainedError {
   constructor(
     readonly status: number,
     readonly reason: string,
-    readonly field?: string,
   ) {
     super(reason);
   }

@@ -45,8 +45,8 @@ export function createHttp(options: HttpOptions): Send {
     });
 
     if (status >= 400) {
-      const { reason, field } = errorSchema.parse(data);
-      const error = new ApiError(status, reason, field);
+      const { reason } = errorSchema.parse(data);
+      const error = new ApiError(status, reason);
       if (error.endsSession && token) options.onSessionEnded(token);
       throw error;
     }

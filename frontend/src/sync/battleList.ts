@@ -3,6 +3,7 @@ import {
   battleSummarySchema,
   isOpen,
   LIMITS,
+  summaryFor,
 } from "@workout-battle/core/rules";
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
@@ -34,24 +35,6 @@ interface Options {
   signal: AbortSignal;
   cachedBattle(battleId: string): CachedBattle | undefined;
   onFetched(battles: BattleSummary[]): void;
-}
-
-function summarize(
-  { battle, leaderboard, version }: CachedBattle,
-  userId: string,
-): BattleSummary | undefined {
-  const own = leaderboard.find((row) => row.userId === userId);
-  if (!own) return undefined;
-  const { rank, score, reps, synced } = own;
-  return {
-    ...battle,
-    rank,
-    score,
-    reps,
-    synced,
-    participantCount: leaderboard.length,
-    version,
-  };
 }
 
 function readsAlike(a: BattleSummary, b: BattleSummary): boolean {
@@ -89,7 +72,7 @@ export class BattleList {
   }
 
   takeBattle(cached: CachedBattle): void {
-    const summary = summarize(cached, this.options.userId);
+    const summary = summaryFor(cached, this.options.userId);
     if (!summary) return;
     const listed = this.battles.find(({ id }) => id === summary.id);
     if (!listed) {
@@ -109,7 +92,7 @@ export class BattleList {
       const page = await api.list(cursor);
       const cached = page.battles.flatMap(({ id }) => {
         const battle = cachedBattle(id);
-        return (battle && summarize(battle, userId)) ?? [];
+        return (battle && summaryFor(battle, userId)) ?? [];
       });
       const isFirstPage = cursor === undefined;
       if (!isFirstPage) this.isPastFirstPage = true;
