@@ -17,11 +17,13 @@ export function StartTimePicker({
       minimumDate: new Date(earliest),
       maximumDate: new Date(latest),
       onDismiss: onClose,
+      onError: onClose,
       onValueChange: (_dateEvent, day) =>
         DateTimePickerAndroid.open({
           mode: "time",
           value: day,
           onDismiss: onClose,
+          onError: onClose,
           onValueChange: (_timeEvent, moment) => onConfirm(moment.getTime()),
         }),
     }),

@@ -4,5 +4,5 @@ export function reloadApp(): void {
   void reloadAppAsync();
 }
 
-/** A phone keeps no address, so a reload starts at Home. */
+/** A phone keeps no address, so a reload starts at Home, or at the link that launched the app. */
 export const restartAtHome = reloadApp;

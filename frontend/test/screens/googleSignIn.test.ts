@@ -113,6 +113,15 @@ test("a refused code is a failure with a message", async () => {
   });
 });
 
+test("a provider that never answers is given up on", async () => {
+  globalThis.fetch = () => new Promise(() => undefined);
+  const outcome = expect(askGoogle(SETTINGS, "nonce")).rejects.toThrow(
+    "no answer",
+  );
+  await jest.advanceTimersByTimeAsync(10_000);
+  await outcome;
+});
+
 test("a build without a client id says so", async () => {
   delete process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
   delete process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID;

@@ -33,13 +33,28 @@ const BLOCKED: GoogleAnswer = {
   message: "Allow pop-ups for this site, then try again.",
 };
 
+const TIMEOUT_MS = 8000;
+
+/** The library's requests take no time-out, and Android's client has none of its own. */
+function inTime<Answer>(request: Promise<Answer>): Promise<Answer> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error("Google gave no answer.")),
+      TIMEOUT_MS,
+    );
+    request.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
 const discovered = new Map<string, DiscoveryDocument>();
 
 /** Kept, because a browser opens a popup only straight after the tap. */
 export async function discover(issuer: string): Promise<DiscoveryDocument> {
   const known = discovered.get(issuer);
   if (known) return known;
-  const discovery = await fetchDiscoveryAsync(issuer.replace(/\/$/, ""));
+  const discovery = await inTime(
+    fetchDiscoveryAsync(issuer.replace(/\/$/, "")),
+  );
   if (!discovery.authorizationEndpoint)
     throw new Error(`${issuer} gave no sign-in address.`);
   discovered.set(issuer, discovery);
@@ -92,7 +107,9 @@ export async function askGoogle(
       return REFUSED;
     if (result.type !== "success") return { type: "cancelled" };
     const { code, id_token: given } = result.params;
-    const idToken = code ? await redeem(request, code, discovery) : given;
+    const idToken = code
+      ? await inTime(redeem(request, code, discovery))
+      : given;
     return idToken ? { type: "token", proof: { idToken, nonce } } : REFUSED;
   } catch (failure) {
     if (failure instanceof TokenError) return REFUSED;
