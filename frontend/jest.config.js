@@ -15,7 +15,15 @@ function projectFor(platform) {
     resolver: "react-native-worklets/jest/resolver",
     transform: {
       ...transform,
-      [SCRIPTS]: [babel, { ...babelOptions, plugins: ["dynamic-import-node"] }],
+      [SCRIPTS]: [
+        babel,
+        {
+          ...babelOptions,
+          // As app.json has it, so that the tests run the code that ships.
+          caller: { ...babelOptions.caller, supportsReactCompiler: true },
+          plugins: ["dynamic-import-node"],
+        },
+      ],
     },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${ALSO_COMPILED.join("|")}|`),

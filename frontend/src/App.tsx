@@ -14,7 +14,8 @@ import { Crashed } from "./navigation/screens/Crashed";
 import { KeyboardProvider } from "./platform/keyboard";
 import { restartAtHome } from "./platform/reloadApp";
 import { startApp } from "./stores/start";
-import { DARK, useColors } from "./theme/colors";
+import { DARK } from "./theme/colors";
+import { ThemeProvider, useTheme } from "./theme/ThemeProvider";
 import { COLUMN_WIDTH } from "./theme/metrics";
 import { SERIF } from "./theme/type";
 
@@ -33,7 +34,7 @@ function onFirstScreen(): void {
 }
 
 function Screens(): ReactElement | null {
-  const colors = useColors();
+  const { colors } = useTheme();
   const { showBoundary } = useErrorBoundary();
   const [isStarted, setStarted] = useState(false);
   const [fontsLoaded, fontError] = useFonts({
@@ -60,10 +61,10 @@ function Screens(): ReactElement | null {
   );
 }
 
-export function App(): ReactElement {
-  const colors = useColors();
+function Page(): ReactElement {
+  const { ground } = useTheme();
   return (
-    <View style={[styles.page, { backgroundColor: colors.page }]}>
+    <View style={[styles.page, ground.page]}>
       <View role="main" style={styles.column}>
         <SafeAreaProvider>
           <KeyboardProvider>
@@ -80,6 +81,14 @@ export function App(): ReactElement {
       </View>
       <StatusBar style="auto" />
     </View>
+  );
+}
+
+export function App(): ReactElement {
+  return (
+    <ThemeProvider>
+      <Page />
+    </ThemeProvider>
   );
 }
 

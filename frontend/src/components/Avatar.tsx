@@ -1,21 +1,18 @@
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useColors } from "../theme/colors";
+import { useTheme } from "../theme/ThemeProvider";
 import { RADIUS } from "../theme/metrics";
 import { Text } from "./Text";
 
-type Props = { name: string; size?: number };
+type Props = { name: string; size: number };
 
-export function Avatar({ name, size = 40 }: Props): ReactElement {
-  const colors = useColors();
+export function Avatar({ name, size }: Props): ReactElement {
+  const { ground } = useTheme();
   const [initial = ""] = name;
   return (
     <View
       aria-hidden
-      style={[
-        styles.disc,
-        { width: size, height: size, backgroundColor: colors.text },
-      ]}
+      style={[styles.disc, ground.text, { width: size, height: size }]}
     >
       <Text
         variant="stat"

@@ -1,12 +1,12 @@
 import { type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { type ColorName, useColors } from "../theme/colors";
+import { StyleSheet } from "react-native";
+import { type ColorName } from "../theme/colors";
+import { useTheme } from "../theme/ThemeProvider";
 import { RADIUS } from "../theme/metrics";
 import { Text } from "./Text";
 
 const TONES = {
   plain: { ground: "fill", ink: "text" },
-  solid: { ground: "text", ink: "onSolid" },
   gold: { ground: "gold", ink: "onGold" },
   premium: { ground: "premium", ink: "onPremium" },
 } satisfies Record<string, { ground: ColorName; ink: ColorName }>;
@@ -14,24 +14,24 @@ const TONES = {
 type Props = { label: string; tone?: keyof typeof TONES };
 
 export function Badge({ label, tone = "plain" }: Props): ReactElement {
-  const colors = useColors();
+  const theme = useTheme();
   const { ground, ink } = TONES[tone];
   return (
-    <View style={styles.hug}>
-      <View style={[styles.badge, { backgroundColor: colors[ground] }]}>
-        <Text variant="badge" tone={ink}>
-          {label}
-        </Text>
-      </View>
-    </View>
+    <Text
+      variant="badge"
+      tone={ink}
+      style={[styles.badge, theme.ground[ground]]}
+    >
+      {label}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  hug: { flexDirection: "row" },
   badge: {
     paddingHorizontal: 9,
     paddingVertical: 3,
     borderRadius: RADIUS.badge,
+    overflow: "hidden",
   },
 });

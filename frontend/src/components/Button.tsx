@@ -5,7 +5,8 @@ import {
   StyleSheet,
   type ViewStyle,
 } from "react-native";
-import { type ColorName, useColors } from "../theme/colors";
+import { type ColorName } from "../theme/colors";
+import { useTheme } from "../theme/ThemeProvider";
 import { RADIUS, SPACE } from "../theme/metrics";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -42,7 +43,7 @@ export function Button({
   disabled = false,
   style,
 }: Props): ReactElement {
-  const colors = useColors();
+  const theme = useTheme();
   const { ink, ground, outline } = KINDS[kind];
   return (
     <Touchable
@@ -52,13 +53,13 @@ export function Button({
       onPress={() => onPress()}
       style={[
         styles.button,
-        ground && { backgroundColor: colors[ground] },
-        outline && { borderWidth: 1.5, borderColor: colors[outline] },
+        ground && theme.ground[ground],
+        outline && [styles.outlined, theme.border[outline]],
         style,
       ]}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden color={colors[ink]} />
+        <ActivityIndicator aria-hidden color={theme.colors[ink]} />
       ) : (
         icon && <Icon name={icon} tone={ink} />
       )}
@@ -80,5 +81,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.button,
   },
+  outlined: { borderWidth: 1.5 },
   label: { flexShrink: 1, textAlign: "center" },
 });

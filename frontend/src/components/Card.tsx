@@ -1,19 +1,12 @@
 import { type ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { useColors } from "../theme/colors";
+import { useTheme } from "../theme/ThemeProvider";
 import { RADIUS, SPACE } from "../theme/metrics";
 
 export function Card({ style, ...props }: ViewProps): ReactElement {
-  const colors = useColors();
+  const { ground, border } = useTheme();
   return (
-    <View
-      {...props}
-      style={[
-        styles.card,
-        { backgroundColor: colors.card, borderColor: colors.edge },
-        style,
-      ]}
-    />
+    <View {...props} style={[styles.card, ground.card, border.edge, style]} />
   );
 }
 

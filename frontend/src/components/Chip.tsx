@@ -1,6 +1,6 @@
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useColors } from "../theme/colors";
+import { useTheme } from "../theme/ThemeProvider";
 import { RADIUS, SPACE } from "../theme/metrics";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -8,7 +8,7 @@ import { Touchable } from "./Touchable";
 type Props = { label: string; selected: boolean; onPress: () => void };
 
 export function Chip({ label, selected, onPress }: Props): ReactElement {
-  const colors = useColors();
+  const { ground, border } = useTheme();
   return (
     <Touchable
       role="radio"
@@ -20,9 +20,7 @@ export function Chip({ label, selected, onPress }: Props): ReactElement {
       <View
         style={[
           styles.pill,
-          selected
-            ? { backgroundColor: colors.text, borderColor: colors.text }
-            : { borderColor: colors.chipOutline },
+          selected ? [ground.text, border.text] : border.chipOutline,
         ]}
       >
         <Text variant="compact" tone={selected ? "onSolid" : "text"}>

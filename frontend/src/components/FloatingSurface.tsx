@@ -1,21 +1,14 @@
 import { GlassView, isLiquidGlassAvailable } from "expo-glass-effect";
 import { type ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { useColors } from "../theme/colors";
+import { useTheme } from "../theme/ThemeProvider";
 
 /** The ground of the dock and the round buttons: glass where iOS has it, else a card. */
 export function FloatingSurface({ style, ...props }: ViewProps): ReactElement {
-  const colors = useColors();
+  const { ground, border } = useTheme();
   if (isLiquidGlassAvailable()) return <GlassView {...props} style={style} />;
   return (
-    <View
-      {...props}
-      style={[
-        styles.card,
-        { backgroundColor: colors.card, borderColor: colors.edge },
-        style,
-      ]}
-    />
+    <View {...props} style={[styles.card, ground.card, border.edge, style]} />
   );
 }
 

@@ -1,6 +1,5 @@
 import { type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { type ColorName } from "../theme/colors";
 import { TARGET } from "../theme/metrics";
 import { FloatingSurface } from "./FloatingSurface";
 import { Icon, type IconName } from "./Icon";
@@ -10,19 +9,13 @@ type Props = {
   icon: IconName;
   label: string;
   onPress: () => void;
-  tone?: ColorName;
 };
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  tone,
-}: Props): ReactElement {
+export function IconButton({ icon, label, onPress }: Props): ReactElement {
   return (
     <Touchable aria-label={label} onPress={() => onPress()}>
       <FloatingSurface style={styles.disc}>
-        <Icon name={icon} tone={tone} />
+        <Icon name={icon} />
       </FloatingSurface>
     </Touchable>
   );

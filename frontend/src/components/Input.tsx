@@ -1,7 +1,7 @@
 import { type ReactElement, type Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { selectOnFocus } from "../platform/selectOnFocus";
-import { useColors } from "../theme/colors";
+import { useTheme } from "../theme/ThemeProvider";
 import { MAX_FONT_SCALE, TARGET } from "../theme/metrics";
 import { TYPE } from "../theme/type";
 
@@ -12,15 +12,15 @@ export function Input({
   selectTextOnFocus,
   ...props
 }: InputProps): ReactElement {
-  const colors = useColors();
+  const { colors, ink } = useTheme();
   return (
     <TextInput
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.muted}
       cursorColor={colors.text}
       {...props}
-      {...(selectTextOnFocus && selectOnFocus(props.onFocus))}
-      style={[TYPE.input, styles.input, { color: colors.text }, style]}
+      {...(selectTextOnFocus && selectOnFocus(props))}
+      style={[TYPE.input, styles.input, ink.text, style]}
     />
   );
 }

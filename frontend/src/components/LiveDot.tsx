@@ -1,10 +1,10 @@
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useColors } from "../theme/colors";
+import { useTheme } from "../theme/ThemeProvider";
 
 export function LiveDot(): ReactElement {
-  const colors = useColors();
-  return <View style={[styles.dot, { backgroundColor: colors.live }]} />;
+  const { ground } = useTheme();
+  return <View style={[styles.dot, ground.live]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import { type ReactElement } from "react";
 import { View } from "react-native";
-import { type ColorName, useColors } from "../theme/colors";
+import { type ColorName } from "../theme/colors";
+import { useTheme } from "../theme/ThemeProvider";
 
 /** Plates on a bar, rising like a podium: left, top, width and height in a square of 100. */
 const SHAPES = [
@@ -14,7 +15,7 @@ const CORNER = 5;
 type Props = { size: number; tone?: ColorName };
 
 export function Logo({ size, tone = "text" }: Props): ReactElement {
-  const colors = useColors();
+  const { colors } = useTheme();
   const scale = size / 100;
   return (
     <View aria-hidden style={{ width: size, height: size }}>

@@ -1,6 +1,6 @@
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useColors } from "../theme/colors";
+import { useTheme } from "../theme/ThemeProvider";
 import { RADIUS, SPACE } from "../theme/metrics";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -21,7 +21,7 @@ export function OptionCard({
   selected,
   onPress,
 }: Props): ReactElement {
-  const colors = useColors();
+  const { ground, border } = useTheme();
   const ink = selected ? "onSolid" : "text";
   return (
     <Touchable
@@ -30,10 +30,8 @@ export function OptionCard({
       onPress={() => onPress()}
       style={[
         styles.card,
-        {
-          backgroundColor: selected ? colors.text : colors.card,
-          borderColor: selected ? colors.text : colors.outline,
-        },
+        selected ? ground.text : ground.card,
+        selected ? border.text : border.outline,
       ]}
     >
       {icon && <Icon name={icon} size={22} tone={ink} />}

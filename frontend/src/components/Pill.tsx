@@ -1,6 +1,6 @@
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useColors } from "../theme/colors";
+import { useTheme } from "../theme/ThemeProvider";
 import { RADIUS, SPACE } from "../theme/metrics";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -22,7 +22,7 @@ export function Pill({
   solid,
   onPress,
 }: Props): ReactElement {
-  const colors = useColors();
+  const { ground } = useTheme();
   const ink = solid ? "onSolid" : "text";
   return (
     <Touchable
@@ -30,12 +30,7 @@ export function Pill({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View
-        style={[
-          styles.pill,
-          { backgroundColor: solid ? colors.text : colors.fill },
-        ]}
-      >
+      <View style={[styles.pill, solid ? ground.text : ground.fill]}>
         <Text variant="compact" tone={ink}>
           {label}
         </Text>

@@ -7,12 +7,12 @@ import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
 } from "../platform/keyboard";
-import { useColors } from "../theme/colors";
+import { useTheme } from "../theme/ThemeProvider";
 import { SPACE, TARGET } from "../theme/metrics";
 import { IconButton } from "./IconButton";
 
-/** Room kept under a focused field for its error line. */
-const FIELD_CLEARANCE = 72;
+/** Room kept under a focused field for its error line and its button, from the caret down. */
+const FIELD_CLEARANCE = 104;
 
 type Props = {
   children: ReactNode;
@@ -30,7 +30,7 @@ export function Screen({
   footer,
   scroll = true,
 }: Props): ReactElement {
-  const colors = useColors();
+  const { ground, border } = useTheme();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -40,7 +40,7 @@ export function Screen({
   const footerBox = footer ? (
     <View
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-      style={[styles.footer, { backgroundColor: colors.page }]}
+      style={[styles.footer, ground.page]}
     >
       {footer}
     </View>
@@ -50,19 +50,13 @@ export function Screen({
     <View
       style={[
         styles.fill,
-        {
-          backgroundColor: colors.page,
-          paddingTop: insets.top,
-          paddingBottom: bottomInset,
-        },
+        ground.page,
+        { paddingTop: insets.top, paddingBottom: bottomInset },
       ]}
     >
       {hasHeader && (
         <View
-          style={[
-            styles.header,
-            { borderColor: isScrolled ? colors.separator : colors.page },
-          ]}
+          style={[styles.header, isScrolled ? border.separator : border.page]}
         >
           {onBack && (
             <IconButton icon="chevron-back" label="Back" onPress={onBack} />

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardAvoidingView } from "../platform/keyboard";
-import { useColors } from "../theme/colors";
+import { useTheme } from "../theme/ThemeProvider";
 import { COLUMN_WIDTH, RADIUS, SPACE } from "../theme/metrics";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -23,7 +23,7 @@ export function Sheet({
   contentKey,
   children,
 }: Props): ReactElement | null {
-  const colors = useColors();
+  const { ground } = useTheme();
   const insets = useSafeAreaInsets();
   if (!visible) return null;
   return (
@@ -39,10 +39,8 @@ export function Sheet({
         behavior="padding"
         style={[
           styles.backdrop,
-          {
-            backgroundColor: colors.backdrop,
-            paddingTop: insets.top + SPACE.xl,
-          },
+          ground.backdrop,
+          { paddingTop: insets.top + SPACE.xl },
         ]}
       >
         <Pressable
@@ -53,10 +51,7 @@ export function Sheet({
         />
         <View
           onAccessibilityEscape={onClose}
-          style={[
-            styles.sheet,
-            { backgroundColor: colors.card, paddingBottom: insets.bottom },
-          ]}
+          style={[styles.sheet, ground.card, { paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
             <Text role="heading" variant="heading" style={styles.title}>

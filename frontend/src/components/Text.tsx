@@ -1,6 +1,7 @@
 import { type ReactElement } from "react";
 import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
-import { type ColorName, useColors } from "../theme/colors";
+import { type ColorName } from "../theme/colors";
+import { useTheme } from "../theme/ThemeProvider";
 import { MAX_FONT_SCALE } from "../theme/metrics";
 import { TYPE, type TypeName } from "../theme/type";
 
@@ -8,16 +9,17 @@ type Props = TextProps & { variant?: TypeName; tone?: ColorName };
 
 export function Text({
   variant = "body",
-  tone = variant === "label" ? "muted" : "text",
+  tone,
   style,
   ...props
 }: Props): ReactElement {
-  const colors = useColors();
+  const { ink } = useTheme();
+  const usualTone = variant === "label" ? "muted" : "text";
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
-      style={[styles.wrapping, TYPE[variant], { color: colors[tone] }, style]}
+      style={[styles.wrapping, TYPE[variant], ink[tone ?? usualTone], style]}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useColors } from "../theme/colors";
+import { useTheme } from "../theme/ThemeProvider";
 import { RADIUS, SPACE } from "../theme/metrics";
 import { FieldError } from "./FieldError";
 import { Input, type InputProps } from "./Input";
@@ -14,7 +14,7 @@ export function TextField({
   style,
   ...props
 }: Props): ReactElement {
-  const colors = useColors();
+  const { ground, border } = useTheme();
   return (
     <View style={styles.field}>
       <Text variant="fieldLabel" tone="muted">
@@ -25,10 +25,8 @@ export function TextField({
         {...props}
         style={[
           styles.input,
-          {
-            backgroundColor: colors.card,
-            borderColor: error ? colors.danger : colors.outline,
-          },
+          ground.card,
+          error ? border.danger : border.outline,
           style,
         ]}
       />

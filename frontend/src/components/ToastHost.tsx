@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useToast } from "../stores/toast";
 import { SPACE, TARGET } from "../theme/metrics";
@@ -9,9 +9,6 @@ import { ToastPill } from "./ToastPill";
 export function ToastHost(): ReactElement | null {
   const message = useToast((state) => state.message);
   const insets = useSafeAreaInsets();
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
   if (!message) return null;
   return (
     <View style={[styles.host, { top: insets.top + TARGET + SPACE.lg }]}>

@@ -1,6 +1,7 @@
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useColors } from "../theme/colors";
+import { useAnnouncement } from "../hooks/useAnnouncement";
+import { useTheme } from "../theme/ThemeProvider";
 import { RADIUS, SPACE, TARGET } from "../theme/metrics";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -11,13 +12,12 @@ type Props = {
 };
 
 export function ToastPill({ message, action }: Props): ReactElement {
-  const colors = useColors();
+  const { ground } = useTheme();
+  useAnnouncement(
+    action ? `${message}. ${action.label} is available.` : message,
+  );
   return (
-    <View
-      role="alert"
-      aria-live="polite"
-      style={[styles.pill, { backgroundColor: colors.text }]}
-    >
+    <View role="alert" style={[styles.pill, ground.text]}>
       <Text variant="compact" tone="onSolid" style={styles.message}>
         {message}
       </Text>

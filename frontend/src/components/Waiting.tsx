@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Breathing } from "../platform/Breathing";
-import { useColors } from "../theme/colors";
+import { useTheme } from "../theme/ThemeProvider";
 import { SPACE } from "../theme/metrics";
 import { Button } from "./Button";
 import { Card } from "./Card";
@@ -14,7 +14,7 @@ const ROWS = [0, 1, 2];
 type Props = { onRetry: () => void; error?: string | null };
 
 export function Waiting({ onRetry, error }: Props): ReactElement {
-  const colors = useColors();
+  const { ground } = useTheme();
   const [isSlow, setSlow] = useState(false);
 
   useEffect(() => {
@@ -41,12 +41,8 @@ export function Waiting({ onRetry, error }: Props): ReactElement {
         >
           {ROWS.map((row) => (
             <Card key={row}>
-              <View
-                style={[styles.longBar, { backgroundColor: colors.track }]}
-              />
-              <View
-                style={[styles.shortBar, { backgroundColor: colors.track }]}
-              />
+              <View style={[styles.longBar, ground.track]} />
+              <View style={[styles.shortBar, ground.track]} />
             </Card>
           ))}
         </View>

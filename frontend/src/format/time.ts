@@ -37,8 +37,11 @@ export function showCountdown(remainingMs: number): string {
 }
 
 /** The local time, with the day when it isn't today. */
-export function showMoment(moment: number | string, now: number): string {
-  return format(moment, isSameDay(moment, now) ? "HH:mm" : "EEE d MMM, HH:mm");
+export function showMoment(moment: number | string, today: number): string {
+  return format(
+    moment,
+    isSameDay(moment, today) ? "HH:mm" : "EEE d MMM, HH:mm",
+  );
 }
 
 export function showDate(moment: number | string): string {

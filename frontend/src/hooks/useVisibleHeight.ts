@@ -4,15 +4,20 @@ import { Keyboard, useWindowDimensions } from "react-native";
 /** The height of the window above the keyboard. */
 export function useVisibleHeight(): number {
   const { height } = useWindowDimensions();
-  const [keyboardHeight, setKeyboardHeight] = useState(0);
+  // Its top, since Android leaves the navigation bar out of its height.
+  const [keyboardTop, setKeyboardTop] = useState<number>();
   useEffect(() => {
     const subscriptions = [
       Keyboard.addListener("keyboardDidShow", ({ endCoordinates }) =>
-        setKeyboardHeight(endCoordinates.height),
+        setKeyboardTop(endCoordinates.screenY),
       ),
-      Keyboard.addListener("keyboardDidHide", () => setKeyboardHeight(0)),
+      Keyboard.addListener("keyboardDidHide", () => setKeyboardTop(undefined)),
     ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
+    return () => {
+      subscriptions.forEach((subscription) => subscription.remove());
+      // A hidden screen keeps its state, but hears no keyboard close.
+      setKeyboardTop(undefined);
+    };
   }, []);
-  return height - keyboardHeight;
+  return keyboardTop ?? height;
 }

@@ -3,12 +3,15 @@ import {
   type BottomTabBarProps,
 } from "@react-navigation/bottom-tabs";
 import { type ReactElement, useContext } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "../components/Icon";
 import { Text } from "../components/Text";
 import { Touchable } from "../components/Touchable";
-import { useColors } from "../theme/colors";
+import { useTheme } from "../theme/ThemeProvider";
 import { type TabRoutes } from "./routes";
+
+// iOS has no trait for a tab, and would announce no role at all.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 const TABS: readonly {
   name: keyof TabRoutes;
@@ -25,7 +28,7 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
-  const colors = useColors();
+  const { ground, border } = useTheme();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
@@ -33,11 +36,9 @@ export function TabBar({
       role="tablist"
       style={[
         styles.bar,
-        {
-          backgroundColor: colors.page,
-          borderColor: colors.separator,
-          paddingBottom: insets.bottom,
-        },
+        ground.page,
+        border.separator,
+        { paddingBottom: insets.bottom },
       ]}
     >
       {TABS.map(({ name, icon, activeIcon }) => {
@@ -46,7 +47,7 @@ export function TabBar({
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={name}
             aria-selected={isActive}
             onPress={() => navigation.navigate(name)}

@@ -1,7 +1,7 @@
 import { format } from "date-fns/format";
 import { type ReactElement, useState } from "react";
 import { useColorScheme } from "react-native";
-import { useColors } from "../theme/colors";
+import { useTheme } from "../theme/ThemeProvider";
 import { RADIUS, SPACE } from "../theme/metrics";
 import { type StartTimePickerProps } from "./startTimePickerProps";
 
@@ -15,7 +15,7 @@ export function StartTimePicker({
   latest,
   renderFrame,
 }: StartTimePickerProps): ReactElement {
-  const colors = useColors();
+  const { colors } = useTheme();
   const colorScheme = useColorScheme() === "dark" ? "dark" : "light";
   const [typed, setTyped] = useState(() => asFieldValue(initial));
   const moment = new Date(typed).getTime();

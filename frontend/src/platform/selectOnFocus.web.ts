@@ -1,9 +1,7 @@
 import { type TextInputProps } from "react-native";
 
 /** React Native Web selects from a timer, which on a busy page lands between two keys and eats the first. */
-export function selectOnFocus(
-  onFocus: TextInputProps["onFocus"],
-): TextInputProps {
+export function selectOnFocus({ onFocus }: TextInputProps): TextInputProps {
   return {
     onFocus: (event) => {
       const field = event.target as unknown as HTMLInputElement;

@@ -1,10 +1,18 @@
-import { type NewBattle } from "@workout-battle/core/rules";
+import { type NewBattle, type Participant } from "@workout-battle/core/rules";
+import { useDeferredValue } from "react";
 import { NO_BATTLES } from "../sync/battleCache";
 import { client, currentAccount, followAccount } from "./client";
 
-export type { CachedBattle } from "../sync/battleCache";
-
 export const useBattles = followAccount(({ cache }) => cache.store, NO_BATTLES);
+
+const NOBODY: Participant[] = [];
+
+/** Read where it is shown, so that a rival's set redraws nothing else, and yields to a tap. */
+export function useLeaderboard(battleId: string): Participant[] {
+  return useDeferredValue(
+    useBattles(({ byId }) => byId[battleId]?.leaderboard ?? NOBODY),
+  );
+}
 
 /** Keeps a battle current until the result is called. */
 export function watchBattle(battleId: string): () => void {

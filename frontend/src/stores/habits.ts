@@ -2,8 +2,6 @@ import { type Unit } from "@workout-battle/core/rules";
 import { NO_HABITS } from "../sync/habits";
 import { currentAccount, followAccount } from "./client";
 
-export type { LastSet } from "../sync/habits";
-
 export const useHabits = followAccount(({ habits }) => habits.store, NO_HABITS);
 
 /** Works without signal: the server is told when it can be. */
@@ -12,7 +10,7 @@ export function chooseUnit(unit: Unit): void {
 }
 
 export function setExerciseUnit(exerciseId: string, unit: Unit): void {
-  currentAccount()?.habits.setExerciseUnit(exerciseId, unit);
+  currentAccount()?.profile.chooseExerciseUnit(exerciseId, unit);
 }
 
 export function rememberPicks(exerciseIds: readonly string[]): void {

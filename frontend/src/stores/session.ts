@@ -1,6 +1,5 @@
 import {
   type GoogleSignInRequest,
-  type ProfileChange,
   type User,
 } from "@workout-battle/core/rules";
 import { create } from "zustand";
@@ -44,8 +43,8 @@ export function deleteAccount(): Promise<void> {
   return client.deleteAccount();
 }
 
-export async function updateProfile(change: ProfileChange): Promise<void> {
-  await client.account.profile.update(change);
+export async function renameUser(displayName: string): Promise<void> {
+  await client.account.profile.rename(displayName);
 }
 
 export function setUser(user: User): void {

@@ -60,7 +60,8 @@ export class Account {
     const { signal } = this.lifetime;
     const userId = session.user.id;
     const storage = folder(device.storage, `user/${userId}/`);
-    const flush = (): void => void this.sender.flush();
+    // A turn later, so that the new row is painted before its request is built.
+    const flush = (): void => void setTimeout(this.sender.flush);
 
     this.storage = storage;
     this.api = createApi({
@@ -92,6 +93,7 @@ export class Account {
       onSaved: (set) => habits.noteSaved(set),
       onDeleted: (entry) => habits.noteDeleted(entry),
       onRefused: (id) => void this.watcher.refresh(id),
+      onUnreachable: (id) => this.watcher.noteUnreachable(id),
     });
     const reporter = new FinishReporter({
       userId,

@@ -59,6 +59,12 @@ export class BattleWatcher {
     return fetcher();
   }
 
+  /** A failed request shows a dead link sooner than missed heartbeats do. The next event clears it. */
+  noteUnreachable(battleId: string): void {
+    if (this.watched.has(battleId))
+      this.options.cache.setOffline(battleId, true);
+  }
+
   wake(): void {
     this.watched.forEach(({ feed }, battleId) => {
       feed.retryNow();

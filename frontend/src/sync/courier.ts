@@ -4,7 +4,7 @@ import {
   type SetEntry,
 } from "@workout-battle/core/rules";
 import { type BattlesApi } from "../api/battles";
-import { type ApiError, isRefusal } from "../api/errors";
+import { ApiError, isRefusal } from "../api/errors";
 import { type BattleCache } from "./battleCache";
 import { type QueuedDelete, type QueuedSet } from "./queueEntries";
 import { type QueueStorage } from "./queueStorage";
@@ -19,6 +19,7 @@ interface Options {
   onSaved(set: SetEntry): void;
   onDeleted(entry: QueuedDelete): void;
   onRefused(battleId: string): void;
+  onUnreachable(battleId: string): void;
 }
 
 function toIso(time: number): string {
@@ -55,6 +56,8 @@ export class Courier {
       await cache.takeSetChange(answer, { setId: entry.setId, set });
       if (set) onSaved(set);
     } catch (error) {
+      if (!(error instanceof ApiError))
+        this.options.onUnreachable(entry.battleId);
       if (!isFinalRefusal(error)) throw error;
       await queue.add({ ...entry, kind: "refused", reason: error.reason });
       tellUser(`Set not counted. ${error.reason}`);

@@ -80,13 +80,12 @@ export class Habits {
     void this.stored.write(next);
   }
 
-  setExerciseUnit(exerciseId: string, unit: Unit): void {
-    this.update({
-      exerciseUnits: {
-        ...this.store.getState().exerciseUnits,
-        [exerciseId]: unit,
-      },
-    });
+  /** Null lets the exercise follow the user's unit again. */
+  setExerciseUnit(exerciseId: string, unit: Unit | null): void {
+    const exerciseUnits = { ...this.store.getState().exerciseUnits };
+    if (unit) exerciseUnits[exerciseId] = unit;
+    else delete exerciseUnits[exerciseId];
+    this.update({ exerciseUnits });
   }
 
   rememberPicks(exerciseIds: readonly string[]): void {

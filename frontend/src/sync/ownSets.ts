@@ -49,7 +49,7 @@ function rowOf(source: SetEntry | QueueEntry): OwnSet {
 }
 
 /** Confirmed and queued sets as one list, oldest first, each set once. */
-export function mergeOwnSets(
+function mergeOwnSets(
   confirmed: readonly SetEntry[],
   entries: readonly QueueEntry[],
 ): OwnSet[] {

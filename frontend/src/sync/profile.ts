@@ -1,8 +1,4 @@
-import {
-  type ProfileChange,
-  type Unit,
-  type User,
-} from "@workout-battle/core/rules";
+import { type Unit, type User } from "@workout-battle/core/rules";
 import { type MeApi } from "../api/me";
 import { coalesce } from "./coalesce";
 import { type Habits } from "./habits";
@@ -25,10 +21,9 @@ export class Profile {
     return this.options.habits.store.getState().unsentUnit;
   }
 
-  async update(change: ProfileChange): Promise<void> {
-    const { api, habits, setUser } = this.options;
-    const user = await api.update(change);
-    if (change.unit) habits.update({ unitAsked: true, unsentUnit: null });
+  async rename(displayName: string): Promise<void> {
+    const { api, setUser } = this.options;
+    const user = await api.update({ displayName });
     setUser({ ...user, unit: this.unsentUnit ?? user.unit });
   }
 
@@ -40,6 +35,13 @@ export class Profile {
     habits.update({ unitAsked: true, unsentUnit: unit });
     setUser({ ...current, unit });
     void this.refresh();
+  }
+
+  /** While "kg or lb?" is open this answers it, or the next exercise's pounds would score as kilos. */
+  chooseExerciseUnit(exerciseId: string, unit: Unit): void {
+    const { habits, user } = this.options;
+    if (!habits.store.getState().unitAsked) this.chooseUnit(unit);
+    habits.setExerciseUnit(exerciseId, unit === user()?.unit ? null : unit);
   }
 
   private async exchange(): Promise<void> {

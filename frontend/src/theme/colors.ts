@@ -1,5 +1,3 @@
-import { useColorScheme } from "react-native";
-
 export const LIGHT = {
   page: "#FAFAFA",
   card: "#FFFFFF",
@@ -47,7 +45,3 @@ export const DARK: Colors = {
   track: "rgba(255,255,255,0.15)",
   danger: "#FF6B62",
 };
-
-export function useColors(): Colors {
-  return useColorScheme() === "dark" ? DARK : LIGHT;
-}

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { type NewBattle } from "@workout-battle/core/rules";
 import * as Haptics from "expo-haptics";
+import { AccessibilityInfo, Platform } from "react-native";
 import { State } from "react-native-gesture-handler";
 import {
   fireGestureHandler,
@@ -152,4 +153,54 @@ test("an exercise from a newer library can still be logged", async () => {
   await expectText("Moon press");
   await logSet("20", "5");
   expect(leaderboard()).toEqual(["1 Ann 100 kg"]);
+});
+
+test("a hold says beside its field what one rep is", async () => {
+  await openLive({ exerciseIds: ["plank"] });
+  await expectText(/1 rep = 10 seconds/);
+});
+
+test("switching a field to lb before the first set answers the unit question for every exercise", async () => {
+  await openLive({ exerciseIds: ["bench_press", "leg_press"] });
+  fireEvent.press(screen.getAllByLabelText("kg, switch to lb")[0]!);
+  await pass(100);
+  expect(screen.queryByText("kg or lb?")).toBeNull();
+  expect(screen.getAllByLabelText("Weight in lb")).toHaveLength(2);
+
+  fireEvent.press(screen.getAllByLabelText("lb, switch to kg")[0]!);
+  await pass(100);
+  expect(screen.getAllByLabelText("Weight in lb")).toHaveLength(1);
+});
+
+test("a set that cannot be sent marks the leaderboard offline before the socket notices", async () => {
+  const server = await openLive();
+  server.isReachable = false;
+  await logSet("100", "5");
+  expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
+});
+
+test("a refused entry and an undo are announced to screen readers", async () => {
+  const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
+  await openLive();
+  await logSet("80", "0");
+  expect(announce).toHaveBeenLastCalledWith(
+    "Reps must be a whole number from 1 to 200.",
+  );
+  await logSet("80", "10");
+  await swipeLeft();
+  expect(announce).toHaveBeenLastCalledWith(
+    "Deleted 80 kg × 10. Undo is available.",
+  );
+});
+
+test("focusing a prefilled field selects its text", async () => {
+  await openLive();
+  await logSet("82.5", "10");
+  const field = screen.getByLabelText("Weight in kg");
+  const target = { setSelection: jest.fn() };
+  fireEvent(field, "focus", { target });
+  expect(field).toHaveProp("selectTextOnFocus", true);
+  expect(target.setSelection.mock.calls).toEqual(
+    Platform.OS === "ios" ? [[0, 4]] : [],
+  );
 });

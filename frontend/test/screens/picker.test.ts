@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { exercises, findExercises, variationsOf } from "@workout-battle/core";
 import { openURL } from "expo-linking";
-import { DeviceEventEmitter, Dimensions } from "react-native";
+import { DeviceEventEmitter } from "react-native";
 import { describeExercise } from "../../src/components/exercises/describeExercise";
 import { rememberPicks } from "../../src/stores/habits";
 import { expectText, openApp, tap, type } from "./support/phone";
@@ -84,9 +84,10 @@ test("a pick that scores nothing says so until the mode is First to finish", asy
 
 test("above a small phone's keyboard the picks, Next and the results stay, and the warning waits for the next step", async () => {
   await openPicker();
-  const height = Dimensions.get("window").height - 315;
   act(() =>
-    DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: { height } }),
+    DeviceEventEmitter.emit("keyboardDidShow", {
+      endCoordinates: { screenY: 315 },
+    }),
   );
   await pick("Pull-up");
   expect(namesOf("button", /^(Remove|Next|Equipment)/)).toEqual([

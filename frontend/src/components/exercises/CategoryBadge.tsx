@@ -1,12 +1,10 @@
 import { type Category } from "@workout-battle/core";
-import { memo, type ReactElement } from "react";
+import { type ReactElement } from "react";
 import { Badge } from "../Badge";
 import { labelOf } from "./labels";
 
 type Props = { category: Category };
 
-export const CategoryBadge = memo(function CategoryBadge({
-  category,
-}: Props): ReactElement {
+export function CategoryBadge({ category }: Props): ReactElement {
   return <Badge label={labelOf(category)} />;
-});
+}

@@ -1,7 +1,7 @@
 import { type Exercise } from "@workout-battle/core";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useColors } from "../../theme/colors";
+import { useTheme } from "../../theme/ThemeProvider";
 import { RADIUS, SPACE, TARGET } from "../../theme/metrics";
 import { useTextScale } from "../../theme/useTextScale";
 import { Icon } from "../Icon";
@@ -12,13 +12,6 @@ import { labelOf } from "./labels";
 import { TutorialLink } from "./TutorialLink";
 
 const TUTORIAL_WIDTH = 76;
-
-// Made once, so that React skips them when a card is reused for another result.
-const PICK_ICON = <Icon name="add-circle-outline" size={26} tone="muted" />;
-const PICKED_ICON = <Icon name="checkmark-circle" size={26} />;
-const ABOUT_ICON = (
-  <Icon name="information-circle-outline" size={22} tone="muted" />
-);
 
 type Props = {
   exercise: Exercise;
@@ -34,7 +27,7 @@ export const ExerciseCard = memo(function ExerciseCard({
   onPick,
   onInspect,
 }: Props): ReactElement {
-  const colors = useColors();
+  const { ground, border } = useTheme();
 
   const linksWidth = TARGET + TUTORIAL_WIDTH * useTextScale();
   return (
@@ -44,20 +37,17 @@ export const ExerciseCard = memo(function ExerciseCard({
         aria-label={exercise.name}
         aria-checked={selected}
         onPress={() => onPick(exercise)}
-        style={[
-          styles.card,
-          {
-            backgroundColor: colors.card,
-            borderColor: selected ? colors.text : colors.edge,
-          },
-        ]}
+        style={[styles.card, ground.card, selected ? border.text : border.edge]}
       >
-        <View style={styles.title}>
-          <Text variant="rowTitle" style={styles.name}>
-            {exercise.name}
-          </Text>
-          {selected ? PICKED_ICON : PICK_ICON}
-        </View>
+        <Text variant="rowTitle" style={styles.name}>
+          {exercise.name}
+        </Text>
+        <Icon
+          name={selected ? "checkmark-circle" : "add-circle-outline"}
+          size={26}
+          tone={selected ? "text" : "muted"}
+          style={styles.mark}
+        />
         <View style={[styles.facts, { paddingRight: linksWidth }]}>
           <CategoryBadge category={exercise.category} />
           <Text variant="caption" tone="muted">
@@ -65,16 +55,14 @@ export const ExerciseCard = memo(function ExerciseCard({
           </Text>
         </View>
       </Touchable>
-      <View style={styles.links}>
-        <TutorialLink exercise={exercise} />
-        <Touchable
-          aria-label={`About ${exercise.name}`}
-          onPress={() => onInspect(exercise)}
-          style={styles.about}
-        >
-          {ABOUT_ICON}
-        </Touchable>
-      </View>
+      <TutorialLink exercise={exercise} style={styles.tutorial} />
+      <Touchable
+        aria-label={`About ${exercise.name}`}
+        onPress={() => onInspect(exercise)}
+        style={styles.about}
+      >
+        <Icon name="information-circle-outline" size={22} tone="muted" />
+      </Touchable>
     </View>
   );
 });
@@ -89,14 +77,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.row,
     borderWidth: 1.5,
   },
-  title: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACE.sm,
-    minHeight: 32,
-    paddingRight: SPACE.sm,
-  },
-  name: { flex: 1 },
+  name: { paddingVertical: 6, paddingRight: TARGET },
+  mark: { position: "absolute", top: 11, right: SPACE.sm },
   facts: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -104,11 +86,16 @@ const styles = StyleSheet.create({
     columnGap: SPACE.sm,
     rowGap: SPACE.xs,
   },
-  links: {
+  tutorial: {
+    position: "absolute",
+    right: SPACE.side + TARGET,
+    bottom: SPACE.sm,
+  },
+  about: {
     position: "absolute",
     right: SPACE.side,
     bottom: SPACE.sm,
-    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
   },
-  about: { alignItems: "center", justifyContent: "center" },
 });

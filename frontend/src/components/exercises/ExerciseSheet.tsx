@@ -1,7 +1,7 @@
 import { type Exercise, variationsOf } from "@workout-battle/core";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useColors } from "../../theme/colors";
+import { useTheme } from "../../theme/ThemeProvider";
 import { SPACE } from "../../theme/metrics";
 import { Icon } from "../Icon";
 import { Section } from "../Section";
@@ -35,7 +35,7 @@ function OpenSheet({
   onClose,
   renderAction,
 }: Props & { exercise: Exercise }): ReactElement {
-  const colors = useColors();
+  const { border } = useTheme();
   const [shown, setShown] = useState(exercise);
   const variations = variationsOf(shown);
   return (
@@ -63,7 +63,7 @@ function OpenSheet({
                 key={variation.id}
                 aria-label={variation.name}
                 onPress={() => setShown(variation)}
-                style={[styles.variation, { borderColor: colors.separator }]}
+                style={[styles.variation, border.separator]}
               >
                 <Text variant="compact" style={styles.grow}>
                   {variation.name}

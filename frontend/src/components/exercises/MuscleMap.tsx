@@ -2,7 +2,7 @@ import { type Exercise, type Muscle } from "@workout-battle/core";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Body, { type Slug } from "react-native-body-highlighter";
-import { useColors } from "../../theme/colors";
+import { useTheme } from "../../theme/ThemeProvider";
 import { RADIUS, SPACE } from "../../theme/metrics";
 import { Text } from "../Text";
 import { labelOf } from "./labels";
@@ -59,7 +59,7 @@ function covers(muscles: readonly Muscle[], slug: Slug, side: Side): boolean {
 type Props = { exercise: Exercise };
 
 export function MuscleMap({ exercise }: Props): ReactElement {
-  const colors = useColors();
+  const { colors, ground } = useTheme();
   const groups = [
     { label: "Primary", muscles: exercise.primaryMuscles, color: colors.text },
     {
@@ -70,7 +70,7 @@ export function MuscleMap({ exercise }: Props): ReactElement {
   ].filter(({ muscles }) => muscles.length > 0);
 
   return (
-    <View style={[styles.panel, { backgroundColor: colors.panel }]}>
+    <View style={[styles.panel, ground.panel]}>
       <View aria-hidden style={styles.figures}>
         {SIDES.map((side) => (
           <Body

@@ -1,6 +1,6 @@
 import { type ReactElement, useRef } from "react";
 import { StyleSheet, type TextInput, View } from "react-native";
-import { useColors } from "../../theme/colors";
+import { useTheme } from "../../theme/ThemeProvider";
 import { RADIUS, SPACE, TARGET } from "../../theme/metrics";
 import { Icon } from "../Icon";
 import { Input } from "../Input";
@@ -13,7 +13,7 @@ type Props = {
 };
 
 export function SearchField({ query, onChange, onFocus }: Props): ReactElement {
-  const colors = useColors();
+  const { ground, border } = useTheme();
   const input = useRef<TextInput>(null);
   return (
     <View style={styles.field}>
@@ -28,10 +28,7 @@ export function SearchField({ query, onChange, onFocus }: Props): ReactElement {
         value={query}
         onChangeText={onChange}
         onFocus={onFocus}
-        style={[
-          styles.input,
-          { backgroundColor: colors.card, borderColor: colors.outline },
-        ]}
+        style={[styles.input, ground.card, border.outline]}
       />
       <View style={[styles.end, styles.magnifier]}>
         <Icon name="search" tone="muted" />

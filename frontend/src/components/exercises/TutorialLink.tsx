@@ -1,6 +1,6 @@
 import { type Exercise, tutorialUrl } from "@workout-battle/core";
 import { type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { openLink } from "../../platform/openLink";
 import { showToast } from "../../stores/toast";
 import { SPACE } from "../../theme/metrics";
@@ -8,17 +8,9 @@ import { Icon } from "../Icon";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 
-// One element for every card, which React then skips when the results change.
-const FACE = (
-  <>
-    <Icon name="logo-youtube" size={16} />
-    <Text variant="fieldLabel">Tutorial</Text>
-  </>
-);
+type Props = { exercise: Exercise; style?: StyleProp<ViewStyle> };
 
-type Props = { exercise: Exercise };
-
-export function TutorialLink({ exercise }: Props): ReactElement {
+export function TutorialLink({ exercise, style }: Props): ReactElement {
   function open(): void {
     openLink(tutorialUrl(exercise)).catch(() =>
       showToast("Can't open the tutorial on this device."),
@@ -29,9 +21,10 @@ export function TutorialLink({ exercise }: Props): ReactElement {
       role="link"
       aria-label={`Tutorial for ${exercise.name}`}
       onPress={open}
-      style={styles.link}
+      style={[styles.link, style]}
     >
-      {FACE}
+      <Icon name="logo-youtube" size={16} />
+      <Text variant="fieldLabel">Tutorial</Text>
     </Touchable>
   );
 }

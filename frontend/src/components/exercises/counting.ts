@@ -41,6 +41,14 @@ export function weightRuleOf(exercise: Exercise): string {
   );
 }
 
+/** The weight's rule, and the unit of a hold or of cardio, where a rep is no plain rep. */
+export function entryRuleOf(exercise: Exercise): string {
+  const rule = weightRuleOf(exercise);
+  return exercise.repRule.startsWith("1 rep =")
+    ? `${rule} ${exercise.repRule}`
+    : rule;
+}
+
 /** Says which picks are worth nothing in a mode that scores weight, or null if all score. */
 export function zeroScoreWarning(
   picks: readonly Exercise[],

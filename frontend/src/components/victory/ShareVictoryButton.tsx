@@ -1,12 +1,6 @@
 import { type Battle, type Participant } from "@workout-battle/core/rules";
 import { type ReactElement, useEffect, useRef, useState } from "react";
-import {
-  PixelRatio,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 import { useAction } from "../../hooks/useAction";
 import { useUser } from "../../stores/session";
 import { showToast } from "../../stores/toast";
@@ -25,14 +19,12 @@ const loadSharing = () => import("../../platform/shareImage");
 type Props = {
   battle: Battle;
   leaderboard: readonly Participant[];
-  style?: StyleProp<ViewStyle>;
 };
 
 /** A tap lays the card out beyond the screen's edge, and its picture goes to the share sheet. */
 export function ShareVictoryButton({
   battle,
   leaderboard,
-  style,
 }: Props): ReactElement | null {
   const { id, unit } = useUser();
   const card = useRef<View>(null);
@@ -58,7 +50,7 @@ export function ShareVictoryButton({
   const participant = leaderboard.find(({ userId }) => userId === id);
   if (!participant) return null;
   return (
-    <View style={style}>
+    <View>
       <Button
         label="Share victory card"
         icon="share-outline"

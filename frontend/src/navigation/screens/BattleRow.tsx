@@ -15,12 +15,15 @@ import { MODE_INFO } from "../../format/modes";
 import { scoreFormatter, showRank } from "../../format/score";
 import { showDate, showMoment } from "../../format/time";
 import { useBattleState } from "../../hooks/useBattleState";
-import { serverNow } from "../../stores/clock";
+import { useToday } from "../../hooks/useClockValue";
 import { SPACE } from "../../theme/metrics";
 
-const STATUS: Record<BattleState, (battle: BattleSummary) => string> = {
-  lobby: ({ startAt }) => `Starts ${showMoment(startAt, serverNow())}`,
-  live: ({ endAt }) => `Live until ${showMoment(endAt, serverNow())}`,
+const STATUS: Record<
+  BattleState,
+  (battle: BattleSummary, today: number) => string
+> = {
+  lobby: ({ startAt }, today) => `Starts ${showMoment(startAt, today)}`,
+  live: ({ endAt }, today) => `Live until ${showMoment(endAt, today)}`,
   finished: ({ endAt }) => showDate(endAt),
   cancelled: () => "Cancelled",
 };
@@ -33,6 +36,7 @@ export const BattleRow = memo(function BattleRow({
 }: Props): ReactElement {
   const navigation = useNavigation();
   const state = useBattleState(battle);
+  const today = useToday();
   const hasWon = battle.winnerId !== null && battle.rank === 1;
   const place = `${showRank(battle.rank)} of ${battle.participantCount}`;
   const details = [
@@ -47,7 +51,7 @@ export const BattleRow = memo(function BattleRow({
         <View style={styles.status}>
           {state === "live" && <LiveDot />}
           <Text variant="label" style={styles.grow}>
-            {STATUS[state](battle)}
+            {STATUS[state](battle, today)}
           </Text>
           {state === "lobby" && (
             <Badge label={`${battle.participantCount} joined`} />

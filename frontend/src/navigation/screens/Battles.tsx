@@ -9,6 +9,7 @@ import { Heading } from "../../components/Heading";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
 import { Waiting } from "../../components/Waiting";
+import { AT_PREMIUM_LIMIT } from "../../format/limits";
 import { useAction } from "../../hooks/useAction";
 import {
   loadMoreBattles,
@@ -41,10 +42,7 @@ export function Battles(): ReactElement {
     );
     if (hosted.length < openBattles) navigation.navigate("Wizard");
     else if (!user.isPremium) navigation.navigate("Paywall");
-    else
-      showToast(
-        `You already host ${openBattles} battles. Finish or cancel one first.`,
-      );
+    else showToast(AT_PREMIUM_LIMIT);
   }
 
   return (
@@ -82,7 +80,6 @@ export function Battles(): ReactElement {
         <Button
           kind="secondary"
           label="Show older battles"
-
           busy={more.busy}
           onPress={more.run}
         />

@@ -55,7 +55,11 @@ export function Paywall(): ReactElement {
   return (
     <Screen
       onBack={goBack}
-      headerAccessory={<Badge label="Premium" tone="premium" />}
+      headerAccessory={
+        <View style={styles.badgeRow}>
+          <Badge label="Premium" tone="premium" />
+        </View>
+      }
       footer={footer}
     >
       <Heading
@@ -87,6 +91,7 @@ export function Paywall(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  badgeRow: { flexDirection: "row" },
   offers: { gap: SPACE.sm },
   note: { textAlign: "center" },
 });

@@ -4,6 +4,24 @@ import { configure } from "@testing-library/react-native";
 // Fake time, so a busy machine changes nothing.
 configure({ asyncUtilTimeout: 3000 });
 
+// A phone's renderer gives a hidden Activity `display: none`; the test renderer does not.
+jest.mock("react", () => {
+  const React = jest.requireActual<typeof import("react")>("react");
+  return {
+    ...React,
+    Activity: ({ mode, children }: import("react").ActivityProps) =>
+      React.createElement(
+        React.Activity as import("react").FC<{ mode?: string }>,
+        { mode },
+        React.createElement(
+          "View",
+          { style: { display: mode === "hidden" ? "none" : "contents" } },
+          children,
+        ),
+      ),
+  };
+});
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual(
     "@react-native-async-storage/async-storage/jest/async-storage-mock",

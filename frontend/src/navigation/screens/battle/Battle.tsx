@@ -1,4 +1,5 @@
 import { type StaticScreenProps } from "@react-navigation/native";
+import { type Battle as BattleRecord } from "@workout-battle/core/rules";
 import { type ReactElement, useEffect } from "react";
 import { Screen } from "../../../components/Screen";
 import { Waiting } from "../../../components/Waiting";
@@ -12,36 +13,28 @@ import {
 import { Live } from "./live/Live";
 import { Lobby } from "./Lobby";
 import { Result } from "./Result";
-import { type StandingsProps } from "./standingsProps";
 import { useLeadHaptic } from "./useLeadHaptic";
 
 type Props = StaticScreenProps<{ battleId: string }>;
 
-function CurrentPhase(standings: StandingsProps): ReactElement {
-  const state = useBattleState(standings.battle);
-  const onSetLogged = useLeadHaptic(standings);
-  if (state === "lobby") return <Lobby {...standings} />;
+function CurrentPhase({ battle }: { battle: BattleRecord }): ReactElement {
+  const state = useBattleState(battle);
+  const onSetLogged = useLeadHaptic(battle.id);
+  if (state === "lobby") return <Lobby battle={battle} />;
   if (state === "live")
-    return <Live {...standings} onSetLogged={onSetLogged} />;
-  return <Result {...standings} />;
+    return <Live battle={battle} onSetLogged={onSetLogged} />;
+  return <Result battle={battle} />;
 }
 
 /** One route for a battle's whole life, so that it moves from Lobby to Live to Result by itself. */
 export function Battle({ route }: Props): ReactElement {
   const { battleId } = route.params;
   const goBack = useGoBack();
-  const known = useBattles(({ byId }) => byId[battleId]);
+  const battle = useBattles(({ byId }) => byId[battleId]?.battle);
   const error = useBattles(({ errors }) => errors[battleId]);
   useEffect(() => watchBattle(battleId), [battleId]);
 
-  if (known)
-    return (
-      <CurrentPhase
-        key={battleId}
-        battle={known.battle}
-        leaderboard={known.leaderboard}
-      />
-    );
+  if (battle) return <CurrentPhase key={battleId} battle={battle} />;
   return (
     <Screen onBack={goBack}>
       <Waiting error={error} onRetry={() => void refreshBattle(battleId)} />

@@ -61,7 +61,11 @@ export function Invite({ battle }: Props): ReactElement {
         label="Share invite"
         onPress={share.run}
       />
-      <FieldError message={share.error} />
+      <FieldError
+        message={
+          share.error && "Couldn't share the invite. Send the code instead."
+        }
+      />
       {LOOPBACK.test(link) && (
         <Text variant="caption" tone="muted" style={styles.note}>
           This link works on this computer only. To let friends on your network

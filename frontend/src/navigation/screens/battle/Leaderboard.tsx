@@ -1,26 +1,24 @@
+import { type Battle } from "@workout-battle/core/rules";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { Section } from "../../../components/Section";
 import { scoreFormatter } from "../../../format/score";
+import { useLeaderboard } from "../../../stores/battles";
 import { useUser } from "../../../stores/session";
 import { useTextScale } from "../../../theme/useTextScale";
 import { FoldToggle } from "./FoldToggle";
 import { LeaderboardRow } from "./LeaderboardRow";
 import { OfflineNote } from "./OfflineNote";
 import { RivalSheet } from "./RivalSheet";
-import { type StandingsProps } from "./standingsProps";
 
 const COMPACT_ROWS = 4;
 const ROW_PITCH = 54;
 
-type Props = StandingsProps & { compact?: boolean };
+type Props = { battle: Battle; compact?: boolean };
 
-export function Leaderboard({
-  battle,
-  leaderboard,
-  compact = false,
-}: Props): ReactElement {
+export function Leaderboard({ battle, compact = false }: Props): ReactElement {
   const user = useUser();
+  const leaderboard = useLeaderboard(battle.id);
   const pitch = ROW_PITCH * useTextScale();
   const [isExpanded, setExpanded] = useState(false);
   const [openUserId, setOpenUserId] = useState<string | null>(null);

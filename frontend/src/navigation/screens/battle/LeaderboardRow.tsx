@@ -1,19 +1,16 @@
 import { type Battle } from "@workout-battle/core/rules";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-} from "react-native-reanimated";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
-import { useColors } from "../../../theme/colors";
+import { Sliding } from "../../../platform/Sliding";
+import { useTheme } from "../../../theme/ThemeProvider";
 import { RADIUS, SPACE } from "../../../theme/metrics";
 import { PendingScore } from "./PendingScore";
 
 const GAP = 6;
-const OVERTAKE = { duration: 280 };
+const OVERTAKE_MS = 280;
 
 type Props = {
   battle: Battle;
@@ -38,27 +35,19 @@ export const LeaderboardRow = memo(function LeaderboardRow({
   pitch,
   onOpen,
 }: Props): ReactElement {
-  const colors = useColors();
-  // Reanimated skips the slide when the system asks for reduced motion.
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateY: withTiming(position * pitch, OVERTAKE) }],
-  }));
+  const { ground, border } = useTheme();
   const ink = isOwn ? "onSolid" : "text";
   return (
-    <Animated.View
+    <Sliding
+      offset={position * pitch}
+      duration={OVERTAKE_MS}
       role="listitem"
-      style={[styles.slot, { height: pitch - GAP }, slide]}
+      style={[styles.slot, { height: pitch - GAP }]}
     >
       <Touchable
         accessibilityHint="Shows their sets"
         onPress={() => onOpen(userId)}
-        style={[
-          styles.row,
-          {
-            backgroundColor: isOwn ? colors.text : colors.card,
-            borderColor: colors.edge,
-          },
-        ]}
+        style={[styles.row, isOwn ? ground.text : ground.card, border.edge]}
       >
         <Text
           variant="rowTitle"
@@ -85,7 +74,7 @@ export const LeaderboardRow = memo(function LeaderboardRow({
           {isOwn && <PendingScore battle={battle} />}
         </View>
       </Touchable>
-    </Animated.View>
+    </Sliding>
   );
 });
 

@@ -1,3 +1,4 @@
+import { type Battle } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Avatar } from "../../../components/Avatar";
@@ -17,18 +18,21 @@ import { showTarget } from "../../../format/score";
 import { showDuration, showMoment } from "../../../format/time";
 import { useAction } from "../../../hooks/useAction";
 import { useGoBack } from "../../../hooks/useGoBack";
-import { startBattle } from "../../../stores/battles";
-import { serverNow } from "../../../stores/clock";
+import { startBattle, useLeaderboard } from "../../../stores/battles";
+import { useToday } from "../../../hooks/useClockValue";
 import { useUser } from "../../../stores/session";
 import { SPACE, TARGET } from "../../../theme/metrics";
 import { CancelBattle } from "./CancelBattle";
 import { Countdown } from "./Countdown";
 import { Invite } from "./Invite";
 import { OfflineNote } from "./OfflineNote";
-import { type StandingsProps } from "./standingsProps";
 
-export function Lobby({ battle, leaderboard }: StandingsProps): ReactElement {
+type Props = { battle: Battle };
+
+export function Lobby({ battle }: Props): ReactElement {
+  const leaderboard = useLeaderboard(battle.id);
   const user = useUser();
+  const today = useToday();
   const goBack = useGoBack();
   const start = useAction(() => startBattle(battle.id));
   const mode = MODE_INFO[battle.mode];
@@ -60,7 +64,7 @@ export function Lobby({ battle, leaderboard }: StandingsProps): ReactElement {
       />
       <Stats
         items={[
-          { label: "Starts", value: showMoment(battle.startAt, serverNow()) },
+          { label: "Starts", value: showMoment(battle.startAt, today) },
           { label: "Lasts", value: showDuration(battle.durationMinutes) },
           {
             label: "People",

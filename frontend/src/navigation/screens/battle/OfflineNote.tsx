@@ -1,8 +1,9 @@
 import { type ReactElement } from "react";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { Text } from "../../../components/Text";
 import { showMoment } from "../../../format/time";
 import { useBattles } from "../../../stores/battles";
-import { serverNow } from "../../../stores/clock";
+import { useToday } from "../../../hooks/useClockValue";
 
 type Props = { battleId: string };
 
@@ -10,12 +11,14 @@ export function OfflineNote({ battleId }: Props): ReactElement | null {
   const lastUpdate = useBattles(({ offline, byId }) =>
     offline[battleId] ? byId[battleId]?.updatedAt : undefined,
   );
+  const today = useToday();
+  useAnnouncement(lastUpdate === undefined ? null : "Offline");
   if (lastUpdate === undefined) return null;
   return (
     <Text
       role="status"
       variant="fieldLabel"
       tone="danger"
-    >{`Offline – last updated ${showMoment(lastUpdate, serverNow())}`}</Text>
+    >{`Offline – last updated ${showMoment(lastUpdate, today)}`}</Text>
   );
 }

@@ -4,7 +4,7 @@ import {
   showWeight,
   tallySets,
 } from "@workout-battle/core/rules";
-import { type ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { Text } from "../../../components/Text";
 import { count } from "../../../format/plural";
 import { useOwnSets } from "../../../stores/ownSets";
@@ -15,7 +15,8 @@ type Props = { battle: Battle };
 /** What the unsent sets will add. It stands beside the server's score, never inside it. */
 export function PendingScore({ battle }: Props): ReactElement | null {
   const { unit } = useUser();
-  const sets = useOwnSets(battle.id);
+  // The new row comes first; this follows a frame later.
+  const sets = useDeferredValue(useOwnSets(battle.id));
   const pending = sets.filter(({ status }) => status === "pending");
   if (pending.length === 0) return null;
 

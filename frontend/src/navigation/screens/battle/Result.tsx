@@ -1,4 +1,4 @@
-import { isOpen } from "@workout-battle/core/rules";
+import { type Battle, isOpen } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Dock } from "../../../components/Dock";
@@ -10,19 +10,20 @@ import { MODE_INFO } from "../../../format/modes";
 import { scoreFormatter, showRank } from "../../../format/score";
 import { showDate } from "../../../format/time";
 import { useGoBack } from "../../../hooks/useGoBack";
-import { serverNow } from "../../../stores/clock";
+import { useToday } from "../../../hooks/useClockValue";
+import { useLeaderboard } from "../../../stores/battles";
 import { useUser } from "../../../stores/session";
 import { SPACE } from "../../../theme/metrics";
 import { serifFor } from "../../../theme/type";
 import { Leaderboard } from "./Leaderboard";
-import { tieLines, waitingLine } from "./raceWords";
-import { type StandingsProps } from "./standingsProps";
+import { type Race, tieLines, waitingLine } from "./raceWords";
 import { UncountedSets } from "./UncountedSets";
 import { UndoToasts } from "./UndoToasts";
 
 function verdict(
-  standings: StandingsProps,
+  standings: Race,
   userId: string,
+  today: number,
 ): { headline: string; notes: string[] } {
   const { battle, leaderboard } = standings;
   if (isOpen(battle.state))
@@ -36,19 +37,23 @@ function verdict(
       notes: ["Nobody wins. Logged sets are kept."],
     };
   const winner = leaderboard.find((entry) => entry.userId === battle.winnerId);
-  const waiting = waitingLine(standings, userId, serverNow());
+  const waiting = waitingLine(standings, userId, today);
   return {
     headline: winner ? `${winner.displayName} wins` : "No sets logged",
     notes: [...tieLines(standings, userId), ...(waiting ? [waiting] : [])],
   };
 }
 
-export function Result(standings: StandingsProps): ReactElement {
-  const { battle, leaderboard } = standings;
+type Props = { battle: Battle };
+
+export function Result({ battle }: Props): ReactElement {
+  const leaderboard = useLeaderboard(battle.id);
+  const standings = { battle, leaderboard };
   const user = useUser();
+  const today = useToday();
   const goBack = useGoBack();
   const own = leaderboard.find(({ userId }) => userId === user.id);
-  const { headline, notes } = verdict(standings, user.id);
+  const { headline, notes } = verdict(standings, user.id, today);
 
   return (
     <Screen
@@ -90,7 +95,7 @@ export function Result(standings: StandingsProps): ReactElement {
           ]}
         />
       )}
-      <Leaderboard {...standings} />
+      <Leaderboard battle={battle} />
       <UncountedSets battleId={battle.id} />
     </Screen>
   );

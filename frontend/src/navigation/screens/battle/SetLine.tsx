@@ -5,8 +5,14 @@ import { Badge } from "../../../components/Badge";
 import { Text } from "../../../components/Text";
 import { showSet } from "../../../format/score";
 import { showMoment } from "../../../format/time";
-import { serverNow } from "../../../stores/clock";
+import { useToday } from "../../../hooks/useClockValue";
+import { type OwnSet } from "../../../stores/ownSets";
 import { SPACE } from "../../../theme/metrics";
+
+export const SET_BADGES: Partial<Record<OwnSet["status"], string>> = {
+  pending: "pending",
+  refused: "not counted",
+};
 
 type Props = {
   set: ScoredSet;
@@ -23,23 +29,22 @@ export function SetLine({
   note,
   struck = false,
 }: Props): ReactElement {
+  const today = useToday();
   return (
-    <View style={styles.block}>
-      <View style={styles.line}>
-        <Text
-          variant="rowTitle"
-          tone={struck ? "muted" : "text"}
-          style={[styles.figures, struck && styles.struck]}
-        >
-          {showSet(set, unit)}
-        </Text>
-        {badge !== undefined && <Badge label={badge} />}
-        <Text variant="caption" tone="muted">
-          {showMoment(set.loggedAt, serverNow())}
-        </Text>
-      </View>
+    <View style={styles.line}>
+      <Text
+        variant="rowTitle"
+        tone={struck ? "muted" : "text"}
+        style={[styles.figures, struck && styles.struck]}
+      >
+        {showSet(set, unit)}
+      </Text>
+      {badge !== undefined && <Badge label={badge} />}
+      <Text variant="caption" tone="muted">
+        {showMoment(set.loggedAt, today)}
+      </Text>
       {note !== undefined && (
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" style={styles.note}>
           {note}
         </Text>
       )}
@@ -48,13 +53,16 @@ export function SetLine({
 }
 
 const styles = StyleSheet.create({
-  block: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.xs },
   line: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingVertical: SPACE.xs,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: SPACE.sm,
   },
   figures: { flexGrow: 1 },
+  note: { width: "100%" },
   struck: { textDecorationLine: "line-through" },
 });

@@ -4,7 +4,7 @@ import { describeExercise } from "../../../components/exercises/describeExercise
 import { Section } from "../../../components/Section";
 import { useOwnSets } from "../../../stores/ownSets";
 import { useUser } from "../../../stores/session";
-import { SetLine } from "./SetLine";
+import { SET_BADGES, SetLine } from "./SetLine";
 
 type Props = { battleId: string };
 
@@ -23,7 +23,7 @@ export function UncountedSets({ battleId }: Props): ReactElement | null {
             key={set.id}
             set={set}
             unit={unit}
-            badge={set.status === "pending" ? "pending" : "not counted"}
+            badge={SET_BADGES[set.status]}
             note={`${describeExercise(set.exerciseId).name}. ${set.reason ?? "It is sent when the signal returns."}`}
           />
         ))}

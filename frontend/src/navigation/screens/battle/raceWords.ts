@@ -2,12 +2,14 @@ import {
   decimalsToTellApart,
   type Participant,
   showWeight,
+  type Standings,
   totalTargetSets,
   type Unit,
 } from "@workout-battle/core/rules";
 import { count } from "../../../format/plural";
 import { showMoment } from "../../../format/time";
-import { type StandingsProps } from "./standingsProps";
+
+export type Race = Pick<Standings, "battle" | "leaderboard">;
 
 const NAMES_LISTED = 3;
 
@@ -36,7 +38,7 @@ function tieBreak(ahead: Participant): string {
 
 /** The one line that says what the user needs now. */
 export function raceLine(
-  { battle, leaderboard }: StandingsProps,
+  { battle, leaderboard }: Race,
   userId: string,
   unit: Unit,
 ): string {
@@ -63,24 +65,22 @@ export function raceLine(
 }
 
 /** Explains a tie for first place, and one that the user is part of. */
-export function tieLines(
-  { leaderboard }: StandingsProps,
-  userId: string,
-): string[] {
+export function tieLines({ leaderboard }: Race, userId: string): string[] {
   return leaderboard.flatMap((ahead, position) => {
     const behind = leaderboard[position + 1];
     if (!behind || ahead.reps === 0 || !isTie(ahead, behind)) return [];
     if (position > 0 && ahead.userId !== userId && behind.userId !== userId)
       return [];
-    return `${ahead.displayName} and ${behind.displayName} tied. ${ahead.displayName} ${tieBreak(ahead)}.`;
+    const outcome = ahead.finishedAt === null ? "tied" : "both finished";
+    return `${ahead.displayName} and ${behind.displayName} ${outcome}. ${ahead.displayName} ${tieBreak(ahead)}.`;
   });
 }
 
 /** Which rival's phone may still hold sets that were made in time. */
 export function waitingLine(
-  { battle, leaderboard }: StandingsProps,
+  { battle, leaderboard }: Race,
   userId: string,
-  now: number,
+  today: number,
 ): string | null {
   const names = leaderboard
     .filter((entry) => !entry.synced && entry.userId !== userId)
@@ -91,5 +91,5 @@ export function waitingLine(
     names.length > NAMES_LISTED
       ? `the phones of ${names.slice(0, NAMES_LISTED).join(", ")} and ${names.length - NAMES_LISTED} more`
       : names.map((name) => `${name}'s phone`).join(" and ");
-  return `Waiting for ${whose} until ${showMoment(battle.syncUntil, now)}.`;
+  return `Waiting for ${whose} until ${showMoment(battle.syncUntil, today)}.`;
 }

@@ -5,7 +5,7 @@ import { Button } from "../../../components/Button";
 import { TextField } from "../../../components/TextField";
 import { useAction } from "../../../hooks/useAction";
 import { useCheckedField } from "../../../hooks/useCheckedField";
-import { updateProfile } from "../../../stores/session";
+import { renameUser } from "../../../stores/session";
 import { showToast } from "../../../stores/toast";
 import { SPACE } from "../../../theme/metrics";
 
@@ -13,7 +13,7 @@ type Props = { savedName: string };
 
 export function NameForm({ savedName }: Props): ReactElement {
   const save = useAction(async (displayName: string) => {
-    await updateProfile({ displayName });
+    await renameUser(displayName);
     showToast("Name saved");
   });
   const { field, submit } = useCheckedField(

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { planOf } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { Badge } from "../../../components/Badge";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
@@ -17,11 +18,13 @@ export function PlanStatus(): ReactElement {
   return (
     <Section label="Plan">
       <Card>
-        {isPremium ? (
-          <Badge label="Premium" tone="premium" />
-        ) : (
-          <Badge label="Free" />
-        )}
+        <View style={styles.badgeRow}>
+          {isPremium ? (
+            <Badge label="Premium" tone="premium" />
+          ) : (
+            <Badge label="Free" />
+          )}
+        </View>
         <Text>{`Host ${count(openBattles, "battle")} at a time, with up to ${participants} people.`}</Text>
         {!isPremium && (
           <Button
@@ -34,3 +37,5 @@ export function PlanStatus(): ReactElement {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ badgeRow: { flexDirection: "row" } });

@@ -4,12 +4,12 @@ import {
   planOf,
   PREMIUM_PLAN,
 } from "@workout-battle/core/rules";
-import { type ReactElement, useState } from "react";
+import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { CategoryBadge } from "../../../components/exercises/CategoryBadge";
-import { weightRuleOf } from "../../../components/exercises/counting";
+import { entryRuleOf } from "../../../components/exercises/counting";
 import { describeExercise } from "../../../components/exercises/describeExercise";
 import { FieldError } from "../../../components/FieldError";
 import { Heading } from "../../../components/Heading";
@@ -21,7 +21,7 @@ import { MODE_INFO } from "../../../format/modes";
 import { count } from "../../../format/plural";
 import { showTarget } from "../../../format/score";
 import { showDuration, showMoment } from "../../../format/time";
-import { serverNow } from "../../../stores/clock";
+import { useToday } from "../../../hooks/useClockValue";
 import { useUser } from "../../../stores/session";
 import { SPACE } from "../../../theme/metrics";
 import { StepFrame } from "./StepFrame";
@@ -42,7 +42,7 @@ export function ReviewStep({
   onCreate,
 }: Props): ReactElement {
   const { isPremium } = useUser();
-  const [shownAt] = useState(serverNow);
+  const today = useToday();
   const mode = MODE_INFO[battle.mode];
   const seats = `This battle holds you and ${planOf(isPremium).participants - 1} others.`;
 
@@ -70,7 +70,7 @@ export function ReviewStep({
             value:
               battle.startAt === null
                 ? "Now"
-                : showMoment(battle.startAt, shownAt),
+                : showMoment(battle.startAt, today),
           },
           { label: "Duration", value: showDuration(battle.durationMinutes) },
         ]}
@@ -106,7 +106,7 @@ export function ReviewStep({
               </View>
               {target && <Text>{showTarget(target)}</Text>}
               <Text variant="caption" tone="muted">
-                {weightRuleOf(exercise)}
+                {entryRuleOf(exercise)}
               </Text>
             </Card>
           );

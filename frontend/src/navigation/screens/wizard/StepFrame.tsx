@@ -1,8 +1,9 @@
 import { type ComponentProps, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Screen } from "../../../components/Screen";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { Text } from "../../../components/Text";
-import { useColors } from "../../../theme/colors";
+import { useTheme } from "../../../theme/ThemeProvider";
 import { RADIUS, SPACE } from "../../../theme/metrics";
 import { type ChangeDraft, type Draft } from "./draft";
 import { type DraftErrors, type Step, STEPS } from "./readDraft";
@@ -22,8 +23,10 @@ type Props = Omit<ComponentProps<typeof Screen>, "headerAccessory"> & {
 };
 
 export function StepFrame({ step, footer, ...screen }: Props): ReactElement {
-  const colors = useColors();
+  const { ground } = useTheme();
   const position = STEPS.indexOf(step);
+  const place = `Step ${position + 1} of ${STEPS.length} · ${step}`;
+  useAnnouncement(place);
   return (
     <Screen
       {...screen}
@@ -31,7 +34,7 @@ export function StepFrame({ step, footer, ...screen }: Props): ReactElement {
       headerAccessory={
         <View style={styles.progress}>
           <Text variant="label" aria-live="polite">
-            {`Step ${position + 1} of ${STEPS.length} · ${step}`}
+            {place}
           </Text>
           <View style={styles.track}>
             {STEPS.map((name, index) => (
@@ -39,10 +42,7 @@ export function StepFrame({ step, footer, ...screen }: Props): ReactElement {
                 key={name}
                 style={[
                   styles.segment,
-                  {
-                    backgroundColor:
-                      index <= position ? colors.text : colors.track,
-                  },
+                  index <= position ? ground.text : ground.track,
                 ]}
               />
             ))}

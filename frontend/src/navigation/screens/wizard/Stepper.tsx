@@ -5,7 +5,7 @@ import { FieldError } from "../../../components/FieldError";
 import { IconButton } from "../../../components/IconButton";
 import { Input } from "../../../components/Input";
 import { Text } from "../../../components/Text";
-import { useColors } from "../../../theme/colors";
+import { useTheme } from "../../../theme/ThemeProvider";
 import { RADIUS, SPACE } from "../../../theme/metrics";
 import { TYPE } from "../../../theme/type";
 import { ANY_AMOUNT } from "./readDraft";
@@ -28,7 +28,7 @@ export function Stepper({
   error,
   onChange,
 }: Props): ReactElement {
-  const colors = useColors();
+  const { colors, ground } = useTheme();
   const name = `${label.toLowerCase()} for ${subject}`;
 
   function stepBy(change: number): void {
@@ -59,10 +59,8 @@ export function Stepper({
           style={[
             TYPE.stat,
             styles.input,
-            {
-              backgroundColor: colors.fill,
-              borderColor: error ? colors.danger : "transparent",
-            },
+            ground.fill,
+            { borderColor: error ? colors.danger : "transparent" },
           ]}
         />
         <IconButton

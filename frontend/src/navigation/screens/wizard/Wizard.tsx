@@ -4,15 +4,12 @@ import {
   useNavigation,
   usePreventRemove,
 } from "@react-navigation/native";
-import {
-  type NewBattle,
-  PREMIUM_PLAN,
-  REASONS,
-} from "@workout-battle/core/rules";
-import { type ReactElement, useRef, useState } from "react";
+import { type NewBattle, REASONS } from "@workout-battle/core/rules";
+import { Activity, type ReactElement, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import { ApiError } from "../../../api/errors";
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
+import { AT_PREMIUM_LIMIT } from "../../../format/limits";
 import { useAction } from "../../../hooks/useAction";
 import { useGoBack } from "../../../hooks/useGoBack";
 import { newId } from "../../../platform/ids";
@@ -27,8 +24,6 @@ import { readDraft, type Step, STEPS } from "./readDraft";
 import { ReviewStep } from "./ReviewStep";
 import { type StepProps } from "./StepFrame";
 import { TargetsStep } from "./TargetsStep";
-
-const PREMIUM_LIMIT = `You already host ${PREMIUM_PLAN.openBattles} battles, the most at one time. Finish or cancel one, then create this one.`;
 
 export function Wizard(): ReactElement {
   const navigation = useNavigation();
@@ -108,7 +103,10 @@ export function Wizard(): ReactElement {
   return (
     <>
       {step === "Basics" && <BasicsStep {...stepProps} />}
-      {step === "Exercises" && <ExercisesStep {...stepProps} />}
+      {/* Drawn in idle time while the host is on the first step, so that it opens at once. */}
+      <Activity mode={step === "Exercises" ? "visible" : "hidden"}>
+        <ExercisesStep {...stepProps} />
+      </Activity>
       {step === "Targets" && <TargetsStep {...stepProps} />}
       {step === "Review" && battle && (
         <ReviewStep
@@ -116,7 +114,7 @@ export function Wizard(): ReactElement {
           busy={create.busy}
           error={
             create.error === REASONS.battleLimitReached
-              ? PREMIUM_LIMIT
+              ? AT_PREMIUM_LIMIT
               : create.error
           }
           onBack={stepProps.onBack}

@@ -2,9 +2,10 @@ import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { zeroScoreWarning } from "../../../components/exercises/counting";
 import { describeExercise } from "../../../components/exercises/describeExercise";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
-import { useColors } from "../../../theme/colors";
+import { useTheme } from "../../../theme/ThemeProvider";
 import { RADIUS, SPACE } from "../../../theme/metrics";
 import { type ChangeDraft, type Draft } from "./draft";
 
@@ -14,20 +15,16 @@ export function ZeroScoreNotice({
   draft,
   onChange,
 }: Props): ReactElement | null {
-  const colors = useColors();
+  const { ground } = useTheme();
   const warning = zeroScoreWarning(
     draft.exerciseIds.map(describeExercise),
     draft.mode,
   );
+  useAnnouncement(warning);
   if (!warning) return null;
   return (
-    <View style={[styles.notice, { backgroundColor: colors.panel }]}>
-      <Text
-        role="status"
-        aria-live="polite"
-        variant="caption"
-        style={styles.warning}
-      >
+    <View style={[styles.notice, ground.panel]}>
+      <Text role="status" variant="caption" style={styles.warning}>
         {warning}
       </Text>
       <Touchable
@@ -47,7 +44,6 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: "row",
     alignItems: "center",
-
     borderRadius: RADIUS.row,
   },
   warning: { flex: 1, paddingLeft: SPACE.md, paddingVertical: SPACE.sm },

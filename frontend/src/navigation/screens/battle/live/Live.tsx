@@ -1,8 +1,7 @@
+import { type Battle } from "@workout-battle/core/rules";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { FloatingSurface } from "../../../../components/FloatingSurface";
-import { Icon } from "../../../../components/Icon";
 import { IconButton } from "../../../../components/IconButton";
 import { LiveDot } from "../../../../components/LiveDot";
 import { Screen } from "../../../../components/Screen";
@@ -11,22 +10,20 @@ import { Text } from "../../../../components/Text";
 import { MODE_INFO } from "../../../../format/modes";
 import { useGoBack } from "../../../../hooks/useGoBack";
 import { useUser } from "../../../../stores/session";
-import { RADIUS, SPACE, TARGET } from "../../../../theme/metrics";
+import { SPACE } from "../../../../theme/metrics";
 import { serifFor } from "../../../../theme/type";
 import { CancelBattle } from "../CancelBattle";
 import { Countdown } from "../Countdown";
 import { Invite } from "../Invite";
 import { Leaderboard } from "../Leaderboard";
-import { raceLine } from "../raceWords";
-import { type StandingsProps } from "../standingsProps";
 import { UndoToasts } from "../UndoToasts";
 import { LoggingCard } from "./LoggingCard";
+import { RaceLine } from "./RaceLine";
 import { UnitQuestion } from "./UnitQuestion";
 
-type Props = StandingsProps & { onSetLogged: () => void };
+type Props = { battle: Battle; onSetLogged: () => void };
 
-export function Live({ onSetLogged, ...standings }: Props): ReactElement {
-  const { battle } = standings;
+export function Live({ battle, onSetLogged }: Props): ReactElement {
   const user = useUser();
   const goBack = useGoBack();
   const [isInviting, setInviting] = useState(false);
@@ -49,12 +46,7 @@ export function Live({ onSetLogged, ...standings }: Props): ReactElement {
           <>
             <UndoToasts battleId={battle.id} />
             {/* Pinned, so that the race stays in view from the last card too. */}
-            <FloatingSurface style={styles.race}>
-              <Icon name={MODE_INFO[battle.mode].icon} size={18} />
-              <Text role="status" variant="compact" style={styles.raceWords}>
-                {raceLine(standings, user.id, user.unit)}
-              </Text>
-            </FloatingSurface>
+            <RaceLine battle={battle} />
           </>
         }
       >
@@ -67,7 +59,7 @@ export function Live({ onSetLogged, ...standings }: Props): ReactElement {
             {battle.name}
           </Text>
         </View>
-        <Leaderboard compact {...standings} />
+        <Leaderboard compact battle={battle} />
         <View style={styles.cards}>
           <UnitQuestion />
           {battle.exerciseIds.map((exerciseId) => (
@@ -97,15 +89,4 @@ const styles = StyleSheet.create({
   title: { gap: SPACE.xs },
   status: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
   cards: { gap: SPACE.md },
-  race: {
-    minHeight: TARGET,
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.xs,
-    borderRadius: RADIUS.feature,
-  },
-  raceWords: { flexShrink: 1 },
 });

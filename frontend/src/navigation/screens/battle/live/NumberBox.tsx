@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Input, type InputProps } from "../../../../components/Input";
-import { useColors } from "../../../../theme/colors";
+import { useTheme } from "../../../../theme/ThemeProvider";
 import { RADIUS, SPACE } from "../../../../theme/metrics";
 import { TYPE } from "../../../../theme/type";
 import { useTextScale } from "../../../../theme/useTextScale";
@@ -19,20 +19,17 @@ export function NumberBox({
   width,
   ...input
 }: Props): ReactElement {
-  const colors = useColors();
+  const { ground, border } = useTheme();
   const textScale = useTextScale();
   const [isFocused, setFocused] = useState(false);
-  const restingEdge = isFocused ? colors.text : colors.panel;
+  const restingEdge = isFocused ? border.text : border.panel;
   return (
     <View
       style={[
         styles.box,
-        {
-          flexGrow: width,
-          flexBasis: width * textScale,
-          backgroundColor: colors.panel,
-          borderColor: isWrong ? colors.danger : restingEdge,
-        },
+        ground.panel,
+        isWrong ? border.danger : restingEdge,
+        { flexGrow: width, flexBasis: width * textScale },
       ]}
     >
       <Input

@@ -6,15 +6,17 @@ import {
 } from "@workout-battle/core/rules";
 import { type ReactElement, useRef, useState } from "react";
 import { Keyboard, StyleSheet, type TextInput, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import { messageOf } from "../../../../api/errors";
 import { Button } from "../../../../components/Button";
 import { ConfirmSheet } from "../../../../components/ConfirmSheet";
-import { weightRuleOf } from "../../../../components/exercises/counting";
+import { entryRuleOf } from "../../../../components/exercises/counting";
 import { FieldError } from "../../../../components/FieldError";
 import { Icon } from "../../../../components/Icon";
 import { Text } from "../../../../components/Text";
 import { Touchable } from "../../../../components/Touchable";
 import { lightHaptic } from "../../../../platform/haptics";
+import { keepFocus } from "../../../../platform/keepFocus";
 import { setExerciseUnit } from "../../../../stores/habits";
 import { logSet } from "../../../../stores/queue";
 import { SPACE } from "../../../../theme/metrics";
@@ -49,8 +51,8 @@ export function SetEntryRow({
 
   function type(field: keyof Typed, text: string): void {
     lastSaveAt.current = -Infinity;
-    setTyped({ ...typed, [field]: text });
-    setErrors({ ...errors, [field]: undefined });
+    setTyped((current) => ({ ...current, [field]: text }));
+    setErrors((current) => ({ ...current, [field]: undefined }));
   }
 
   function save(lift: Lift): void {
@@ -69,7 +71,8 @@ export function SetEntryRow({
     );
   }
 
-  function submit(): void {
+  // One function for the row's life, so that a new set redraws neither the fields nor the button.
+  const submit = useLatestCallback((): void => {
     if (performance.now() - lastSaveAt.current < DOUBLE_TAP_MS) return;
     const { weight, reps } = readEntry(typed, lastSet, unit, exercise.load);
     setErrors({
@@ -81,12 +84,12 @@ export function SetEntryRow({
     if (lastSet && isSurprisingWeight(lift.weightKg, lastSet.weightKg))
       setDoubtful(lift);
     else save(lift);
-  }
+  });
 
   return (
     <View style={styles.block}>
       <Text variant="caption" tone="muted">
-        {weightRuleOf(exercise)}
+        {entryRuleOf(exercise)}
       </Text>
       <View style={styles.fields}>
         {exercise.load !== "none" && (
@@ -137,7 +140,9 @@ export function SetEntryRow({
       </View>
       <FieldError message={errors.weight} />
       <FieldError message={errors.reps ?? errors.storage} />
-      <Button icon="add" label="Add set" onPress={submit} />
+      <View {...keepFocus}>
+        <Button icon="add" label="Add set" onPress={submit} />
+      </View>
       {doubtful && lastSet && (
         <ConfirmSheet
           visible

@@ -4,7 +4,7 @@ import {
   EMPTY_TALLY,
   type Unit,
 } from "@workout-battle/core/rules";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import { count } from "../../../../format/plural";
 import { type OwnSet } from "../../../../stores/ownSets";
@@ -51,6 +51,9 @@ export function SetList({
   const [shownCount, setShownCount] = useState(NEWEST);
   const misses = missedTargets(battle, surviving);
   const foldedCount = sets.length - shownCount;
+  // The new row comes first; this follows a frame later.
+  const earlierCount = useDeferredValue(foldedCount);
+  const hasFold = earlierCount + shownCount > NEWEST;
   // A refused set is never folded away.
   const shown = sets
     .filter(({ status }, index) => index >= foldedCount || status === "refused")
@@ -69,14 +72,14 @@ export function SetList({
           />
         ))}
       </View>
-      {sets.length > NEWEST && (
+      {hasFold && (
         <FoldToggle
-          hasMore={foldedCount > 0}
+          hasMore={earlierCount > 0}
           label={
-            foldedCount > 0 ? count(foldedCount, "earlier set") : "Show fewer"
+            earlierCount > 0 ? count(earlierCount, "earlier set") : "Show fewer"
           }
           onPress={() =>
-            setShownCount(foldedCount > 0 ? shownCount + PAGE : NEWEST)
+            setShownCount(earlierCount > 0 ? shownCount + PAGE : NEWEST)
           }
         />
       )}

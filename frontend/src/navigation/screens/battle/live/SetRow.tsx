@@ -1,5 +1,5 @@
 import { type Unit } from "@workout-battle/core/rules";
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "../../../../components/Icon";
 import { Touchable } from "../../../../components/Touchable";
@@ -7,14 +7,10 @@ import { showSet } from "../../../../format/score";
 import { useToastAction } from "../../../../hooks/useToastAction";
 import { type OwnSet } from "../../../../stores/ownSets";
 import { deleteSet } from "../../../../stores/queue";
-import { useColors } from "../../../../theme/colors";
-import { SetLine } from "../SetLine";
+import { TARGET } from "../../../../theme/metrics";
+import { useTheme } from "../../../../theme/ThemeProvider";
+import { SET_BADGES, SetLine } from "../SetLine";
 import { SwipeToDelete } from "./SwipeToDelete";
-
-const BADGES: Partial<Record<OwnSet["status"], string>> = {
-  pending: "pending",
-  refused: "not counted",
-};
 
 type Props = {
   battleId: string;
@@ -29,47 +25,55 @@ export const SetRow = memo(function SetRow({
   unit,
   miss,
 }: Props): ReactElement {
-  const colors = useColors();
+  const { ground, border } = useTheme();
   const isDeleting = set.status === "deleting";
 
   const remove = useToastAction(() => deleteSet(battleId, set.id)).run;
 
+  // The controls are the costly part of a row, so they follow its first paint.
+  const hasControls = useDeferredValue(true, false);
+  const rowStyle = [styles.row, ground.card, border.separator];
+  const line = (
+    <SetLine
+      set={set}
+      unit={unit}
+      badge={SET_BADGES[set.status]}
+      note={set.reason ?? miss}
+      struck={isDeleting}
+    />
+  );
+
+  if (!hasControls)
+    return (
+      <View role="listitem" style={[rowStyle, styles.roomForBin]}>
+        {line}
+      </View>
+    );
   return (
-    <View role="listitem">
-      <SwipeToDelete enabled={!isDeleting} onDelete={remove}>
-        <View
-          style={[
-            styles.row,
-            { backgroundColor: colors.card, borderColor: colors.separator },
-          ]}
+    <View role="listitem" style={styles.clip}>
+      <SwipeToDelete enabled={!isDeleting} onDelete={remove} style={rowStyle}>
+        {line}
+        <Touchable
+          aria-label={`Delete ${showSet(set, unit)}`}
+          disabled={isDeleting}
+          onPress={() => remove()}
+          style={styles.bin}
         >
-          <SetLine
-            set={set}
-            unit={unit}
-            badge={BADGES[set.status]}
-            note={set.reason ?? miss}
-            struck={isDeleting}
-          />
-          <Touchable
-            aria-label={`Delete ${showSet(set, unit)}`}
-            disabled={isDeleting}
-            onPress={() => remove()}
-            style={styles.bin}
-          >
-            <Icon name="trash-outline" size={18} tone="muted" />
-          </Touchable>
-        </View>
+          <Icon name="trash-outline" size={18} tone="muted" />
+        </Touchable>
       </SwipeToDelete>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
+  clip: { overflow: "hidden" },
   row: {
     minHeight: 48,
     flexDirection: "row",
     alignItems: "center",
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
+  roomForBin: { paddingRight: TARGET },
   bin: { alignItems: "flex-end", justifyContent: "center" },
 });

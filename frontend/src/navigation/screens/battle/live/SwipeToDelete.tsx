@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
   useAnimatedStyle,
@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { Icon } from "../../../../components/Icon";
-import { useColors } from "../../../../theme/colors";
+import { useTheme } from "../../../../theme/ThemeProvider";
 import { SPACE } from "../../../../theme/metrics";
 
 const START_DISTANCE = 16;
@@ -15,14 +15,20 @@ const START_DISTANCE = 16;
 const SCROLL_DISTANCE = 12;
 const DELETE_DISTANCE = 72;
 
-type Props = { enabled: boolean; onDelete: () => void; children: ReactNode };
+type Props = {
+  enabled: boolean;
+  onDelete: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
 
 export function SwipeToDelete({
   enabled,
   onDelete,
+  style,
   children,
 }: Props): ReactElement {
-  const colors = useColors();
+  const { ground } = useTheme();
   const [wasSwiped, setSwiped] = useState(false);
   const offset = useSharedValue(0);
   const slide = useAnimatedStyle(() => ({
@@ -43,21 +49,20 @@ export function SwipeToDelete({
     });
 
   return (
-    <View style={styles.clip}>
+    <>
       {wasSwiped && (
-        <View style={[styles.behind, { backgroundColor: colors.dangerFill }]}>
+        <View style={[styles.behind, ground.dangerFill]}>
           <Icon name="trash" size={22} tone="onDanger" />
         </View>
       )}
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View style={slide}>{children}</Animated.View>
+        <Animated.View style={[style, slide]}>{children}</Animated.View>
       </GestureDetector>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  clip: { overflow: "hidden" },
   behind: {
     position: "absolute",
     inset: 1,

@@ -8,13 +8,13 @@ import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "../../../../components/Text";
 import { showTarget } from "../../../../format/score";
-import { useColors } from "../../../../theme/colors";
+import { useTheme } from "../../../../theme/ThemeProvider";
 import { SPACE } from "../../../../theme/metrics";
 
 type Props = { battle: Battle; target: Target; sets: readonly ScoredSet[] };
 
 export function TargetProgress({ battle, target, sets }: Props): ReactElement {
-  const colors = useColors();
+  const { ground } = useTheme();
   const done = Number(tallySets(battle, sets).points);
   return (
     <View style={styles.block}>
@@ -22,10 +22,7 @@ export function TargetProgress({ battle, target, sets }: Props): ReactElement {
         {Array.from({ length: target.sets }, (_, index) => (
           <View
             key={index}
-            style={[
-              styles.bar,
-              { backgroundColor: index < done ? colors.text : colors.track },
-            ]}
+            style={[styles.bar, index < done ? ground.text : ground.track]}
           />
         ))}
       </View>

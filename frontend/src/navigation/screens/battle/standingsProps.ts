@@ -1,3 +1,0 @@
-import { type Standings } from "@workout-battle/core/rules";
-
-export type StandingsProps = Pick<Standings, "battle" | "leaderboard">;

@@ -1,0 +1,5 @@
+import { type MouseEvent } from "react";
+
+export const keepFocus = {
+  onMouseDown: (event: MouseEvent): void => event.preventDefault(),
+};
