@@ -148,3 +148,29 @@ test("among 20 the leaderboard stays compact, and rivals' sets leave half-typed 
   await button(page, "Show all 20").click();
   await expect(standings(page)).toHaveCount(20);
 });
+
+for (const [reducedMotion, slides] of [
+  ["no-preference", 2],
+  ["reduce", 0],
+] as const) {
+  test(`an overtake slides ${slides} rows when reduced motion is "${reducedMotion}"`, async ({
+    gym,
+  }) => {
+    const { page, api } = await gym.arrive("Ann", { reducedMotion });
+    const bo = await gym.register("Bo");
+    const battle = await api.hostLiveBattle([bo]);
+    await openBattle(page, battle);
+    await expect(standings(page)).toHaveText([/^1Ann/, /^2Bo/]);
+    // Stops the page's animations at their start, so that they can be counted.
+    const device = await page.context().newCDPSession(page);
+    await device.send("Animation.setPlaybackRate", { playbackRate: 0 });
+
+    await bo.logSet(battle, 50, 10);
+
+    await expect(standings(page)).toHaveText([/^1Bo/, /^2Ann/]);
+    const running = await page
+      .getByRole("list", { name: "Leaderboard" })
+      .evaluate((list) => list.getAnimations({ subtree: true }).length);
+    expect(running).toBe(slides);
+  });
+}

@@ -65,6 +65,30 @@ test("what a lifter would type puts the right exercise first", async ({
   }
 });
 
+test("a search draws one screenful, and one long scroll reaches far down the library", async ({
+  gym,
+}) => {
+  const page = await atPicker(gym);
+  const cards = page.getByRole("checkbox");
+
+  await searchField(page).fill("db");
+  await expect.poll(() => topResult(page)).toMatch(/dumbbell/i);
+  expect(await cards.count()).toBeLessThan(10);
+
+  await searchField(page).fill("");
+  await pickerCard(page, "Bench press").hover();
+  await page.mouse.wheel(0, 30_000);
+  await expect
+    .poll(() =>
+      page.evaluate(
+        () =>
+          document.elementFromPoint(100, 450)?.closest('[role="checkbox"]')
+            ?.textContent,
+      ),
+    )
+    .toContain("Legs");
+});
+
 test("filters combine with the search, and one that hides the match can be dropped", async ({
   gym,
 }) => {

@@ -99,6 +99,28 @@ test("the result explains a tie and names the phone that it waits for", async ({
   await expect(page.getByText(/^Waiting for Bo's phone until/)).toBeVisible();
 });
 
+test("a finish that arrives late but was made first wins, and is not called a tie", async ({
+  gym,
+}) => {
+  const { page, api } = await gym.arrive("Ann");
+  const bo = await gym.register("Bo");
+  const battle = await api.hostLiveBattle([bo], {
+    mode: "first_to_finish",
+    targets: { bench_press: { sets: 1, minReps: 5 } },
+  });
+  const loggedAt = new Date(gym.backend.now()).toISOString();
+  gym.backend.advance(MINUTE_MS);
+  await api.logSet(battle, 60, 5);
+  await bo.logSet(battle, 60, 5, { loggedAt });
+
+  await openBattle(page, battle);
+
+  await expect(heading(page, "Bo wins")).toBeVisible();
+  await expect(
+    shownText(page, "Bo and Ann both finished. Bo got there first."),
+  ).toBeVisible();
+});
+
 test("cancelling asks first, then ends the battle for everyone with no winner", async ({
   gym,
 }) => {

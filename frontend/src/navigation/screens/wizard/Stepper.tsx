@@ -8,7 +8,11 @@ import { Text } from "../../../components/Text";
 import { useTheme } from "../../../theme/ThemeProvider";
 import { RADIUS, SPACE } from "../../../theme/metrics";
 import { TYPE } from "../../../theme/type";
+import { useTextScale } from "../../../theme/useTextScale";
 import { ANY_AMOUNT } from "./readDraft";
+
+/** Fits the longest word; with less room the controls go under the label. */
+const LABEL_WIDTH = 72;
 
 type Props = {
   label: string;
@@ -29,6 +33,7 @@ export function Stepper({
   onChange,
 }: Props): ReactElement {
   const { colors, ground } = useTheme();
+  const textScale = useTextScale();
   const name = `${label.toLowerCase()} for ${subject}`;
 
   function stepBy(change: number): void {
@@ -40,34 +45,39 @@ export function Stepper({
   return (
     <View style={styles.field}>
       <View style={styles.row}>
-        <Text tone="muted" style={styles.label}>
+        <Text
+          tone="muted"
+          style={[styles.label, { flexBasis: LABEL_WIDTH * textScale }]}
+        >
           {label}
         </Text>
-        <IconButton
-          icon="remove"
-          label={`Fewer ${name}`}
-          onPress={() => stepBy(-1)}
-        />
-        <Input
-          aria-label={`${label} for ${subject}`}
-          keyboardType="number-pad"
-          returnKeyType="done"
-          selectTextOnFocus
-          maxLength={3}
-          value={value}
-          onChangeText={onChange}
-          style={[
-            TYPE.stat,
-            styles.input,
-            ground.fill,
-            { borderColor: error ? colors.danger : "transparent" },
-          ]}
-        />
-        <IconButton
-          icon="add"
-          label={`More ${name}`}
-          onPress={() => stepBy(1)}
-        />
+        <View style={styles.controls}>
+          <IconButton
+            icon="remove"
+            label={`Fewer ${name}`}
+            onPress={() => stepBy(-1)}
+          />
+          <Input
+            aria-label={`${label} for ${subject}`}
+            keyboardType="number-pad"
+            returnKeyType="done"
+            selectTextOnFocus
+            maxLength={3}
+            value={value}
+            onChangeText={onChange}
+            style={[
+              TYPE.stat,
+              styles.input,
+              ground.fill,
+              { borderColor: error ? colors.danger : "transparent" },
+            ]}
+          />
+          <IconButton
+            icon="add"
+            label={`More ${name}`}
+            onPress={() => stepBy(1)}
+          />
+        </View>
       </View>
       <FieldError message={error} />
     </View>
@@ -76,8 +86,14 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.xs },
-  row: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
-  label: { flex: 1 },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: SPACE.xs,
+  },
+  label: { flexGrow: 1 },
+  controls: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
   input: {
     width: 60,
     padding: 0,
