@@ -9,14 +9,14 @@ jest.mock("react", () => {
   const React = jest.requireActual<typeof import("react")>("react");
   return {
     ...React,
-    Activity: ({ mode, children }: import("react").ActivityProps) =>
+    Activity: (props: import("react").ActivityProps) =>
       React.createElement(
-        React.Activity as import("react").FC<{ mode?: string }>,
-        { mode },
+        React.Activity,
+        props,
         React.createElement(
           "View",
-          { style: { display: mode === "hidden" ? "none" : "contents" } },
-          children,
+          { style: { display: props.mode === "hidden" ? "none" : "contents" } },
+          props.children,
         ),
       ),
   };
