@@ -1,7 +1,7 @@
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../theme/metrics";
-import { serifFor } from "../theme/type";
+import { SerifTitle } from "./SerifTitle";
 import { Text } from "./Text";
 
 type Props = { label?: string; title: string; serif?: boolean; hint?: string };
@@ -15,12 +15,13 @@ export function Heading({
   return (
     <View style={styles.block}>
       {label !== undefined && <Text variant="label">{label}</Text>}
-      <Text
-        role="heading"
-        variant={serif ? serifFor(title, "serifTitle") : "title"}
-      >
-        {title}
-      </Text>
+      {serif ? (
+        <SerifTitle title={title} />
+      ) : (
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+      )}
       {hint !== undefined && <Text tone="muted">{hint}</Text>}
     </View>
   );

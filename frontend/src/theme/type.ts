@@ -68,14 +68,3 @@ export const TYPE = StyleSheet.create({
 });
 
 export type TypeName = keyof typeof TYPE;
-
-const LONG_TITLE = 18;
-
-/** A long name steps down a size, so that it neither breaks mid-word nor fills a small screen. */
-export function serifFor(
-  text: string,
-  size: "headline" | "serifTitle",
-): TypeName {
-  if (text.length <= LONG_TITLE) return size;
-  return size === "headline" ? "serifTitle" : "serifLine";
-}

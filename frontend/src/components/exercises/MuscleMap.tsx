@@ -4,12 +4,14 @@ import { StyleSheet, View } from "react-native";
 import Body, { type Slug } from "react-native-body-highlighter";
 import { useTheme } from "../../theme/ThemeProvider";
 import { RADIUS, SPACE } from "../../theme/metrics";
+import { useTextScale } from "../../theme/useTextScale";
 import { Text } from "../Text";
 import { labelOf } from "./labels";
 
 const SIDES = ["front", "back"] as const;
 type Side = (typeof SIDES)[number];
 const SCALE = 0.5;
+const LEGEND_WIDTH = 110;
 
 /** The drawing is coarser than the library, so a deep muscle lights the region over it. */
 const REGIONS: Record<Muscle, { slug: Slug; only?: Side }> = {
@@ -60,6 +62,7 @@ type Props = { exercise: Exercise };
 
 export function MuscleMap({ exercise }: Props): ReactElement {
   const { colors, ground } = useTheme();
+  const textScale = useTextScale();
   const groups = [
     { label: "Primary", muscles: exercise.primaryMuscles, color: colors.text },
     {
@@ -87,7 +90,7 @@ export function MuscleMap({ exercise }: Props): ReactElement {
           />
         ))}
       </View>
-      <View style={styles.legend}>
+      <View style={[styles.legend, { flexBasis: LEGEND_WIDTH * textScale }]}>
         {groups.map(({ label, muscles, color }) => (
           <View key={label} accessible style={styles.group}>
             <View style={styles.key}>
@@ -113,7 +116,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
   },
   figures: { flexDirection: "row", pointerEvents: "none" },
-  legend: { flexGrow: 1, flexBasis: 110, gap: SPACE.md },
+  legend: { flexGrow: 1, gap: SPACE.md },
   group: { gap: SPACE.xs },
   key: { flexDirection: "row", alignItems: "center", gap: 6 },
   swatch: { width: 8, height: 8, borderRadius: RADIUS.pill },

@@ -28,7 +28,12 @@ export function SearchField({ query, onChange, onFocus }: Props): ReactElement {
         value={query}
         onChangeText={onChange}
         onFocus={onFocus}
-        style={[styles.input, ground.card, border.outline]}
+        style={[
+          styles.input,
+          query !== "" && styles.besideClear,
+          ground.card,
+          border.outline,
+        ]}
       />
       <View style={[styles.end, styles.magnifier]}>
         <Icon name="search" tone="muted" />
@@ -52,10 +57,12 @@ export function SearchField({ query, onChange, onFocus }: Props): ReactElement {
 const styles = StyleSheet.create({
   field: { marginHorizontal: SPACE.side },
   input: {
-    paddingHorizontal: TARGET,
+    paddingLeft: TARGET,
+    paddingRight: SPACE.sm,
     borderRadius: RADIUS.row,
     borderWidth: 1,
   },
+  besideClear: { paddingRight: TARGET },
   end: {
     position: "absolute",
     top: 0,

@@ -81,10 +81,12 @@ export function Lobby({ battle }: Props): ReactElement {
           {leaderboard.map(({ userId, displayName }) => (
             <View key={userId} style={styles.row}>
               <Avatar name={displayName} size={36} />
-              <Text variant="compact" style={styles.name}>
-                {displayName}
-              </Text>
-              {userId === battle.hostId && <Badge label="Host" />}
+              <View style={styles.person}>
+                <Text variant="compact" style={styles.name}>
+                  {displayName}
+                </Text>
+                {userId === battle.hostId && <Badge label="Host" />}
+              </View>
             </View>
           ))}
         </Card>
@@ -111,5 +113,12 @@ const styles = StyleSheet.create({
   // Balances the back button, so that the clock is centred.
   header: { flexDirection: "row", paddingRight: TARGET + SPACE.md },
   row: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
-  name: { flex: 1 },
+  person: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: SPACE.xs,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

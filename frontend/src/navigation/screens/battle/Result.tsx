@@ -3,6 +3,7 @@ import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Dock } from "../../../components/Dock";
 import { Screen } from "../../../components/Screen";
+import { SerifTitle } from "../../../components/SerifTitle";
 import { Stats } from "../../../components/Stats";
 import { Text } from "../../../components/Text";
 import { ShareVictoryButton } from "../../../components/victory/ShareVictoryButton";
@@ -14,7 +15,6 @@ import { useToday } from "../../../hooks/useClockValue";
 import { useLeaderboard } from "../../../stores/battles";
 import { useUser } from "../../../stores/session";
 import { SPACE } from "../../../theme/metrics";
-import { serifFor } from "../../../theme/type";
 import { Leaderboard } from "./Leaderboard";
 import { type Race, tieLines, waitingLine } from "./raceWords";
 import { UncountedSets } from "./UncountedSets";
@@ -71,9 +71,7 @@ export function Result({ battle }: Props): ReactElement {
     >
       <View style={styles.verdict}>
         <Text variant="label">{`${MODE_INFO[battle.mode].name} · ${showDate(battle.state === "cancelled" ? battle.startAt : battle.endAt)}`}</Text>
-        <Text role="heading" variant={serifFor(headline, "headline")}>
-          {headline}
-        </Text>
+        <SerifTitle title={headline} largest="headline" />
         <Text variant="rowTitle">{battle.name}</Text>
         {notes.map((note) => (
           <Text key={note} variant="caption" tone="muted">

@@ -10,14 +10,18 @@ import { showSet } from "../../../format/score";
 import { showDate } from "../../../format/time";
 import { useUser } from "../../../stores/session";
 import { SPACE } from "../../../theme/metrics";
+import { useTextScale } from "../../../theme/useTextScale";
 
 const PAGE_SIZE = 20;
+/** With less room beside the volume, the name takes the whole line. */
+const NAME_WIDTH = 130;
 
 type Props = { progress: Progress };
 
 export function BattleHistory({ progress }: Props): ReactElement {
   const { unit } = useUser();
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const textScale = useTextScale();
   const { battles } = progress;
   const showBest = ({
     bestWeightKg,
@@ -43,7 +47,10 @@ export function BattleHistory({ progress }: Props): ReactElement {
               style={styles.card}
             >
               <View style={styles.line}>
-                <Text variant="rowTitle" style={styles.lead}>
+                <Text
+                  variant="rowTitle"
+                  style={[styles.lead, { flexBasis: NAME_WIDTH * textScale }]}
+                >
                   {battle.name}
                 </Text>
                 <Text variant="rowTitle">{`${showWeight(battle.volumeKg, unit)} ${unit}`}</Text>
@@ -75,6 +82,6 @@ export function BattleHistory({ progress }: Props): ReactElement {
 const styles = StyleSheet.create({
   list: { gap: SPACE.sm },
   card: { gap: SPACE.xs },
-  line: { flexDirection: "row", gap: SPACE.md },
-  lead: { flex: 1, minWidth: 0 },
+  line: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.md },
+  lead: { flexGrow: 1, flexShrink: 1 },
 });

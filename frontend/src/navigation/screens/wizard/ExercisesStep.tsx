@@ -11,6 +11,7 @@ import { useVisibleHeight } from "../../../hooks/useVisibleHeight";
 import { lightHaptic } from "../../../platform/haptics";
 import { useHabits } from "../../../stores/habits";
 import { SPACE, TARGET } from "../../../theme/metrics";
+import { useTextScale } from "../../../theme/useTextScale";
 import { PickTray } from "./PickTray";
 import { StepFrame, type StepProps } from "./StepFrame";
 import { ZeroScoreNotice } from "./ZeroScoreNotice";
@@ -29,7 +30,7 @@ export function ExercisesStep({
 }: StepProps): ReactElement {
   const recentPicks = useHabits((habits) => habits.recentPicks);
   const [isOverLimit, setOverLimit] = useState(false);
-  const isCramped = useVisibleHeight() < ROOMY_HEIGHT;
+  const isCramped = useVisibleHeight() < ROOMY_HEIGHT * useTextScale();
   const { exerciseIds } = draft;
 
   function toggle({ id }: Exercise): void {

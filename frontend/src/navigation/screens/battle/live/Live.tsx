@@ -5,13 +5,13 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { IconButton } from "../../../../components/IconButton";
 import { LiveDot } from "../../../../components/LiveDot";
 import { Screen } from "../../../../components/Screen";
+import { SerifTitle } from "../../../../components/SerifTitle";
 import { Sheet } from "../../../../components/Sheet";
 import { Text } from "../../../../components/Text";
 import { MODE_INFO } from "../../../../format/modes";
 import { useGoBack } from "../../../../hooks/useGoBack";
 import { useUser } from "../../../../stores/session";
 import { SPACE } from "../../../../theme/metrics";
-import { serifFor } from "../../../../theme/type";
 import { CancelBattle } from "../CancelBattle";
 import { Countdown } from "../Countdown";
 import { Invite } from "../Invite";
@@ -55,9 +55,7 @@ export function Live({ battle, onSetLogged }: Props): ReactElement {
             <LiveDot />
             <Text variant="label">{`Live · ${MODE_INFO[battle.mode].name}`}</Text>
           </View>
-          <Text role="heading" variant={serifFor(battle.name, "serifTitle")}>
-            {battle.name}
-          </Text>
+          <SerifTitle title={battle.name} />
         </View>
         <Leaderboard compact battle={battle} />
         <View style={styles.cards}>
