@@ -1,6 +1,6 @@
 import { REASONS } from "@workout-battle/core";
 import { describe, expect, test } from "vitest";
-import { newSet, refusalOf } from "./support/client";
+import { newSet, refusalOf, signIn } from "./support/client";
 import { at, liveDuel, lobbyDuel, scores } from "./support/server";
 
 describe("a set's stamp, received at 18:40", () => {
@@ -132,6 +132,33 @@ describe("after the finish", () => {
       refusal,
     );
     expect(scores(await ann.remove(set.id, at("18:44:58")))).toContain("Ann 0");
+  });
+});
+
+describe("the report of a device that logged nothing", () => {
+  test.each([
+    [
+      "counts if the account's other device has not heard of the battle",
+      "18:00",
+      true,
+    ],
+    ["is ignored if the other device was used after joining", "18:20", false],
+  ])("%s", async (_, otherUsedAt, counts) => {
+    const { server, id, code } = await liveDuel();
+    const phone = await server.signIn("Cy");
+    const laptop = await signIn(server.url, "Cy", phone.deviceKey);
+    server.setTime(at("18:10"));
+    await laptop.join(code);
+    server.setTime(at(otherUsedAt));
+    await phone.get("/battles");
+
+    server.setTime(at("18:46"));
+    await laptop.post(`/battles/${id}/synced?idle=true`);
+    const { leaderboard } = await laptop.read(id);
+    expect(leaderboard.at(-1)).toMatchObject({
+      displayName: "Cy",
+      synced: counts,
+    });
   });
 });
 

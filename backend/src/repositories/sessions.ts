@@ -25,6 +25,14 @@ export async function findSessions(
   return sessions;
 }
 
+export function findSessionsOf(db: Db, userId: string): Promise<SessionRow[]> {
+  return db
+    .selectFrom("sessions")
+    .selectAll()
+    .where("user_id", "=", userId)
+    .execute();
+}
+
 export async function touchSessions(
   db: Db,
   tokenHashes: readonly string[],

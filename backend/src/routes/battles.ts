@@ -4,6 +4,7 @@ import {
   joinSchema,
   newBattleSchema,
   standingsSchema,
+  syncedQuerySchema,
 } from "@workout-battle/core";
 import { z } from "zod";
 import { type Context } from "../services/context";
@@ -31,11 +32,6 @@ const ACTIONS = [
     path: "cancel",
     summary: "Cancel the battle (host only)",
     action: cancelBattle,
-  },
-  {
-    path: "synced",
-    summary: "Report, after the end, that no sets are left to send",
-    action: reportSynced,
   },
 ];
 
@@ -106,4 +102,20 @@ export function addBattleRoutes(api: Api, context: Context): void {
         actOnBattle(context, caller.userId, params.id, action),
     );
   }
+
+  api.post(
+    "/battles/:id/synced",
+    {
+      schema: {
+        summary: "Report, after the end, that no sets are left to send",
+        params: idParams,
+        querystring: syncedQuerySchema,
+        response: standings,
+      },
+    },
+    ({ caller, params, query }) => {
+      const report = reportSynced(caller, query.idle === "true");
+      return actOnBattle(context, caller.userId, params.id, report);
+    },
+  );
 }

@@ -5,6 +5,7 @@ import { type Db, type SessionRow } from "../db/tables";
 import { ApiError } from "../errors";
 import {
   findSessions,
+  findSessionsOf,
   insertSession,
   removeSessionsUnusedSince,
   touchSessions,
@@ -55,6 +56,19 @@ export async function findLiveSessions(
     (session) => now - session.last_used_at <= SESSION_LIFE_MS,
   );
   return new Map(live.map((session) => [session.token_hash, session]));
+}
+
+/** Whether another of the caller's sessions may have been used since then. */
+export async function wasUsedElsewhere(
+  db: Db,
+  { userId, tokenHash }: Caller,
+  since: number,
+): Promise<boolean> {
+  return (await findSessionsOf(db, userId)).some(
+    (session) =>
+      session.token_hash !== tokenHash &&
+      session.last_used_at + TOUCH_EVERY_MS > since,
+  );
 }
 
 /**

@@ -7,9 +7,14 @@ import {
   seatIn,
 } from "../model/battle";
 import { standingsOf } from "../model/views";
+import { type Caller, wasUsedElsewhere } from "../security/sessions";
+import { type Work } from "./battleStore";
 import { type Context } from "./context";
 
-export type BattleAction = (seat: Seat, now: number) => BattleRecord;
+type BattleAction = (
+  seat: Seat,
+  work: Work,
+) => BattleRecord | Promise<BattleRecord>;
 
 function requireHost({ battle, member }: Seat): BattleRecord {
   if (battle.hostId !== member.userId)
@@ -17,7 +22,7 @@ function requireHost({ battle, member }: Seat): BattleRecord {
   return battle;
 }
 
-export const startBattle: BattleAction = (seat, now) => {
+export const startBattle: BattleAction = (seat, { now }) => {
   const battle = requireHost(seat);
   const { timeline } = accepted(startNow(battle, now));
   return timeline.state === battle.state ? battle : { ...battle, ...timeline };
@@ -29,14 +34,19 @@ export const cancelBattle: BattleAction = (seat) => {
   return timeline.state === battle.state ? battle : { ...battle, ...timeline };
 };
 
-/** The participant's app has nothing left to send. */
-export const reportSynced: BattleAction = (seat) => {
-  if (isOpen(seat.battle.state))
-    throw new ApiError(409, "The battle hasn't ended yet.");
-  return seat.member.synced
-    ? seat.battle
-    : changeMember(seat, { synced: true });
-};
+/** The caller's device has nothing left to send. */
+export function reportSynced(caller: Caller, isIdle: boolean): BattleAction {
+  return async (seat, { trx }) => {
+    const { battle, member } = seat;
+    if (isOpen(battle.state))
+      throw new ApiError(409, "The battle hasn't ended yet.");
+    if (member.synced) return battle;
+    // A laptop left open at home can't speak for the phone in the gym.
+    if (isIdle && (await wasUsedElsewhere(trx, caller, member.joinedAt)))
+      return battle;
+    return changeMember(seat, { synced: true });
+  };
+}
 
 export function actOnBattle(
   { store }: Context,
@@ -46,9 +56,7 @@ export function actOnBattle(
 ): Promise<Standings> {
   return store.transact(async (work) => {
     const [battle] = await work.lock([battleId]);
-    return standingsOf(
-      work.put(action(seatIn(battle, userId), work.now)),
-      work.now,
-    );
+    const changed = await action(seatIn(battle, userId), work);
+    return standingsOf(work.put(changed), work.now);
   });
 }

@@ -104,4 +104,13 @@ export const deleteSetQuerySchema = z.object({
   deletedAt: timeSchema.optional().describe("Now, if left out"),
 });
 
+export const syncedQuerySchema = z.object({
+  idle: z
+    .enum(["true", "false"], "idle must be true or false.")
+    .optional()
+    .describe(
+      "This device logged nothing in the battle. Its report is then ignored if another of the account's sessions was used since joining",
+    ),
+});
+
 export const progressQuerySchema = z.object({ exerciseId: exerciseIdSchema });

@@ -21,7 +21,7 @@ export interface BattlesApi {
   join(code: string): Promise<Standings>;
   start(battleId: string): Promise<Standings>;
   cancel(battleId: string): Promise<Standings>;
-  reportSynced(battleId: string): Promise<Standings>;
+  reportSynced(battleId: string, isIdle: boolean): Promise<Standings>;
   setsOf(battleId: string, userId: string): Promise<SetEntry[]>;
   saveSet(battleId: string, set: NewSet): Promise<SavedSet>;
   deleteSet(setId: string, deletedAt: string): Promise<Standings>;
@@ -33,8 +33,12 @@ function pathOf(battleId: string): string {
 
 export function battlesApi(send: Send): BattlesApi {
   // Always JSON: a phone may label an empty body as a form, which the server refuses.
-  const post = (url: string, data: object = {}): Promise<Standings> =>
-    send(standingsSchema, { method: "POST", url, data });
+  const post = (
+    url: string,
+    data: object = {},
+    params?: object,
+  ): Promise<Standings> =>
+    send(standingsSchema, { method: "POST", url, data, params });
   return {
     list: (cursor) =>
       send(battlePageSchema, { url: "/battles", params: { cursor } }),
@@ -43,7 +47,7 @@ export function battlesApi(send: Send): BattlesApi {
     join: (code) => post("/battles/join", { code }),
     start: (id) => post(`${pathOf(id)}/start`),
     cancel: (id) => post(`${pathOf(id)}/cancel`),
-    reportSynced: (id) => post(`${pathOf(id)}/synced`),
+    reportSynced: (id, idle) => post(`${pathOf(id)}/synced`, {}, { idle }),
     setsOf: async (id, userId) =>
       (
         await send(setListSchema, {

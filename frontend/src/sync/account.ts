@@ -98,6 +98,7 @@ export class Account {
     const reporter = new FinishReporter({
       userId,
       api,
+      storage,
       queue,
       cache,
       clock,

@@ -92,8 +92,8 @@ export class BattleCache {
       .sort((a, b) => b.updatedAt - a.updatedAt)
       .slice(FINAL_BATTLES_KEPT);
     for (const { battle } of surplus) {
-      const { standings, snapshot, changes } = battleSlots(storage, battle.id);
-      await Promise.all([snapshot.clear(), changes.clear(), standings.clear()]);
+      const slots = Object.values(battleSlots(storage, battle.id));
+      await Promise.all(slots.map((slot) => slot.clear()));
     }
   }
 

@@ -15,12 +15,14 @@ const partsSchema = z.object({
 });
 export type StandingsParts = z.infer<typeof partsSchema>;
 
-/** Three values, so that confirming a set does not rewrite all the earlier ones. */
-export interface BattleSlots {
+/** Separate values, so that confirming a set does not rewrite all the earlier ones. */
+export type BattleSlots = {
   standings: Slot<StandingsParts>;
   snapshot: Slot<z.infer<typeof snapshotSchema>>;
   changes: Slot<z.infer<typeof changeSchema>[]>;
-}
+  /** The user logged or deleted one of its sets on this device. */
+  usedHere: Slot<true>;
+};
 
 export function battleSlots(
   storage: ListableStore,
@@ -30,6 +32,7 @@ export function battleSlots(
     standings: slot(storage, `standings/${battleId}`, partsSchema),
     snapshot: slot(storage, `sets/${battleId}`, snapshotSchema),
     changes: slot(storage, `setChanges/${battleId}`, z.array(changeSchema)),
+    usedHere: slot(storage, `usedHere/${battleId}`, z.literal(true)),
   };
 }
 

@@ -2,7 +2,9 @@ import { type Battle, type BattleSummary } from "@workout-battle/core/rules";
 import { type BattlesApi } from "../api/battles";
 import { isRefusal } from "../api/errors";
 import { type BattleCache } from "./battleCache";
+import { battleSlots } from "./battleStorage";
 import { type Clock } from "./clock";
+import { type ListableStore } from "./device";
 import { countUnsent } from "./queueEntries";
 import { type QueueStorage } from "./queueStorage";
 
@@ -12,6 +14,7 @@ export const LAST_TAP_GRACE_MS = 1000;
 interface Options {
   userId: string;
   api: BattlesApi;
+  storage: ListableStore;
   queue: QueueStorage;
   cache: BattleCache;
   clock: Clock;
@@ -20,7 +23,18 @@ interface Options {
 
 /** Tells the server when an ended battle has nothing more coming from this device. */
 export class FinishReporter {
+  private readonly usedIn = new Set<string>();
+  /** The server may ignore an idle device's report, and asking again would not help. */
+  private readonly reportedIdle = new Set<string>();
+
   constructor(private readonly options: Options) {}
+
+  /** Remembers that the user logs this battle here, and not only on some other device. */
+  async noteUsedIn(battleId: string): Promise<void> {
+    if (this.usedIn.has(battleId)) return;
+    this.usedIn.add(battleId);
+    await battleSlots(this.options.storage, battleId).usedHere.write(true);
+  }
 
   /** Reports what is due, and gives the time until the next battle ends. */
   async reportDue(): Promise<number> {
@@ -49,11 +63,19 @@ export class FinishReporter {
         await cache.takeDetail(await api.get(id));
         return LAST_TAP_GRACE_MS;
       }
-      await cache.takeStandings(await api.reportSynced(id));
+      const isIdle = await this.isIdleIn(id);
+      if (isIdle && this.reportedIdle.has(id)) return Infinity;
+      await cache.takeStandings(await api.reportSynced(id, isIdle));
+      if (isIdle) this.reportedIdle.add(id);
     } catch (error) {
       if (!isRefusal(error)) throw error;
     }
     return Infinity;
+  }
+
+  private async isIdleIn(battleId: string): Promise<boolean> {
+    const { usedHere } = battleSlots(this.options.storage, battleId);
+    return !this.usedIn.has(battleId) && !(await usedHere.read());
   }
 
   private unreported(): Battle[] {

@@ -62,7 +62,7 @@ export class Sender {
 
   /** Sends what is ready, and gives the time until more is. */
   private async drain(battleId: string): Promise<number> {
-    const { queue, courier, deviceNow, signal } = this.options;
+    const { queue, courier, reporter, deviceNow, signal } = this.options;
     while (!signal.aborted) {
       const first = queue.entries
         .filter(isUnsent)
@@ -71,6 +71,7 @@ export class Sender {
       const next = first && (queue.find("delete", first.setId) ?? first);
       // The end of a write starts another pass.
       if (!next || !queue.isStored(next)) break;
+      await reporter.noteUsedIn(battleId);
       if (next.kind === "set") {
         await courier.sendSet(next);
       } else {

@@ -5,9 +5,16 @@ import { gate } from "./support/gate";
 import { type Gym, liveGym, scores, SPRINT } from "./support/gym";
 import { NO_SIGNAL, only, REPORT, SAVE } from "./support/Link";
 
-async function hasBoReported({ bo, id }: Gym): Promise<boolean> {
-  const { leaderboard } = await bo.read(id);
+async function hasBoReported({ ann, bo, id }: Gym): Promise<boolean> {
+  const { leaderboard } = await ann.read(id);
   return leaderboard.some(({ userId, synced }) => userId === bo.id && synced);
+}
+
+/** Bo is signed in on his phone and nowhere else. */
+async function onePhoneGym(): Promise<Gym> {
+  const gym = await liveGym();
+  await gym.bo.post("/auth/sign-out");
+  return gym;
 }
 
 async function annLeadsAndBoLogsOffline(): Promise<Gym> {
@@ -46,6 +53,22 @@ describe("sets that arrive after the finish", () => {
     expect(phone.messages).toEqual([
       `Set not counted. ${REASONS.loggedAfterEnd}`,
     ]);
+    await expect.poll(() => hasBoReported(gym)).toBe(true);
+  });
+
+  test("count although the user's idle laptop saw the finish first", async () => {
+    const gym = await annLeadsAndBoLogsOffline();
+    const { phone, id, bo } = gym;
+    gym.setTime("18:46");
+    const laptop = await gym.newPhone(bo);
+    await laptop.trySending();
+    await laptop.trySending();
+    expect(laptop.link.callsTo(REPORT)).toHaveLength(1);
+    expect(await hasBoReported(gym)).toBe(false);
+
+    await phone.restart();
+    await phone.sendAll();
+    expect(phone.battle(id).battle.winnerId).toBe(bo.id);
     await expect.poll(() => hasBoReported(gym)).toBe(true);
   });
 
@@ -93,19 +116,29 @@ describe("sets that arrive after the finish", () => {
 
 describe("the report that nothing more is coming", () => {
   test("is made when the time is up, with no screen watching the battle", async () => {
-    const gym = await liveGym();
+    const gym = await onePhoneGym();
     gym.setTime("18:45:02");
     await gym.phone.trySending();
     await expect.poll(() => hasBoReported(gym)).toBe(true);
   });
 
   test("is made for a finished battle that the phone knows only from its list", async () => {
-    const gym = await liveGym();
+    const gym = await onePhoneGym();
     gym.phone.kill();
     gym.setTime("20:00");
     for (const key of gym.phone.disk.values.keys()) {
       if (key.startsWith("user/")) gym.phone.disk.values.delete(key);
     }
+    await gym.phone.restart();
+    await expect.poll(() => hasBoReported(gym)).toBe(true);
+  });
+
+  test("counts from the phone that logged, after a restart too", async () => {
+    const gym = await liveGym();
+    await gym.phone.log(gym.id, 100, 5);
+    await gym.phone.sendAll();
+    gym.phone.kill();
+    gym.setTime("20:00");
     await gym.phone.restart();
     await expect.poll(() => hasBoReported(gym)).toBe(true);
   });

@@ -32,7 +32,7 @@ export const NEVER_ANSWERS: Weather = () => new Promise(() => undefined);
 export const LOSES_ANSWERS: Weather = (call) => call.forward().then(() => null);
 
 export const SAVE = /^POST \/battles\/.*\/sets$/;
-export const REPORT = /^POST \/battles\/.*\/synced$/;
+export const REPORT = /^POST \/battles\/.*\/synced/;
 export const FETCH = /^GET \/battles\/[^/]+$/;
 
 export function only(line: RegExp, weather: Weather): Weather {
