@@ -28,6 +28,7 @@ const FIRST_HITS: Record<string, [query: string, name: string][]> = {
   ],
   shorthand: [
     ["ohp", "Barbell overhead press"],
+    ["ohs", "Barbell overhead squat"],
     ["db incline", "Incline dumbbell bench press"],
     ["db rdl", "Dumbbell Romanian deadlift"],
     ["one arm kb swing", "Single-arm kettlebell swing"],
@@ -52,6 +53,14 @@ const FIRST_HITS: Record<string, [query: string, name: string][]> = {
     ["hex b", "Trap bar deadlift"],
     ["lat pull d", "Cable lat pulldown"],
     ["barbell cu", "Barbell biceps curl"],
+  ],
+  "one word, which the first card shows": [
+    ["bi", "Dumbbell biceps curl"],
+    ["ass", "Assisted pull-up"],
+    ["se", "Seated cable row"],
+    ["front", "Barbell front squat"],
+    ["upright", "Barbell upright row"],
+    ["overhead", "Barbell overhead press"],
   ],
   "notes and unknown words": [
     ["bench singles", "Bench press"],

@@ -1,5 +1,5 @@
 import type { Role, SearchIndex, Term } from "./searchIndex";
-import { isFiller, toTerms } from "./shorthand";
+import { toTerms } from "./shorthand";
 import {
   completionsOf,
   exactWords,
@@ -26,7 +26,7 @@ export type Query = {
 const MAX_CHARACTERS = 200;
 const MAX_WORDS = 16;
 
-const CERTAINTY = { completion: 0.95, longerWord: 0.7 };
+const CERTAINTY = { completion: 0.95, synonym: 0.7, longerWord: 0.7 };
 
 /** Rejoins "kick back" and "dumb bell", unless the library itself writes them apart. */
 function rejoin(typed: readonly string[], lexicon: Lexicon): string[] {
@@ -45,7 +45,7 @@ function endsPhrase(before: readonly string[], word: string): boolean {
   return toTerms([...before, word]).join() !== [...apart].join();
 }
 
-type Endings = { own: Term[]; joined: Term[] };
+type Endings = { own: Term[]; synonyms: Term[]; joined: Term[] };
 
 /** What the last word may become, alone ("inc") or with the one before ("kick b"). */
 function endingsOf(
@@ -61,7 +61,12 @@ function endingsOf(
     .map((word) => toTerms([word]))
     .flatMap((texts) => (texts.length === 1 ? texts : []));
   const joined = before ? completionsOf(before + start, lexicon) : [];
-  return { own: lookUp(own), joined: lookUp(joined) };
+  return {
+    own: lookUp(own.filter((text) => text.startsWith(start))),
+    // "le" starts "leverage", which means "machine", but far more often "leg".
+    synonyms: lookUp(own),
+    joined: lookUp(joined),
+  };
 }
 
 /** Finishes shorthand that can go only one way, as "med b" and "hammer st" can. */
@@ -92,15 +97,18 @@ export function readQuery(text: string, index: SearchIndex): Query {
   const known: string[] = [];
   const spelledOut: string[] = [];
   let hasUnknownWords = false;
-  let endings: Endings = { own: [], joined: [] };
+  let endings: Endings = { own: [], synonyms: [], joined: [] };
   let isHalfTyped = false;
   for (const [at, word] of typed.entries()) {
     const isWhole = lexicon.uses.has(singular(word));
     if (isStillTyping && at === typed.length - 1) {
       endings = endingsOf(word, known[known.length - 1], index);
-      const canGrow = endings.own.length + endings.joined.length > 0;
-      // A lone letter or a filler word, as in "a" or "in", is more likely a start.
-      const isStart = !isWhole || word.length === 1 || isFiller(word);
+      const canGrow = endings.synonyms.length + endings.joined.length > 0;
+      // A lone letter, or a word that names nothing alone ("in", "ass"), is more likely a start.
+      const namesSomething = toTerms([singular(word)]).some((text) =>
+        terms.has(text),
+      );
+      const isStart = !isWhole || word.length === 1 || !namesSomething;
       isHalfTyped = canGrow && isStart && !(isWhole && endsPhrase(known, word));
       if (isHalfTyped) break;
     }
@@ -124,10 +132,12 @@ export function readQuery(text: string, index: SearchIndex): Query {
     const started: QueryWord = { role: "detail", readings: new Map() };
     addReadings(started, endings.own, CERTAINTY.completion);
     addReadings(started, endings.joined, CERTAINTY.completion);
+    addReadings(started, endings.synonyms, CERTAINTY.synonym);
     if (last) addReadings(last, endings.joined, CERTAINTY.completion);
     words.push(started);
-  } else if (last) {
-    addReadings(last, endings.own, CERTAINTY.longerWord);
+  } else if (last && (words.length > 1 || last.role !== "muscle")) {
+    // On its own, "bi" is the muscle and not the start of "bike".
+    addReadings(last, endings.synonyms, CERTAINTY.longerWord);
   }
 
   const hasGymWord = toTerms(spelledOut).some((termText) => {

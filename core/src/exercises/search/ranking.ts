@@ -24,6 +24,8 @@ const PER_POPULARITY_STEP = 0.12;
 const WHOLE_NAME = 0.3;
 const PER_WORD_IN_ORDER = 0.05;
 const ALIAS_DISCOUNT = 0.02;
+/** A card shows no alias, so a hit on a mere piece of one ("front" of "front pulldown") looks wrong. */
+const UNSEEN_ALIAS_DISCOUNT = 0.3;
 /** A record is listed if it answers this share of what the best one answers. */
 const LISTED_SHARE = 0.65;
 
@@ -68,6 +70,7 @@ function matchName(
   const fits = [...recordFits];
   let score = 0;
   let named = 0;
+  let spelledOut = 0;
   let used = 0;
   let previous = -2;
   for (const term of name) {
@@ -81,6 +84,7 @@ function matchName(
     }
     used |= 1 << word.at;
     named += 1;
+    if (word.certainty === 1) spelledOut += 1;
     fits[word.at] = Math.max(fits[word.at] ?? 0, word.certainty);
     if (word.at === previous + 1) score += PER_WORD_IN_ORDER;
     previous = word.at;
@@ -89,7 +93,13 @@ function matchName(
   if (named === name.length && fits.every((fit) => fit === 1)) {
     score += WHOLE_NAME;
   }
-  if (isAlias) score -= ALIAS_DISCOUNT;
+  if (isAlias) {
+    const isUnseen =
+      words.length === 1 &&
+      spelledOut < name.length &&
+      !entry.names[0]?.some((term) => asked.has(term) && name.includes(term));
+    score -= isUnseen ? UNSEEN_ALIAS_DISCOUNT : ALIAS_DISCOUNT;
+  }
   score += PER_POPULARITY_STEP * entry.exercise.popularity;
   return { exercise: entry.exercise, score, namedShare: named / name.length };
 }

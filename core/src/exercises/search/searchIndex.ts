@@ -118,8 +118,14 @@ export function buildIndex(records: readonly Exercise[]): SearchIndex {
     describe(place, equipment, FIT.equipment);
     describe(place, category, FIT.category);
     describe(place, SIMILAR_EQUIPMENT[equipment] ?? "", FIT.similarEquipment);
+    // Whoever types "quads" wants a squat sooner than a run or a burpee.
+    const isGeneral = category === "cardio" || category === "full_body";
     for (const muscle of exercise.primaryMuscles) {
-      describe(place, muscle, FIT.primaryMuscle);
+      describe(
+        place,
+        muscle,
+        isGeneral ? FIT.secondaryMuscle : FIT.primaryMuscle,
+      );
     }
     for (const muscle of exercise.secondaryMuscles) {
       describe(place, muscle, FIT.secondaryMuscle);

@@ -124,6 +124,8 @@ const SHORTHAND: Record<string, string> = {
   "romanian deadlift": "rdl",
   "single leg romanian deadlift": "slrdl",
   "stiff leg deadlift": "sldl",
+  "snatch grip deadlift": "sgdl",
+  "burpee box jump": "bbjo",
   "close grip bench press": "cgbp",
   "bulgarian split squat": "bss, rfess",
   "rear foot elevated": "rfe",
@@ -171,10 +173,6 @@ function rewrites(): Map<string, Rewrite[]> {
 export function shorthandPhrases(): string[][] {
   const all = [...rewrites().values()].flat();
   return [...all.map(({ from }) => from), ...[...FILLER].map((word) => [word])];
-}
-
-export function isFiller(word: string): boolean {
-  return FILLER.has(word);
 }
 
 /** Singular words in the library's wording, without filler or repeats. */

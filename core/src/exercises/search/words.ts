@@ -19,7 +19,8 @@ export function splitWords(text: string): string[] {
 
 /** Not always English ("triceps" gives "tricep"), but the same for records and queries. */
 export function singular(word: string): string {
-  if (word.length < 3 || !word.endsWith("s") || word.endsWith("ss")) {
+  // "ohs" is the overhead squat, not several of "oh".
+  if (word.length < 3 || !word.endsWith("s") || /ss$|^ohs$/.test(word)) {
     return word;
   }
   if (word.endsWith("ies")) return `${word.slice(0, -3)}y`;
