@@ -5,7 +5,7 @@ import type { LaunchOptions } from "@playwright/test";
 const NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 /** The browser to drive: `CHROMIUM_PATH`, or else the first one on `PATH`. */
-export function findChromium(): string {
+function findChromium(): string {
   const chosen = process.env.CHROMIUM_PATH;
   const folders = (process.env.PATH ?? "").split(delimiter);
   const candidates = chosen

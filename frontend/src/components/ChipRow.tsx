@@ -4,7 +4,8 @@ import { SPACE } from "../theme/metrics";
 
 type Props = {
   children: ReactNode;
-  /** One line that scrolls, with the screen's side margins inside it. */ scroll?: boolean;
+  /** One line that scrolls, with the screen's side margins inside it. */
+  scroll?: boolean;
 };
 
 export function ChipRow({ children, scroll = false }: Props): ReactElement {

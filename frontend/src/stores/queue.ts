@@ -29,10 +29,6 @@ export async function undoDelete(setId: string): Promise<void> {
   await client.account.sets.undoDelete(setId);
 }
 
-export async function dismissRefused(setId: string): Promise<void> {
-  await client.account.sets.dismissRefused(setId);
-}
-
 export function useUnsentCount(battleId?: string): number {
   return useQueue(({ entries }) => countUnsent(entries, battleId));
 }

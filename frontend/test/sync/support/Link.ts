@@ -26,7 +26,7 @@ export interface Call {
 /** What the network does with a request. Null cuts the connection. */
 export type Weather = (call: Call) => Promise<Reply | null> | Reply | null;
 
-export const CLEAR: Weather = (call) => call.forward();
+const CLEAR: Weather = (call) => call.forward();
 export const NO_SIGNAL: Weather = () => null;
 export const NEVER_ANSWERS: Weather = () => new Promise(() => undefined);
 export const LOSES_ANSWERS: Weather = (call) => call.forward().then(() => null);
