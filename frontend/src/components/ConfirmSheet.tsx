@@ -10,6 +10,7 @@ type Props = {
   title: string;
   message: string;
   confirmLabel: string;
+  confirmKind?: "danger" | "primary";
   cancelLabel?: string;
   onConfirm: () => void;
   onClose: () => void;
@@ -19,6 +20,7 @@ type Props = {
 export function ConfirmSheet({
   message,
   confirmLabel,
+  confirmKind = "danger",
   cancelLabel = "Go back",
   onConfirm,
   busy,
@@ -29,7 +31,7 @@ export function ConfirmSheet({
       <Text tone="muted">{message}</Text>
       <View style={styles.buttons}>
         <Button
-          kind="danger"
+          kind={confirmKind}
           label={confirmLabel}
           busy={busy}
           onPress={onConfirm}

@@ -11,6 +11,7 @@ type Props = {
   actionLabel: string;
   icon: IconName;
   solid: boolean;
+  maxWidth?: number;
   onPress: () => void;
 };
 
@@ -20,6 +21,7 @@ export function Pill({
   actionLabel,
   icon,
   solid,
+  maxWidth,
   onPress,
 }: Props): ReactElement {
   const { ground } = useTheme();
@@ -28,10 +30,15 @@ export function Pill({
     <Touchable
       aria-label={actionLabel}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, { maxWidth }]}
     >
       <View style={[styles.pill, solid ? ground.text : ground.fill]}>
-        <Text variant="compact" tone={ink}>
+        <Text
+          variant="compact"
+          tone={ink}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </Text>
         <Icon name={icon} size={16} tone={ink} />
@@ -42,6 +49,7 @@ export function Pill({
 
 const styles = StyleSheet.create({
   target: { justifyContent: "center" },
+  label: { flexShrink: 1 },
   pill: {
     flexDirection: "row",
     alignItems: "center",

@@ -3,17 +3,33 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "../theme/metrics";
 import { Text } from "./Text";
 
-type Props = { label: string; children: ReactNode };
+type Props = {
+  label: string;
+  /** Shares the label's line, so that its coming and going moves nothing below. */
+  note?: ReactNode;
+  children: ReactNode;
+};
 
-export function Section({ label, children }: Props): ReactElement {
+export function Section({ label, note, children }: Props): ReactElement {
   return (
     <View style={styles.section}>
-      <Text role="heading" aria-level={2} variant="label">
-        {label}
-      </Text>
+      <View style={styles.head}>
+        <Text role="heading" aria-level={2} variant="label">
+          {label}
+        </Text>
+        {note}
+      </View>
       {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: SPACE.sm } });
+const styles = StyleSheet.create({
+  section: { gap: SPACE.sm },
+  head: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    gap: SPACE.xs,
+  },
+});

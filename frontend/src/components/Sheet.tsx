@@ -47,7 +47,7 @@ export function Sheet({
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.noFocusRing]}
         />
         <View
           onAccessibilityEscape={onClose}
@@ -75,6 +75,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: "flex-end", alignItems: "center" },
+  noFocusRing: { outlineStyle: "solid", outlineWidth: 0 },
   sheet: {
     width: "100%",
     maxWidth: COLUMN_WIDTH,

@@ -63,6 +63,7 @@ export const TYPE = StyleSheet.create({
     letterSpacing: 1.2,
     textTransform: "uppercase",
   },
+  labelNote: { fontSize: 12, fontWeight: "500" },
   input: { fontSize: 18, fontWeight: "500" },
   badge: { fontSize: 12, fontWeight: "800" },
 });

@@ -1,6 +1,6 @@
 import { type Battle } from "@workout-battle/core/rules";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Section } from "../../../components/Section";
 import { scoreFormatter } from "../../../format/score";
 import { useLeaderboard } from "../../../stores/battles";
@@ -13,13 +13,17 @@ import { RivalSheet } from "./RivalSheet";
 
 const COMPACT_ROWS = 4;
 const ROW_PITCH = 54;
+/** A window narrower than this, for its text size, has no room for a name beside a score. */
+const ONE_LINE_WIDTH = 300;
 
 type Props = { battle: Battle; compact?: boolean };
 
 export function Leaderboard({ battle, compact = false }: Props): ReactElement {
   const user = useUser();
   const leaderboard = useLeaderboard(battle.id);
-  const pitch = ROW_PITCH * useTextScale();
+  const textScale = useTextScale();
+  const pitch = ROW_PITCH * textScale;
+  const isStacked = useWindowDimensions().width < ONE_LINE_WIDTH * textScale;
   const [isExpanded, setExpanded] = useState(false);
   const [openUserId, setOpenUserId] = useState<string | null>(null);
 
@@ -38,8 +42,10 @@ export function Leaderboard({ battle, compact = false }: Props): ReactElement {
   const rival = leaderboard.find(({ userId }) => userId === openUserId);
 
   return (
-    <Section label={compact ? "Leaderboard" : "Standings"}>
-      <OfflineNote battleId={battle.id} />
+    <Section
+      label={compact ? "Leaderboard" : "Standings"}
+      note={<OfflineNote battleId={battle.id} />}
+    >
       <View>
         <View
           role="list"
@@ -55,6 +61,7 @@ export function Leaderboard({ battle, compact = false }: Props): ReactElement {
               rank={participant.rank}
               score={showScore(participant)}
               isOwn={participant.userId === user.id}
+              isStacked={isStacked}
               position={position}
               pitch={pitch}
               onOpen={setOpenUserId}

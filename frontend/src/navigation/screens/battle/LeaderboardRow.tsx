@@ -19,6 +19,8 @@ type Props = {
   rank: number;
   score: string;
   isOwn: boolean;
+  /** The score goes under the name. */
+  isStacked: boolean;
   position: number;
   pitch: number;
   onOpen: (userId: string) => void;
@@ -31,12 +33,18 @@ export const LeaderboardRow = memo(function LeaderboardRow({
   rank,
   score,
   isOwn,
+  isStacked,
   position,
   pitch,
   onOpen,
 }: Props): ReactElement {
   const { ground, border } = useTheme();
   const ink = isOwn ? "onSolid" : "text";
+  const scoreText = (
+    <Text variant="rowTitle" tone={ink} numberOfLines={1}>
+      {score}
+    </Text>
+  );
   return (
     <Sliding
       offset={position * pitch}
@@ -56,21 +64,17 @@ export const LeaderboardRow = memo(function LeaderboardRow({
         >
           {rank}
         </Text>
-        <Text
-          variant="rowTitle"
-          tone={ink}
-          numberOfLines={1}
-          style={styles.name}
-        >
-          {name}
-        </Text>
+        <View style={styles.name}>
+          <Text variant="rowTitle" tone={ink} numberOfLines={1}>
+            {name}
+          </Text>
+          {isStacked && scoreText}
+        </View>
         {battle.winnerId === userId && (
           <Icon name="trophy" size={16} tone={ink} />
         )}
-        <View style={styles.scores}>
-          <Text variant="rowTitle" tone={ink}>
-            {score}
-          </Text>
+        <View style={[styles.scores, isStacked && styles.narrow]}>
+          {!isStacked && scoreText}
           {isOwn && <PendingScore battle={battle} />}
         </View>
       </Touchable>
@@ -92,4 +96,5 @@ const styles = StyleSheet.create({
   rank: { minWidth: 20 },
   name: { flex: 1 },
   scores: { alignItems: "flex-end" },
+  narrow: { maxWidth: "32%" },
 });

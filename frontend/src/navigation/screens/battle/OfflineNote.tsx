@@ -17,7 +17,7 @@ export function OfflineNote({ battleId }: Props): ReactElement | null {
   return (
     <Text
       role="status"
-      variant="fieldLabel"
+      variant="labelNote"
       tone="danger"
     >{`Offline – last updated ${showMoment(lastUpdate, today)}`}</Text>
   );

@@ -1,5 +1,5 @@
 import { type Exercise } from "@workout-battle/core";
-import { type ReactElement, useRef } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { Pill } from "../../../components/Pill";
 import { SPACE } from "../../../theme/metrics";
@@ -14,6 +14,8 @@ type Props = {
 export function PickTray({ picks, onRemove, inline }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const lastWidth = useRef(0);
+  const [trayWidth, setTrayWidth] = useState<number>();
+  const margins = inline ? 0 : 2 * SPACE.side;
 
   function revealNewPick(width: number): void {
     if (width > lastWidth.current) scroller.current?.scrollToEnd();
@@ -26,6 +28,7 @@ export function PickTray({ picks, onRemove, inline }: Props): ReactElement {
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
+      onLayout={({ nativeEvent }) => setTrayWidth(nativeEvent.layout.width)}
       onContentSizeChange={revealNewPick}
       style={inline ? styles.inline : styles.row}
       contentContainerStyle={[styles.picks, !inline && styles.rowMargins]}
@@ -34,6 +37,7 @@ export function PickTray({ picks, onRemove, inline }: Props): ReactElement {
         <Pill
           key={pick.id}
           solid
+          maxWidth={trayWidth ? trayWidth - margins : undefined}
           label={pick.name}
           actionLabel={`Remove ${pick.name}`}
           icon="close"

@@ -18,7 +18,12 @@ export function RaceLine({ battle }: Props): ReactElement {
   return (
     <FloatingSurface style={styles.pill}>
       <Icon name={MODE_INFO[battle.mode].icon} size={18} />
-      <Text role="status" variant="compact" style={styles.words}>
+      <Text
+        role="status"
+        variant="compact"
+        numberOfLines={2}
+        style={styles.words}
+      >
         {raceLine({ battle, leaderboard }, user.id, user.unit)}
       </Text>
     </FloatingSurface>

@@ -149,6 +149,7 @@ export function SetEntryRow({
           title={`Really ${showWeight(doubtful.weightKg, unit)} ${unit}?`}
           message={`Your last set of this exercise was ${showWeight(lastSet.weightKg, unit)} ${unit}.`}
           confirmLabel="Yes, save it"
+          confirmKind="primary"
           cancelLabel="Change the weight"
           onConfirm={() => save(doubtful)}
           onClose={() => setDoubtful(null)}
