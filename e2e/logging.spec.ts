@@ -149,6 +149,23 @@ test("among 20 the leaderboard stays compact, and rivals' sets leave half-typed 
   await expect(standings(page)).toHaveCount(20);
 });
 
+test("the smallest phone opens a battle of 20 with the leader, the user and Add set in view", async ({
+  gym,
+}) => {
+  const { page, api } = await gym.arrive("Ann", {
+    viewport: { width: 320, height: 568 },
+  });
+  await api.buyPremium();
+  const rivals = await gym.registerRivals(19);
+  const battle = await api.hostLiveBattle(rivals);
+  await api.logSet(battle, 40, 5);
+  for (const rival of rivals) await rival.logSet(battle, 100, 5);
+  await openBattle(page, battle);
+
+  await expect(standings(page)).toHaveText([/^1Rival 1/, /^20Ann/]);
+  await expect(button(page, "Add set")).toBeInViewport({ ratio: 1 });
+});
+
 for (const [reducedMotion, slides] of [
   ["no-preference", 2],
   ["reduce", 0],

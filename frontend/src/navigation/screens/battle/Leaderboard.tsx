@@ -11,14 +11,20 @@ import { LeaderboardRow } from "./LeaderboardRow";
 import { OfflineNote } from "./OfflineNote";
 import { RivalSheet } from "./RivalSheet";
 
-const COMPACT_ROWS = 4;
 const ROW_PITCH = 54;
 /** A window narrower than this, for its text size, has no room for a name beside a score. */
 const ONE_LINE_WIDTH = 300;
 
-type Props = { battle: Battle; compact?: boolean };
+type Props = {
+  battle: Battle;
+  /** Shows this many rows, the leaders and the user, with the rest a tap away. */
+  foldTo?: number;
+};
 
-export function Leaderboard({ battle, compact = false }: Props): ReactElement {
+export function Leaderboard({
+  battle,
+  foldTo = Infinity,
+}: Props): ReactElement {
   const user = useUser();
   const leaderboard = useLeaderboard(battle.id);
   const textScale = useTextScale();
@@ -27,15 +33,16 @@ export function Leaderboard({ battle, compact = false }: Props): ReactElement {
   const [isExpanded, setExpanded] = useState(false);
   const [openUserId, setOpenUserId] = useState<string | null>(null);
 
-  const canFold = compact && leaderboard.length > COMPACT_ROWS;
+  // The toggle is about as tall as a row, so hiding just one would gain nothing.
+  const canFold = leaderboard.length > foldTo + 1;
   const ownRank =
     leaderboard.find(({ userId }) => userId === user.id)?.rank ?? 0;
   // The count of rows never changes with the ranks, so the inputs below stay put.
-  const lastRankShown = Math.max(ownRank, COMPACT_ROWS);
+  const lastRankShown = Math.max(ownRank, foldTo);
   const rows =
     canFold && !isExpanded
       ? leaderboard.filter(
-          ({ rank }) => rank < COMPACT_ROWS || rank === lastRankShown,
+          ({ rank }) => rank < foldTo || rank === lastRankShown,
         )
       : leaderboard;
   const showScore = scoreFormatter(battle, leaderboard, user.unit);
@@ -43,7 +50,7 @@ export function Leaderboard({ battle, compact = false }: Props): ReactElement {
 
   return (
     <Section
-      label={compact ? "Leaderboard" : "Standings"}
+      label={foldTo === Infinity ? "Standings" : "Leaderboard"}
       note={<OfflineNote battleId={battle.id} />}
     >
       <View>

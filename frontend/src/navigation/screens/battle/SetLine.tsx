@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    columnGap: SPACE.sm,
+    columnGap: SPACE.xs,
   },
   figures: { flexGrow: 1 },
   note: { width: "100%" },

@@ -1,25 +1,26 @@
 import { type Battle } from "@workout-battle/core/rules";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Dimensions, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { IconButton } from "../../../../components/IconButton";
-import { LiveDot } from "../../../../components/LiveDot";
 import { Screen } from "../../../../components/Screen";
-import { SerifTitle } from "../../../../components/SerifTitle";
 import { Sheet } from "../../../../components/Sheet";
-import { Text } from "../../../../components/Text";
-import { MODE_INFO } from "../../../../format/modes";
 import { useGoBack } from "../../../../hooks/useGoBack";
 import { useUser } from "../../../../stores/session";
 import { SPACE } from "../../../../theme/metrics";
+import { useTextScale } from "../../../../theme/useTextScale";
 import { CancelBattle } from "../CancelBattle";
 import { Countdown } from "../Countdown";
 import { Invite } from "../Invite";
 import { Leaderboard } from "../Leaderboard";
 import { UndoToasts } from "../UndoToasts";
+import { LiveTitle } from "./LiveTitle";
 import { LoggingCard } from "./LoggingCard";
 import { RaceLine } from "./RaceLine";
 import { UnitQuestion } from "./UnitQuestion";
+
+/** With less height, the title and the leaderboard shrink to keep the first Add set in view. */
+const ROOMY_HEIGHT = 760;
 
 type Props = { battle: Battle; onSetLogged: () => void };
 
@@ -27,6 +28,9 @@ export function Live({ battle, onSetLogged }: Props): ReactElement {
   const user = useUser();
   const goBack = useGoBack();
   const [isInviting, setInviting] = useState(false);
+  // Read once, since a browser's window shrinks when the keyboard opens.
+  const [height] = useState(() => Dimensions.get("window").height);
+  const isShort = height < ROOMY_HEIGHT * useTextScale();
 
   return (
     <GestureHandlerRootView>
@@ -50,24 +54,20 @@ export function Live({ battle, onSetLogged }: Props): ReactElement {
           </>
         }
       >
-        <View style={styles.title}>
-          <View style={styles.status}>
-            <LiveDot />
-            <Text variant="label">{`Live · ${MODE_INFO[battle.mode].name}`}</Text>
+        <View style={isShort ? styles.tight : styles.roomy}>
+          <LiveTitle battle={battle} oneLine={isShort} />
+          <Leaderboard battle={battle} foldTo={isShort ? 2 : 4} />
+          <View style={styles.cards}>
+            <UnitQuestion />
+            {battle.exerciseIds.map((exerciseId) => (
+              <LoggingCard
+                key={exerciseId}
+                battle={battle}
+                exerciseId={exerciseId}
+                onSetLogged={onSetLogged}
+              />
+            ))}
           </View>
-          <SerifTitle title={battle.name} />
-        </View>
-        <Leaderboard compact battle={battle} />
-        <View style={styles.cards}>
-          <UnitQuestion />
-          {battle.exerciseIds.map((exerciseId) => (
-            <LoggingCard
-              key={exerciseId}
-              battle={battle}
-              exerciseId={exerciseId}
-              onSetLogged={onSetLogged}
-            />
-          ))}
         </View>
         {battle.hostId === user.id && <CancelBattle battleId={battle.id} />}
       </Screen>
@@ -84,7 +84,7 @@ export function Live({ battle, onSetLogged }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
-  title: { gap: SPACE.xs },
-  status: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+  roomy: { gap: SPACE.xl },
+  tight: { gap: SPACE.sm, marginTop: -SPACE.sm },
   cards: { gap: SPACE.md },
 });
