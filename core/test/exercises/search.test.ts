@@ -54,6 +54,12 @@ const FIRST_HITS: Record<string, [query: string, name: string][]> = {
     ["lat pull d", "Cable lat pulldown"],
     ["barbell cu", "Barbell biceps curl"],
   ],
+  "a slip in a half-typed word": [
+    ["romaini", "Barbell Romanian deadlift"],
+    ["db romaini", "Dumbbell Romanian deadlift"],
+    ["ovrehe", "Barbell overhead press"],
+    ["dedlif", "Barbell deadlift"],
+  ],
   "one word, which the first card shows": [
     ["bi", "Dumbbell biceps curl"],
     ["ass", "Assisted pull-up"],

@@ -3,6 +3,7 @@ import { toTerms } from "./shorthand";
 import {
   completionsOf,
   exactWords,
+  guessUnfinished,
   guessWords,
   type Lexicon,
 } from "./spelling";
@@ -101,7 +102,8 @@ export function readQuery(text: string, index: SearchIndex): Query {
   let isHalfTyped = false;
   for (const [at, word] of typed.entries()) {
     const isWhole = lexicon.uses.has(singular(word));
-    if (isStillTyping && at === typed.length - 1) {
+    const mayGoOn = isStillTyping && at === typed.length - 1;
+    if (mayGoOn) {
       endings = endingsOf(word, known[known.length - 1], index);
       const canGrow = endings.synonyms.length + endings.joined.length > 0;
       // A lone letter, or a word that names nothing alone ("in", "ass"), is more likely a start.
@@ -117,7 +119,10 @@ export function readQuery(text: string, index: SearchIndex): Query {
       before: known[known.length - 1] ?? "",
       after: singular(typed[at + 1] ?? ""),
     };
-    const words = exact ?? guessWords(word, neighbours, lexicon);
+    const words =
+      exact ??
+      guessWords(word, neighbours, lexicon) ??
+      (mayGoOn ? guessUnfinished(word, neighbours, lexicon) : undefined);
     spelledOut.push(...(exact ?? []));
     known.push(...(words ?? []));
     hasUnknownWords ||= !words && !/^\d/.test(word);

@@ -10,6 +10,7 @@ export type Lexicon = {
 };
 
 const SHORTEST_CORRECTED = 4;
+const SHORTEST_CORRECTED_START = 6;
 const SHORTEST_WITH_TWO_SLIPS = 8;
 const LONGEST_WORD = 40;
 
@@ -37,14 +38,17 @@ function swaps(word: string): string[] {
   );
 }
 
-function oneSlipFrom(typed: string, { uses }: Lexicon): string[] {
+function oneSlipFrom<Value>(
+  typed: string,
+  known: SearchableMap<Value>,
+): string[] {
   const stem = singular(typed);
   return [
-    ...uses.fuzzyGet(typed, 1).keys(),
-    ...(stem === typed ? [] : uses.fuzzyGet(stem, 1).keys()),
+    ...known.fuzzyGet(typed, 1).keys(),
+    ...(stem === typed ? [] : known.fuzzyGet(stem, 1).keys()),
     ...swaps(typed)
       .map(singular)
-      .filter((word) => uses.has(word)),
+      .filter((word) => known.has(word)),
   ];
 }
 
@@ -113,7 +117,7 @@ export function guessWords(
   const verb = typed.replace(/(?:ing|ed)$/, "");
   return (
     pick(
-      oneSlipFrom(typed, lexicon).filter(
+      oneSlipFrom(typed, uses).filter(
         (word) => typed.length >= SHORTEST_CORRECTED || fitsBeside(word),
       ),
     ) ??
@@ -121,7 +125,7 @@ export function guessWords(
     pick([verb, `${verb}e`, verb.slice(0, -1)].filter((w) => uses.has(w))) ??
     unjoin(typed, lexicon, (rest, head) =>
       pick(
-        [...completionsOf(rest, lexicon), ...oneSlipFrom(rest, lexicon)].filter(
+        [...completionsOf(rest, lexicon), ...oneSlipFrom(rest, uses)].filter(
           (word) => pairs.has(head + word),
         ),
       ),
@@ -130,4 +134,23 @@ export function guessWords(
       ? pick([...uses.fuzzyGet(singular(typed), 2).keys()])
       : undefined)
   );
+}
+
+/** The word that is being typed with a slip already in it, as "romaini" is. */
+export function guessUnfinished(
+  typed: string,
+  neighbours: Neighbours,
+  lexicon: Lexicon,
+): string[] | undefined {
+  if (typed.length < SHORTEST_CORRECTED_START || typed.length > LONGEST_WORD)
+    return undefined;
+  const starts = new SearchableMap<true>();
+  for (const word of completionsOf(typed.slice(0, 2), lexicon)) {
+    for (const slip of [-1, 0, 1])
+      starts.set(word.slice(0, typed.length + slip), true);
+  }
+  const words = oneSlipFrom(typed, starts).flatMap((start) =>
+    completionsOf(start, lexicon),
+  );
+  return likeliest(words, neighbours, lexicon);
 }
