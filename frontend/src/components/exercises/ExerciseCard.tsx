@@ -1,5 +1,5 @@
 import { type Exercise } from "@workout-battle/core";
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../theme/ThemeProvider";
 import { RADIUS, SPACE, TARGET } from "../../theme/metrics";
@@ -28,7 +28,8 @@ export const ExerciseCard = memo(function ExerciseCard({
   onInspect,
 }: Props): ReactElement {
   const { ground, border } = useTheme();
-
+  // The links look alike on every card, so a reused card repaints its words first.
+  const linked = useDeferredValue(exercise);
   const linksWidth = TARGET + TUTORIAL_WIDTH * useTextScale();
   return (
     <View style={styles.slot}>
@@ -55,10 +56,10 @@ export const ExerciseCard = memo(function ExerciseCard({
           </Text>
         </View>
       </Touchable>
-      <TutorialLink exercise={exercise} style={styles.tutorial} />
+      <TutorialLink exercise={linked} style={styles.tutorial} />
       <Touchable
-        aria-label={`About ${exercise.name}`}
-        onPress={() => onInspect(exercise)}
+        aria-label={`About ${linked.name}`}
+        onPress={() => onInspect(linked)}
         style={styles.about}
       >
         <Icon name="information-circle-outline" size={22} tone="muted" />

@@ -59,7 +59,8 @@ export function SetEntryRow({
     lastSaveAt.current = performance.now();
     setDoubtful(null);
     setTyped({});
-    Keyboard.dismiss();
+    // Leaving the field forces a layout, which the new row should not wait for.
+    setTimeout(Keyboard.dismiss);
     onSetLogged();
     logSet({ battleId, exerciseId: exercise.id, ...lift }).then(
       lightHaptic,
