@@ -32,7 +32,7 @@ export const ExerciseCard = memo(function ExerciseCard({
   const linked = useDeferredValue(exercise);
   const linksWidth = TARGET + TUTORIAL_WIDTH * useTextScale();
   return (
-    <View style={styles.slot}>
+    <>
       <Touchable
         role="checkbox"
         aria-label={exercise.name}
@@ -64,13 +64,14 @@ export const ExerciseCard = memo(function ExerciseCard({
       >
         <Icon name="information-circle-outline" size={22} tone="muted" />
       </Touchable>
-    </View>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  slot: { paddingHorizontal: SPACE.side, paddingBottom: SPACE.sm },
   card: {
+    marginHorizontal: SPACE.side,
+    marginBottom: SPACE.sm,
     gap: SPACE.sm,
     paddingLeft: 14,
     paddingTop: SPACE.sm,
