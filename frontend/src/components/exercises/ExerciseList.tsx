@@ -6,7 +6,13 @@ import {
   useRef,
   useState,
 } from "react";
-import { FlatList, Keyboard, type ListRenderItem } from "react-native";
+import {
+  FlatList,
+  Keyboard,
+  type ListRenderItem,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from "react-native";
 import useLatestCallback from "use-latest-callback";
 import { useVisibleHeight } from "../../hooks/useVisibleHeight";
 import { type Listing, ListingContext, ListPlace } from "./ListPlace";
@@ -49,11 +55,14 @@ export function ExerciseList({ whenEmpty, ...listing }: Props): ReactElement {
       list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [rows]);
 
-  const onScrolledTo = useLatestCallback((y: number): void => {
-    offset.current = y;
-    if (y > 0) setScrolledRows(rows);
-  });
+  const onScroll = useLatestCallback(
+    ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+      offset.current = nativeEvent.contentOffset.y;
+      if (offset.current > 0) setScrolledRows(rows);
+    },
+  );
 
+  // Every prop stays the same from one key to the next, or the whole list would redraw.
   return (
     <ListingContext value={listing}>
       <FlatList
@@ -70,9 +79,7 @@ export function ExerciseList({ whenEmpty, ...listing }: Props): ReactElement {
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
-        onScroll={({ nativeEvent }) =>
-          onScrolledTo(nativeEvent.contentOffset.y)
-        }
+        onScroll={onScroll}
         ListFooterComponent={whenEmpty}
       />
     </ListingContext>
