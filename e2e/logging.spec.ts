@@ -1,32 +1,17 @@
-import type { Battle, NewBattle } from "@workout-battle/core/rules";
-import type { Gym, Lifter } from "./support/Gym";
+import { trainAlone } from "./support/alone";
+import { drag, swipeLeft } from "./support/finger";
 import {
   button,
-  drag,
   expectScore,
   openBattle,
   repsField,
   setRows,
   shownText,
   standings,
-  swipeLeft,
   typeSet,
   weightField,
 } from "./support/screens";
 import { expect, test } from "./support/test";
-
-/** Ann alone in a live battle that already holds her `sets`. */
-async function trainAlone(
-  gym: Gym,
-  sets: [weightKg: number, reps: number][] = [],
-  plan: Partial<NewBattle> = {},
-): Promise<Lifter & { battle: Battle }> {
-  const { page, api } = await gym.arrive("Ann");
-  const battle = await api.hostLiveBattle([], plan);
-  for (const [weightKg, reps] of sets) await api.logSet(battle, weightKg, reps);
-  await openBattle(page, battle);
-  return { page, api, battle };
-}
 
 test("Check 5, swipe to delete: undo keeps 1300, and waiting drops the score to 500", async ({
   gym,
@@ -101,6 +86,24 @@ test("one tap repeats the last set exactly, also after a change of unit", async 
   expect(await api.storedSets(battle)).toEqual(["100x5", "100x5"]);
   await page.reload();
   await expect(weightField(page)).toHaveValue("220.46");
+});
+
+test("a new set folds the oldest in view, which a tap brings back", async ({
+  gym,
+}) => {
+  const { page } = await trainAlone(gym, [
+    [60, 1],
+    [60, 2],
+    [60, 3],
+  ]);
+
+  await typeSet(page, 60, 4);
+  await expect(setRows(page)).toHaveText([/× 4/, /× 3/, /× 2/]);
+
+  await button(page, "1 earlier set").click();
+  await expect(setRows(page)).toHaveText([/× 4/, /× 3/, /× 2/, /× 1/]);
+  await button(page, "Show fewer").click();
+  await expect(setRows(page)).toHaveCount(3);
 });
 
 test("the first set asks for the unit, and a surprising weight asks once", async ({

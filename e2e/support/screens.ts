@@ -73,35 +73,6 @@ export function offlineNote(page: Page): Locator {
   return shownText(page, /^Offline – last updated .*\d\d:\d\d$/);
 }
 
-/** Drags a finger from the middle of `target`. */
-export async function drag(
-  target: Locator,
-  by: { x: number; y: number },
-): Promise<void> {
-  const STEPS = 12;
-  await target.evaluate((node) => node.scrollIntoView({ block: "center" }));
-  const box = await target.boundingBox();
-  if (!box) throw new Error("There is nothing on the screen to drag.");
-  const device = await target.page().context().newCDPSession(target.page());
-  for (let step = 0; step <= STEPS; step++) {
-    const x = box.x + box.width / 2 + (by.x * step) / STEPS;
-    const y = box.y + box.height / 2 + (by.y * step) / STEPS;
-    await device.send("Input.dispatchTouchEvent", {
-      type: step === 0 ? "touchStart" : "touchMove",
-      touchPoints: [{ x, y }],
-    });
-  }
-  await device.send("Input.dispatchTouchEvent", {
-    type: "touchEnd",
-    touchPoints: [],
-  });
-  await device.detach();
-}
-
-export function swipeLeft(row: Locator): Promise<void> {
-  return drag(row, { x: -160, y: 0 });
-}
-
 export function searchField(page: Page): Locator {
   return page.getByRole("textbox", { name: "Search exercises" });
 }

@@ -6,6 +6,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from "react-native";
+import { pressTiming } from "../platform/pressTiming";
 import { TARGET } from "../theme/metrics";
 
 type Props = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
@@ -14,6 +15,7 @@ export function Touchable({ style, ...props }: Props): ReactElement {
   return (
     <Pressable
       role="button"
+      {...pressTiming}
       {...props}
       style={({ pressed }) => [
         styles.target,

@@ -15,8 +15,8 @@ import { FieldError } from "../../../../components/FieldError";
 import { Icon } from "../../../../components/Icon";
 import { Text } from "../../../../components/Text";
 import { Touchable } from "../../../../components/Touchable";
+import { directTap } from "../../../../platform/directTap";
 import { lightHaptic } from "../../../../platform/haptics";
-import { keepFocus } from "../../../../platform/keepFocus";
 import { setExerciseUnit } from "../../../../stores/habits";
 import { logSet } from "../../../../stores/queue";
 import { SPACE } from "../../../../theme/metrics";
@@ -141,7 +141,7 @@ export function SetEntryRow({
       </View>
       <FieldError message={errors.weight} />
       <FieldError message={errors.reps ?? errors.storage} />
-      <View {...keepFocus}>
+      <View {...directTap}>
         <Button icon="add" label="Add set" onPress={submit} />
       </View>
       {doubtful && lastSet && (

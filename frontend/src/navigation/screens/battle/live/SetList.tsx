@@ -55,19 +55,25 @@ export function SetList({
   const earlierCount = useDeferredValue(foldedCount);
   const hasFold = earlierCount + shownCount > NEWEST;
   // A refused set is never folded away.
-  const shown = sets
-    .filter(({ status }, index) => index >= foldedCount || status === "refused")
+  const isFolded = ({ status }: OwnSet, index: number): boolean =>
+    index < foldedCount && status !== "refused";
+  // Taking a row apart is costly too, so the one that a new set folds is hidden first.
+  const justFolded = foldedCount === earlierCount + 1 ? earlierCount : -1;
+  const rows = sets
+    .map((set, index) => ({ set, folded: isFolded(set, index) }))
+    .filter(({ folded }, index) => !folded || index === justFolded)
     .reverse();
 
   return (
     <View>
       <View role="list" aria-label="Your sets">
-        {shown.map((set) => (
+        {rows.map(({ set, folded }) => (
           <SetRow
             key={set.id}
             battleId={battle.id}
             set={set}
             unit={unit}
+            folded={folded}
             miss={misses.get(set.id)}
           />
         ))}

@@ -17,6 +17,7 @@ type Props = {
   set: OwnSet;
   unit: Unit;
   miss: string | undefined;
+  folded: boolean;
 };
 
 export const SetRow = memo(function SetRow({
@@ -24,6 +25,7 @@ export const SetRow = memo(function SetRow({
   set,
   unit,
   miss,
+  folded,
 }: Props): ReactElement {
   const { ground, border } = useTheme();
   const isDeleting = set.status === "deleting";
@@ -43,14 +45,15 @@ export const SetRow = memo(function SetRow({
     />
   );
 
+  const fold = folded && styles.folded;
   if (!hasControls)
     return (
-      <View role="listitem" style={[rowStyle, styles.roomForBin]}>
+      <View role="listitem" style={[rowStyle, styles.roomForBin, fold]}>
         {line}
       </View>
     );
   return (
-    <View role="listitem" style={styles.clip}>
+    <View role="listitem" style={[styles.clip, fold]}>
       <SwipeToDelete enabled={!isDeleting} onDelete={remove} style={rowStyle}>
         {line}
         <Touchable
@@ -67,6 +70,7 @@ export const SetRow = memo(function SetRow({
 });
 
 const styles = StyleSheet.create({
+  folded: { display: "none" },
   clip: { overflow: "hidden" },
   row: {
     minHeight: 48,
