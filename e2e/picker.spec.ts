@@ -89,6 +89,29 @@ test("a search draws one screenful, and one long scroll reaches far down the lib
     .toContain("Legs");
 });
 
+test("a short list shows only its matches, also after leaving the step", async ({
+  gym,
+}) => {
+  const page = await atPicker(gym);
+  const cards = page.getByRole("checkbox");
+  async function expectOnly(word: string): Promise<void> {
+    await expect(cards.first()).toHaveAccessibleName(new RegExp(word));
+    await expect(cards.filter({ hasNotText: word })).toHaveCount(0);
+  }
+  await pickExercise(page, "Bench press");
+
+  for (const word of ["Pallof", "Zercher"]) {
+    await searchField(page).fill("qqqq");
+    await expect(cards).toHaveCount(0);
+    await searchField(page).fill(word);
+    await expectOnly(word);
+  }
+  await goToStep(page, "Targets");
+  await button(page, "Back").click();
+
+  await expectOnly("Zercher");
+});
+
 test("filters combine with the search, and one that hides the match can be dropped", async ({
   gym,
 }) => {

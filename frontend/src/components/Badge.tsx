@@ -1,4 +1,4 @@
-import { type ReactElement } from "react";
+import { type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { type ColorName } from "../theme/colors";
 import { useTheme } from "../theme/ThemeProvider";
@@ -11,7 +11,7 @@ const TONES = {
   premium: { ground: "premium", ink: "onPremium" },
 } satisfies Record<string, { ground: ColorName; ink: ColorName }>;
 
-type Props = { label: string; tone?: keyof typeof TONES };
+type Props = { label: ReactNode; tone?: keyof typeof TONES };
 
 export function Badge({ label, tone = "plain" }: Props): ReactElement {
   const theme = useTheme();

@@ -7,6 +7,7 @@ import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
 } from "../platform/keyboard";
+import { LayoutBoundary } from "../platform/LayoutBoundary";
 import { useTheme } from "../theme/ThemeProvider";
 import { SPACE, TARGET } from "../theme/metrics";
 import { IconButton } from "./IconButton";
@@ -66,22 +67,24 @@ export function Screen({
       )}
       {scroll ? (
         <>
-          <KeyboardAwareScrollView
-            tabIndex={0}
-            bottomOffset={FIELD_CLEARANCE + (footer ? footerHeight : 0)}
-            onScroll={(event) =>
-              setScrolled(event.nativeEvent.contentOffset.y > 0)
-            }
-            scrollEventThrottle={16}
-            keyboardShouldPersistTaps="handled"
-            style={styles.fill}
-            contentContainerStyle={[
-              styles.body,
-              !hasHeader && styles.bodyWithoutHeader,
-            ]}
-          >
-            {children}
-          </KeyboardAwareScrollView>
+          <LayoutBoundary>
+            <KeyboardAwareScrollView
+              tabIndex={0}
+              bottomOffset={FIELD_CLEARANCE + (footer ? footerHeight : 0)}
+              onScroll={(event) =>
+                setScrolled(event.nativeEvent.contentOffset.y > 0)
+              }
+              scrollEventThrottle={16}
+              keyboardShouldPersistTaps="handled"
+              style={styles.fill}
+              contentContainerStyle={[
+                styles.body,
+                !hasHeader && styles.bodyWithoutHeader,
+              ]}
+            >
+              {children}
+            </KeyboardAwareScrollView>
+          </LayoutBoundary>
           <KeyboardStickyView
             offset={{ opened: tabBarHeight ?? insets.bottom }}
           >

@@ -1,17 +1,31 @@
 import { type Exercise } from "@workout-battle/core";
-import { memo, type ReactElement, useDeferredValue } from "react";
+import {
+  createContext,
+  memo,
+  type ReactElement,
+  useContext,
+  useDeferredValue,
+} from "react";
 import { StyleSheet, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import { useTheme } from "../../theme/ThemeProvider";
 import { RADIUS, SPACE, TARGET } from "../../theme/metrics";
 import { useTextScale } from "../../theme/useTextScale";
+import { Badge } from "../Badge";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
-import { CategoryBadge } from "./CategoryBadge";
 import { labelOf } from "./labels";
 import { TutorialLink } from "./TutorialLink";
 
 const TUTORIAL_WIDTH = 76;
+
+const NO_WORDS = { name: "", category: "", equipment: "" };
+const WordsContext = createContext(NO_WORDS);
+
+function Words({ of }: { of: keyof typeof NO_WORDS }): string {
+  return useContext(WordsContext)[of];
+}
 
 type Props = {
   exercise: Exercise;
@@ -21,15 +35,13 @@ type Props = {
 };
 
 /** The links lie over the card rather than in it, so that a screen reader reaches all three. */
-export const ExerciseCard = memo(function ExerciseCard({
+const Controls = memo(function Controls({
   exercise,
   selected,
   onPick,
   onInspect,
 }: Props): ReactElement {
   const { ground, border } = useTheme();
-  // The links look alike on every card, so a reused card repaints its words first.
-  const linked = useDeferredValue(exercise);
   const linksWidth = TARGET + TUTORIAL_WIDTH * useTextScale();
   return (
     <>
@@ -41,7 +53,7 @@ export const ExerciseCard = memo(function ExerciseCard({
         style={[styles.card, ground.card, selected ? border.text : border.edge]}
       >
         <Text variant="rowTitle" style={styles.name}>
-          {exercise.name}
+          <Words of="name" />
         </Text>
         <Icon
           name={selected ? "checkmark-circle" : "add-circle-outline"}
@@ -50,21 +62,42 @@ export const ExerciseCard = memo(function ExerciseCard({
           style={styles.mark}
         />
         <View style={[styles.facts, { paddingRight: linksWidth }]}>
-          <CategoryBadge category={exercise.category} />
+          <Badge label={<Words of="category" />} />
           <Text variant="caption" tone="muted">
-            {labelOf(exercise.equipment)}
+            <Words of="equipment" />
           </Text>
         </View>
       </Touchable>
-      <TutorialLink exercise={linked} style={styles.tutorial} />
+      <TutorialLink exercise={exercise} style={styles.tutorial} />
       <Touchable
-        aria-label={`About ${linked.name}`}
-        onPress={() => onInspect(linked)}
+        aria-label={`About ${exercise.name}`}
+        onPress={() => onInspect(exercise)}
         style={styles.about}
       >
         <Icon name="information-circle-outline" size={22} tone="muted" />
       </Touchable>
     </>
+  );
+});
+
+/** The controls look alike for every exercise, so a reused card repaints its words first. */
+export const ExerciseCard = memo(function ExerciseCard({
+  exercise,
+  onPick,
+  ...props
+}: Props): ReactElement {
+  const settled = useDeferredValue(exercise);
+  // A tap picks what the card says, even before its controls have caught up.
+  const pickShown = useLatestCallback(() => onPick(exercise));
+  const words = {
+    name: exercise.name,
+    category: labelOf(exercise.category),
+    equipment: labelOf(exercise.equipment),
+  };
+  return (
+    <WordsContext value={words}>
+      <Controls exercise={settled} onPick={pickShown} {...props} />
+    </WordsContext>
   );
 });
 

@@ -15,6 +15,7 @@ import {
 } from "react-native";
 import useLatestCallback from "use-latest-callback";
 import { useVisibleHeight } from "../../hooks/useVisibleHeight";
+import { LayoutBoundary } from "../../platform/LayoutBoundary";
 import { type Listing, ListingContext, ListPlace } from "./ListPlace";
 import { isHeading } from "./pickerRows";
 
@@ -48,6 +49,10 @@ export function ExerciseList({ whenEmpty, ...listing }: Props): ReactElement {
   // Each key redraws every row, so the list holds one screenful until it is scrolled.
   const places = usePlaces(rows === scrolledRows ? rows.length : screenful);
   const headings = rows.flatMap((row, place) => (isHeading(row) ? place : []));
+  // These two redraw the whole list, so they follow the cards by a frame.
+  const stickyPlaces = useDeferredValue(
+    headings.length > 0 ? headings : undefined,
+  );
   const cardCount = useDeferredValue(rows.length - headings.length);
 
   useEffect(() => {
@@ -65,23 +70,25 @@ export function ExerciseList({ whenEmpty, ...listing }: Props): ReactElement {
   // Every prop stays the same from one key to the next, or the whole list would redraw.
   return (
     <ListingContext value={listing}>
-      <FlatList
-        ref={list}
-        data={places}
-        renderItem={renderPlace}
-        keyExtractor={String}
-        stickyHeaderIndices={headings.length > 0 ? headings : undefined}
-        initialNumToRender={screenful}
-        windowSize={WINDOW}
-        // Room for the rows not yet drawn, or a fling would stop at the last one that is.
-        contentContainerStyle={{ minHeight: cardCount * SHORTEST_CARD }}
-        // Android's clipping of rows does not mix with sticky headings.
-        removeClippedSubviews={false}
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={Keyboard.dismiss}
-        onScroll={onScroll}
-        ListFooterComponent={whenEmpty}
-      />
+      <LayoutBoundary>
+        <FlatList
+          ref={list}
+          data={places}
+          renderItem={renderPlace}
+          keyExtractor={String}
+          stickyHeaderIndices={stickyPlaces}
+          initialNumToRender={screenful}
+          windowSize={WINDOW}
+          // Room for the rows not yet drawn, or a fling would stop at the last one that is.
+          contentContainerStyle={{ minHeight: cardCount * SHORTEST_CARD }}
+          // Android's clipping of rows does not mix with sticky headings.
+          removeClippedSubviews={false}
+          keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={Keyboard.dismiss}
+          onScroll={onScroll}
+          ListFooterComponent={whenEmpty}
+        />
+      </LayoutBoundary>
     </ListingContext>
   );
 }

@@ -1,5 +1,5 @@
-import { type Exercise } from "@workout-battle/core";
-import { createContext, type ReactElement, useContext } from "react";
+import { type Exercise, exercises } from "@workout-battle/core";
+import { Activity, createContext, type ReactElement, useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../theme/ThemeProvider";
 import { SPACE } from "../../theme/metrics";
@@ -39,16 +39,19 @@ type Props = { place: number };
 /** Shows whichever row has this place, reusing its card for the next result. */
 export function ListPlace({ place }: Props): ReactElement | null {
   const listing = useContext(ListingContext);
-  const row = listing?.rows[place];
-  if (!row) return null;
+  // Past the last result, a hidden card stands ready for the next key.
+  const row = listing?.rows[place] ?? exercises[0];
+  if (!listing || !row) return null;
   if (isHeading(row)) return <HeadingRow {...row} />;
   return (
-    <ExerciseCard
-      exercise={row}
-      selected={listing.selectedIds.includes(row.id)}
-      onPick={listing.onPick}
-      onInspect={listing.onInspect}
-    />
+    <Activity mode={place < listing.rows.length ? "visible" : "hidden"}>
+      <ExerciseCard
+        exercise={row}
+        selected={listing.selectedIds.includes(row.id)}
+        onPick={listing.onPick}
+        onInspect={listing.onInspect}
+      />
+    </Activity>
   );
 }
 

@@ -1,5 +1,6 @@
-import { type ReactElement, useRef } from "react";
+import { type ReactElement, useDeferredValue, useRef } from "react";
 import { StyleSheet, type TextInput, View } from "react-native";
+import { LayoutBoundary } from "../../platform/LayoutBoundary";
 import { useTheme } from "../../theme/ThemeProvider";
 import { RADIUS, SPACE, TARGET } from "../../theme/metrics";
 import { Icon } from "../Icon";
@@ -15,30 +16,34 @@ type Props = {
 export function SearchField({ query, onChange, onFocus }: Props): ReactElement {
   const { ground, border } = useTheme();
   const input = useRef<TextInput>(null);
+  // The results come first; the button follows a frame later.
+  const canClear = useDeferredValue(query !== "");
   return (
     <View style={styles.field}>
-      <Input
-        ref={input}
-        aria-label="Search exercises"
-        placeholder="Search exercises"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="search"
-        value={query}
-        onChangeText={onChange}
-        onFocus={onFocus}
-        style={[
-          styles.input,
-          query !== "" && styles.besideClear,
-          ground.card,
-          border.outline,
-        ]}
-      />
+      <LayoutBoundary>
+        <Input
+          ref={input}
+          aria-label="Search exercises"
+          placeholder="Search exercises"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="search"
+          value={query}
+          onChangeText={onChange}
+          onFocus={onFocus}
+          style={[
+            styles.input,
+            canClear && styles.besideClear,
+            ground.card,
+            border.outline,
+          ]}
+        />
+      </LayoutBoundary>
       <View style={[styles.end, styles.magnifier]}>
         <Icon name="search" tone="muted" />
       </View>
-      {query !== "" && (
+      {canClear && (
         <Touchable
           aria-label="Clear search"
           onPress={() => {
@@ -55,7 +60,7 @@ export function SearchField({ query, onChange, onFocus }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  field: { marginHorizontal: SPACE.side },
+  field: { minHeight: TARGET, marginHorizontal: SPACE.side },
   input: {
     paddingLeft: TARGET,
     paddingRight: SPACE.sm,
