@@ -89,7 +89,7 @@ test("a search draws one screenful, and one long scroll reaches far down the lib
     .toContain("Legs");
 });
 
-test("a short list shows only its matches, also after leaving the step", async ({
+test("a short list shows and picks only its matches, and is the same on coming back", async ({
   gym,
 }) => {
   const page = await atPicker(gym);
@@ -98,18 +98,20 @@ test("a short list shows only its matches, also after leaving the step", async (
     await expect(cards.first()).toHaveAccessibleName(new RegExp(word));
     await expect(cards.filter({ hasNotText: word })).toHaveCount(0);
   }
-  await pickExercise(page, "Bench press");
 
   for (const word of ["Pallof", "Zercher"]) {
     await searchField(page).fill("qqqq");
     await expect(cards).toHaveCount(0);
     await searchField(page).fill(word);
     await expectOnly(word);
+    await cards.first().getByText(word).tap();
+    await expect(cards.first()).toBeChecked();
   }
   await goToStep(page, "Targets");
   await button(page, "Back").click();
 
   await expectOnly("Zercher");
+  await expect(button(page, "Next")).toHaveCSS("opacity", "1");
 });
 
 test("filters combine with the search, and one that hides the match can be dropped", async ({

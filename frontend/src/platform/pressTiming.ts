@@ -1,7 +1,4 @@
 import { type PressableProps } from "react-native";
 
-/**
- * The props that make a control look pressed from the first touch, for long
- * enough to be seen. A phone needs none.
- */
+/** The props that make a control look pressed as the finger lands. A phone needs none. */
 export const pressTiming: PressableProps = {};

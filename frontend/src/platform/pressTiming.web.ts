@@ -1,2 +1,2 @@
 // React Native Web waits on a timer, which Chromium holds back until a quick tap is over.
-export const pressTiming = { delayPressIn: 0, delayPressOut: 50 };
+export const pressTiming = { delayPressIn: 0 };

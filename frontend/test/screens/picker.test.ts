@@ -44,6 +44,17 @@ test("search, category and equipment combine, and a filter that hides a match ca
   expect(screen.getByRole("radio", { name: "Back" })).toBeChecked();
 });
 
+test("a card that comes back after no match shows and picks the new result", async () => {
+  await openPicker();
+  await type("Search exercises", "qqqq");
+  expect(namesOf("checkbox")).toEqual([]);
+
+  await type("Search exercises", "pullups");
+  await expectText("Pull-up");
+  await tap("Pull-up", "checkbox");
+  expect(screen.getByRole("checkbox", { name: "Pull-up" })).toBeChecked();
+});
+
 test("nonsense finds nothing, and offers no filter to drop", async () => {
   await openPicker();
   await tap("Legs", "radio");
