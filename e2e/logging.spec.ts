@@ -184,13 +184,18 @@ for (const [reducedMotion, slides] of [
     // Stops the page's animations at their start, so that they can be counted.
     const device = await page.context().newCDPSession(page);
     await device.send("Animation.setPlaybackRate", { playbackRate: 0 });
+    const running = () =>
+      page
+        .getByRole("list", { name: "Leaderboard" })
+        .evaluate((list) => list.getAnimations({ subtree: true }).length);
 
     await bo.logSet(battle, 50, 10);
-
     await expect(standings(page)).toHaveText([/^1Bo/, /^2Ann/]);
-    const running = await page
-      .getByRole("list", { name: "Leaderboard" })
-      .evaluate((list) => list.getAnimations({ subtree: true }).length);
-    expect(running).toBe(slides);
+    expect(await running()).toBe(slides);
+
+    // Passing back in mid-slide replaces the slides.
+    await api.logSet(battle, 60, 10);
+    await expect(standings(page)).toHaveText([/^1Ann/, /^2Bo/]);
+    expect(await running()).toBe(slides);
   });
 }

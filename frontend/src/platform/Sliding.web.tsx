@@ -13,15 +13,24 @@ export function Sliding({
   const view = useRef<View>(null);
   const transform = `translateY(${offset}px)`;
   const previous = useRef(transform);
+  const slide = useRef<Animation>(null);
   const isStill = useReducedMotion();
 
   // Not a CSS transition, which a row loses when React moves it among its siblings.
   useLayoutEffect(() => {
-    if (previous.current !== transform && !isStill)
-      (view.current as unknown as HTMLElement).animate(
-        { transform: [previous.current, transform] },
+    if (previous.current !== transform && !isStill) {
+      const row = view.current as unknown as HTMLElement;
+      // A second slide takes over from the first: two at once would run on the main thread.
+      const isSliding = slide.current?.playState === "running";
+      const from = isSliding
+        ? getComputedStyle(row).transform
+        : previous.current;
+      slide.current?.cancel();
+      slide.current = row.animate(
+        { transform: [from, transform] },
         { duration, easing: "ease-in-out" },
       );
+    }
     previous.current = transform;
   }, [transform, duration, isStill]);
 
