@@ -18,9 +18,8 @@ const LAYERS = {
     "components",
     "hooks",
     "format",
-    "stores",
+    "state",
     "billing",
-    "sync",
     "api",
     "platform",
     "theme",
@@ -58,6 +57,7 @@ const ITERATOR_HELPER =
   "CallExpression > MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object'][property.name=/^(map|filter|flatMap|reduce|some|every|find|forEach|take|drop|toArray)$/]";
 
 const NODE = { regex: "^node:", message: "This code runs on phones too." };
+const CLIMBING = { regex: "^\\.\\./", message: "Import it as @/…" };
 const REACT = {
   // zustand/vanilla is the store without React.
   regex: "^(?!zustand/vanilla$)(react|expo|zustand)($|[-/])",
@@ -102,6 +102,8 @@ export default defineConfig(
   },
   {
     linterOptions: { noInlineConfig: true },
+    // The layers' rule must follow the @/ alias.
+    settings: { "import/resolver": { typescript: true } },
     rules: {
       // tsc checks these, and knows packages' `exports`.
       "import/no-unresolved": "off",
@@ -130,8 +132,10 @@ export default defineConfig(
       ],
     },
   },
-  forbidImports(["frontend/src/**"], NODE),
-  forbidImports(["core/src/**", "frontend/src/sync/**"], NODE, REACT),
+  forbidImports(["frontend/src/**"], NODE, CLIMBING),
+  forbidImports(["frontend/src/state/**"], NODE, CLIMBING, REACT),
+  forbidImports(["frontend/src/state/hooks.ts"], NODE, CLIMBING),
+  forbidImports(["core/src/**"], NODE, REACT),
   {
     // Playwright's fixtures call a function named `use`, which is no React hook.
     files: ["{e2e,bench,scripts,backend}/**"],

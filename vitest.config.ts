@@ -1,9 +1,11 @@
+import { join } from "node:path";
 import { defineConfig } from "vitest/config";
 
 const ON_POSTGRES = Boolean(process.env.TEST_DATABASE_URL);
 const BACKEND = "backend/test/**/*.test.ts";
 
 export default defineConfig({
+  resolve: { alias: { "@": join(import.meta.dirname, "frontend/src") } },
   test: {
     include: ON_POSTGRES
       ? [BACKEND]

@@ -30,6 +30,7 @@ function projectFor(platform) {
     ),
     moduleNameMapper: {
       ...preset.moduleNameMapper,
+      "^@/(.*)$": "<rootDir>/src/$1",
       // Its own mocks replace modules under src/.
       "^react-native-gesture-handler$": "react-native-gesture-handler/src",
       "^react-native-gesture-handler/jest-utils$":

@@ -13,7 +13,7 @@ import { preloadLibraryScreens } from "./navigation/onDemand";
 import { Crashed } from "./navigation/screens/Crashed";
 import { KeyboardProvider } from "./platform/keyboard";
 import { restartAtHome } from "./platform/reloadApp";
-import { startApp } from "./stores/start";
+import { startApp } from "@/state";
 import { DARK } from "./theme/colors";
 import { ThemeProvider, useTheme } from "./theme/ThemeProvider";
 import { COLUMN_WIDTH } from "./theme/metrics";

@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { type ColorName } from "../theme/colors";
-import { useTheme } from "../theme/ThemeProvider";
-import { RADIUS } from "../theme/metrics";
+import { type ColorName } from "@/theme/colors";
+import { useTheme } from "@/theme/ThemeProvider";
+import { RADIUS } from "@/theme/metrics";
 import { Text } from "./Text";
 
 const TONES = {

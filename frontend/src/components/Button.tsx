@@ -5,9 +5,9 @@ import {
   StyleSheet,
   type ViewStyle,
 } from "react-native";
-import { type ColorName } from "../theme/colors";
-import { useTheme } from "../theme/ThemeProvider";
-import { RADIUS, SPACE } from "../theme/metrics";
+import { type ColorName } from "@/theme/colors";
+import { useTheme } from "@/theme/ThemeProvider";
+import { RADIUS, SPACE } from "@/theme/metrics";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";

@@ -1,7 +1,7 @@
 import { type ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { useTheme } from "../theme/ThemeProvider";
-import { RADIUS, SPACE } from "../theme/metrics";
+import { useTheme } from "@/theme/ThemeProvider";
+import { RADIUS, SPACE } from "@/theme/metrics";
 
 export function Card({ style, ...props }: ViewProps): ReactElement {
   const { ground, border } = useTheme();

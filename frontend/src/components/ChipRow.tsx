@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { SPACE } from "../theme/metrics";
+import { SPACE } from "@/theme/metrics";
 
 type Props = {
   children: ReactNode;

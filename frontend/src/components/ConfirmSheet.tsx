@@ -1,6 +1,6 @@
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { SPACE } from "../theme/metrics";
+import { SPACE } from "@/theme/metrics";
 import { Button } from "./Button";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";

@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { RADIUS, SPACE } from "../theme/metrics";
+import { RADIUS, SPACE } from "@/theme/metrics";
 import { FloatingSurface } from "./FloatingSurface";
 
 type Props = { children: ReactNode };

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { SPACE } from "../theme/metrics";
+import { SPACE } from "@/theme/metrics";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 

@@ -1,5 +1,5 @@
 import { type ReactElement } from "react";
-import { useAnnouncement } from "../hooks/useAnnouncement";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { Text } from "./Text";
 
 type Props = { message: string | null | undefined };

@@ -1,7 +1,7 @@
 import { GlassView, isLiquidGlassAvailable } from "expo-glass-effect";
 import { type ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { useTheme } from "../theme/ThemeProvider";
+import { useTheme } from "@/theme/ThemeProvider";
 
 /** The ground of the dock and the round buttons: glass where iOS has it, else a card. */
 export function FloatingSurface({ style, ...props }: ViewProps): ReactElement {

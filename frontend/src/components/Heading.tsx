@@ -1,6 +1,6 @@
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { SPACE } from "../theme/metrics";
+import { SPACE } from "@/theme/metrics";
 import { SerifTitle } from "./SerifTitle";
 import { Text } from "./Text";
 

@@ -1,8 +1,8 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { type ComponentProps, type ReactElement } from "react";
 import { type StyleProp, type TextStyle } from "react-native";
-import { type ColorName } from "../theme/colors";
-import { useTheme } from "../theme/ThemeProvider";
+import { type ColorName } from "@/theme/colors";
+import { useTheme } from "@/theme/ThemeProvider";
 
 export type IconName = ComponentProps<typeof Ionicons>["name"];
 

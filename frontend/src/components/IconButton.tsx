@@ -1,6 +1,6 @@
 import { type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { TARGET } from "../theme/metrics";
+import { TARGET } from "@/theme/metrics";
 import { FloatingSurface } from "./FloatingSurface";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";

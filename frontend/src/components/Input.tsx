@@ -1,9 +1,9 @@
 import { type ReactElement, type Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
-import { selectOnFocus } from "../platform/selectOnFocus";
-import { useTheme } from "../theme/ThemeProvider";
-import { MAX_FONT_SCALE, TARGET } from "../theme/metrics";
-import { TYPE } from "../theme/type";
+import { selectOnFocus } from "@/platform/selectOnFocus";
+import { useTheme } from "@/theme/ThemeProvider";
+import { MAX_FONT_SCALE, TARGET } from "@/theme/metrics";
+import { TYPE } from "@/theme/type";
 
 export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 

@@ -1,6 +1,6 @@
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useTheme } from "../theme/ThemeProvider";
+import { useTheme } from "@/theme/ThemeProvider";
 
 export function LiveDot(): ReactElement {
   const { ground } = useTheme();

@@ -1,7 +1,7 @@
 import { type ReactElement } from "react";
 import { View } from "react-native";
-import { type ColorName } from "../theme/colors";
-import { useTheme } from "../theme/ThemeProvider";
+import { type ColorName } from "@/theme/colors";
+import { useTheme } from "@/theme/ThemeProvider";
 
 /** Plates on a bar, rising like a podium: left, top, width and height in a square of 100. */
 const SHAPES = [

@@ -1,7 +1,7 @@
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useTheme } from "../theme/ThemeProvider";
-import { RADIUS, SPACE } from "../theme/metrics";
+import { useTheme } from "@/theme/ThemeProvider";
+import { RADIUS, SPACE } from "@/theme/metrics";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";

@@ -6,10 +6,10 @@ import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
-} from "../platform/keyboard";
-import { LayoutBoundary } from "../platform/LayoutBoundary";
-import { useTheme } from "../theme/ThemeProvider";
-import { SPACE, TARGET } from "../theme/metrics";
+} from "@/platform/keyboard";
+import { LayoutBoundary } from "@/platform/LayoutBoundary";
+import { useTheme } from "@/theme/ThemeProvider";
+import { SPACE, TARGET } from "@/theme/metrics";
 import { IconButton } from "./IconButton";
 
 /** Room kept under a focused field for its error line and its button, from the caret down. */

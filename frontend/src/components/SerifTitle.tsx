@@ -1,8 +1,8 @@
 import { type ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
-import { COLUMN_WIDTH, SPACE } from "../theme/metrics";
-import { TYPE } from "../theme/type";
-import { useTextScale } from "../theme/useTextScale";
+import { COLUMN_WIDTH, SPACE } from "@/theme/metrics";
+import { TYPE } from "@/theme/type";
+import { useTextScale } from "@/theme/useTextScale";
 import { Text } from "./Text";
 
 const SIZES = ["headline", "serifTitle", "serifLine"] as const;

@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { KeyboardAvoidingView } from "../platform/keyboard";
-import { useTheme } from "../theme/ThemeProvider";
-import { COLUMN_WIDTH, RADIUS, SPACE } from "../theme/metrics";
+import { KeyboardAvoidingView } from "@/platform/keyboard";
+import { useTheme } from "@/theme/ThemeProvider";
+import { COLUMN_WIDTH, RADIUS, SPACE } from "@/theme/metrics";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 

@@ -1,9 +1,9 @@
 import { type ReactElement } from "react";
 import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
-import { type ColorName } from "../theme/colors";
-import { useTheme } from "../theme/ThemeProvider";
-import { MAX_FONT_SCALE } from "../theme/metrics";
-import { TYPE, type TypeName } from "../theme/type";
+import { type ColorName } from "@/theme/colors";
+import { useTheme } from "@/theme/ThemeProvider";
+import { MAX_FONT_SCALE } from "@/theme/metrics";
+import { TYPE, type TypeName } from "@/theme/type";
 
 type Props = TextProps & { variant?: TypeName; tone?: ColorName };
 

@@ -1,8 +1,8 @@
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useToast } from "../stores/toast";
-import { SPACE, TARGET } from "../theme/metrics";
+import { useToast } from "@/state";
+import { SPACE, TARGET } from "@/theme/metrics";
 import { ToastPill } from "./ToastPill";
 
 /** Sits at the top, where neither the keyboard nor the dock can be. */

@@ -1,8 +1,8 @@
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAnnouncement } from "../hooks/useAnnouncement";
-import { useTheme } from "../theme/ThemeProvider";
-import { RADIUS, SPACE, TARGET } from "../theme/metrics";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useTheme } from "@/theme/ThemeProvider";
+import { RADIUS, SPACE, TARGET } from "@/theme/metrics";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 

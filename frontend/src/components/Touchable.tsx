@@ -6,8 +6,8 @@ import {
   StyleSheet,
   type ViewStyle,
 } from "react-native";
-import { pressTiming } from "../platform/pressTiming";
-import { TARGET } from "../theme/metrics";
+import { pressTiming } from "@/platform/pressTiming";
+import { TARGET } from "@/theme/metrics";
 
 type Props = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
 

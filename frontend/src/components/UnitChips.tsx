@@ -1,8 +1,7 @@
 import { UNITS } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
 import { View } from "react-native";
-import { chooseUnit } from "../stores/habits";
-import { useUser } from "../stores/session";
+import { chooseUnit, useUser } from "@/state";
 import { Chip } from "./Chip";
 import { ChipRow } from "./ChipRow";
 

@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Breathing } from "../platform/Breathing";
-import { useTheme } from "../theme/ThemeProvider";
-import { SPACE } from "../theme/metrics";
+import { Breathing } from "@/platform/Breathing";
+import { useTheme } from "@/theme/ThemeProvider";
+import { SPACE } from "@/theme/metrics";
 import { Button } from "./Button";
 import { Card } from "./Card";
 import { Text } from "./Text";

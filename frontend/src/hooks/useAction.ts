@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { messageOf } from "../api/errors";
+import { messageOf } from "@/api/errors";
 
 interface Action<Args extends unknown[]> {
   run: (...args: Args) => void;

@@ -1,6 +1,6 @@
 import { startOfDay } from "date-fns/startOfDay";
 import { useSyncExternalStore } from "react";
-import { serverNow } from "../stores/clock";
+import { serverNow } from "@/state";
 
 const TICK_MS = 250;
 

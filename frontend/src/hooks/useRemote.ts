@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
-import { messageOf } from "../api/errors";
+import { messageOf } from "@/api/errors";
 
 interface Remote<Data> {
   data: Data | null;

@@ -1,5 +1,5 @@
-import { messageOf } from "../api/errors";
-import { showToast } from "../stores/toast";
+import { messageOf } from "@/api/errors";
+import { showToast } from "@/state";
 import { useAction } from "./useAction";
 
 /** An action with no field to put its failure beside, which a toast reports instead. */

@@ -4,10 +4,10 @@ import {
 } from "@react-navigation/bottom-tabs";
 import { type ReactElement, useContext } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { Icon, type IconName } from "../components/Icon";
-import { Text } from "../components/Text";
-import { Touchable } from "../components/Touchable";
-import { useTheme } from "../theme/ThemeProvider";
+import { Icon, type IconName } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { useTheme } from "@/theme/ThemeProvider";
 import { type TabRoutes } from "./routes";
 
 // iOS has no trait for a tab, and would announce no role at all.

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { createStaticNavigation } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useSession } from "../stores/session";
+import { useSession } from "@/state";
 import { onDemand } from "./onDemand";
 import "./routes";
 import { Battles } from "./screens/Battles";

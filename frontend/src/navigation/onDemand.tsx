@@ -5,9 +5,9 @@ import {
   Suspense,
   useState,
 } from "react";
-import { Screen } from "../components/Screen";
-import { Waiting } from "../components/Waiting";
-import { reloadApp } from "../platform/reloadApp";
+import { Screen } from "@/components/Screen";
+import { Waiting } from "@/components/Waiting";
+import { reloadApp } from "@/platform/reloadApp";
 import type * as LibraryScreens from "./libraryScreens";
 
 type Screens = typeof LibraryScreens;

@@ -1,8 +1,8 @@
 import { format } from "date-fns/format";
 import { type ReactElement, useState } from "react";
 import { useColorScheme } from "react-native";
-import { useTheme } from "../theme/ThemeProvider";
-import { RADIUS, SPACE } from "../theme/metrics";
+import { useTheme } from "@/theme/ThemeProvider";
+import { RADIUS, SPACE } from "@/theme/metrics";
 import { type StartTimePickerProps } from "./startTimePickerProps";
 
 const asFieldValue = (moment: number): string =>

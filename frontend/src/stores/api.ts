@@ -1,4 +1,4 @@
-import { type Api } from "../api/client";
+import { type Api } from "@/api/client";
 import { client } from "./client";
 
 /** For what a screen fetches for itself and nothing caches. */

@@ -1,4 +1,4 @@
-import { NO_LIST } from "../sync/battleList";
+import { NO_LIST } from "@/sync/battleList";
 import { currentAccount, followAccount } from "./client";
 
 export const useBattleList = followAccount(({ list }) => list.store, NO_LIST);

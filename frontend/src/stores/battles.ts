@@ -1,6 +1,10 @@
-import { type NewBattle, type Participant } from "@workout-battle/core/rules";
+import {
+  type Battle,
+  type NewBattle,
+  type Participant,
+} from "@workout-battle/core/rules";
 import { useDeferredValue } from "react";
-import { NO_BATTLES } from "../sync/battleCache";
+import { NO_BATTLES } from "@/sync/battleCache";
 import { client, currentAccount, followAccount } from "./client";
 
 export const useBattles = followAccount(({ cache }) => cache.store, NO_BATTLES);
@@ -39,3 +43,14 @@ export async function startBattle(battleId: string): Promise<void> {
 export async function cancelBattle(battleId: string): Promise<void> {
   await client.account.cancelBattle(battleId);
 }
+
+export const useBattle = (id: string): Battle | undefined =>
+  useBattles(({ byId }) => byId[id]?.battle);
+export const useBattleError = (id: string): string | undefined =>
+  useBattles(({ errors }) => errors[id]);
+export const useBattleVersion = (id: string): number | undefined =>
+  useBattles(({ byId }) => byId[id]?.version);
+export const useOfflineSince = (id: string): number | undefined =>
+  useBattles(({ offline, byId }) =>
+    offline[id] ? byId[id]?.updatedAt : undefined,
+  );

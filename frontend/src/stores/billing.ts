@@ -1,5 +1,5 @@
-import { type Billing } from "../billing/contract";
-import { createLocalBilling } from "../billing/localBilling";
+import { type Billing } from "@/billing/contract";
+import { createLocalBilling } from "@/billing/localBilling";
 import { api } from "./api";
 import { setUser, useSession } from "./session";
 

@@ -1,11 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
-import { newId, newSecret } from "../platform/ids";
-import { secureStorage } from "../platform/secureStorage";
-import { serverUrl } from "../platform/serverUrl";
-import { openSocket } from "../platform/socket";
-import { type Account } from "../sync/account";
-import { Client } from "../sync/client";
+import { newId, newSecret } from "@/platform/ids";
+import { secureStorage } from "@/platform/secureStorage";
+import { serverUrl } from "@/platform/serverUrl";
+import { openSocket } from "@/platform/socket";
+import { type Account } from "@/sync/account";
+import { Client } from "@/sync/client";
 import { showToast } from "./toast";
 
 export const client = new Client({

@@ -1,8 +1,11 @@
 import { type Unit } from "@workout-battle/core/rules";
-import { NO_HABITS } from "../sync/habits";
+import { NO_HABITS } from "@/sync/habits";
 import { currentAccount, followAccount } from "./client";
 
-export const useHabits = followAccount(({ habits }) => habits.store, NO_HABITS);
+export const usePreferences = followAccount(
+  ({ habits }) => habits.store,
+  NO_HABITS,
+);
 
 /** Works without signal: the server is told when it can be. */
 export function chooseUnit(unit: Unit): void {

@@ -1,5 +1,5 @@
 import { useMemo, useSyncExternalStore } from "react";
-import { type OwnSet, selectOwnSets } from "../sync/ownSets";
+import { type OwnSet, selectOwnSets } from "@/sync/ownSets";
 import { useBattles } from "./battles";
 import { useQueue } from "./queue";
 

@@ -1,7 +1,7 @@
 import { useShallow } from "zustand/react/shallow";
-import { countUnsent, type QueuedDelete } from "../sync/queueEntries";
-import { EMPTY_QUEUE } from "../sync/queueStorage";
-import { type SetToLog } from "../sync/setLog";
+import { countUnsent, type QueuedDelete } from "@/sync/queueEntries";
+import { EMPTY_QUEUE } from "@/sync/queueStorage";
+import { type SetToLog } from "@/sync/setLog";
 import { client, followAccount } from "./client";
 
 export type UndoableDelete = Pick<

@@ -3,7 +3,7 @@ import {
   type User,
 } from "@workout-battle/core/rules";
 import { create } from "zustand";
-import { type SessionState } from "../sync/client";
+import { type SessionState } from "@/sync/client";
 import { client } from "./client";
 
 export const useSession = create<Omit<SessionState, "account">>(() =>

@@ -1,4 +1,4 @@
-import { onChanceToSync } from "../platform/appActivity";
+import { onChanceToSync } from "@/platform/appActivity";
 import { client } from "./client";
 
 let started: Promise<void> | undefined;

@@ -5,8 +5,8 @@ import {
   type Session,
   type User,
 } from "@workout-battle/core/rules";
-import { type Api, createApi } from "../api/client";
-import { socketUrl } from "../api/socket";
+import { type Api, createApi } from "@/api/client";
+import { socketUrl } from "@/api/socket";
 import { BattleCache, type CachedBattle } from "./battleCache";
 import { BattleList } from "./battleList";
 import { EARLIER_PLAN_STANDS, followsPlan } from "./battlePlan";

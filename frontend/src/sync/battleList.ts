@@ -7,8 +7,8 @@ import {
 } from "@workout-battle/core/rules";
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { type BattlesApi } from "../api/battles";
-import { messageOf } from "../api/errors";
+import { type BattlesApi } from "@/api/battles";
+import { messageOf } from "@/api/errors";
 import { type CachedBattle } from "./battleCache";
 import { coalesce } from "./coalesce";
 import { type KeyValueStore } from "./device";

@@ -1,7 +1,7 @@
 import { type BattleEvent } from "@workout-battle/core/rules";
-import { type BattlesApi } from "../api/battles";
-import { isRefusal, messageOf } from "../api/errors";
-import { type Feed, openFeed, type Socket } from "../api/socket";
+import { type BattlesApi } from "@/api/battles";
+import { isRefusal, messageOf } from "@/api/errors";
+import { type Feed, openFeed, type Socket } from "@/api/socket";
 import { type BattleCache } from "./battleCache";
 import { type Clock } from "./clock";
 import { coalesce } from "./coalesce";

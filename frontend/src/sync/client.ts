@@ -7,8 +7,8 @@ import {
 } from "@workout-battle/core/rules";
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { type Api, createApi } from "../api/client";
-import { ExplainedError } from "../api/errors";
+import { type Api, createApi } from "@/api/client";
+import { ExplainedError } from "@/api/errors";
 import { Account } from "./account";
 import { type Clock, createClock } from "./clock";
 import { Credentials } from "./credentials";

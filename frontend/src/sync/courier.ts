@@ -3,8 +3,8 @@ import {
   REASONS,
   type SetEntry,
 } from "@workout-battle/core/rules";
-import { type BattlesApi } from "../api/battles";
-import { ApiError, isRefusal } from "../api/errors";
+import { type BattlesApi } from "@/api/battles";
+import { ApiError, isRefusal } from "@/api/errors";
 import { type BattleCache } from "./battleCache";
 import { type QueuedDelete, type QueuedSet } from "./queueEntries";
 import { type QueueStorage } from "./queueStorage";

@@ -1,6 +1,6 @@
 import { type Session, sessionSchema } from "@workout-battle/core/rules";
 import { z } from "zod";
-import { ExplainedError } from "../api/errors";
+import { ExplainedError } from "@/api/errors";
 import { type Device } from "./device";
 import { decode, encode, type Slot, slot } from "./stored";
 

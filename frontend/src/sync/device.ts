@@ -1,4 +1,4 @@
-import { type Socket } from "../api/socket";
+import { type Socket } from "@/api/socket";
 
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;

@@ -1,6 +1,6 @@
 import { type Battle, type BattleSummary } from "@workout-battle/core/rules";
-import { type BattlesApi } from "../api/battles";
-import { isRefusal } from "../api/errors";
+import { type BattlesApi } from "@/api/battles";
+import { isRefusal } from "@/api/errors";
 import { type BattleCache } from "./battleCache";
 import { battleSlots } from "./battleStorage";
 import { type Clock } from "./clock";

@@ -5,7 +5,7 @@ import {
 } from "@workout-battle/core/rules";
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { type ProgressApi } from "../api/progress";
+import { type ProgressApi } from "@/api/progress";
 import { coalesce } from "./coalesce";
 import { type KeyValueStore } from "./device";
 import { keepIfEqual } from "./identity";

@@ -1,5 +1,5 @@
 import { type Unit, type User } from "@workout-battle/core/rules";
-import { type MeApi } from "../api/me";
+import { type MeApi } from "@/api/me";
 import { coalesce } from "./coalesce";
 import { type Habits } from "./habits";
 

@@ -1,4 +1,4 @@
-import { backoffMs } from "../api/backoff";
+import { backoffMs } from "@/api/backoff";
 import { coalesce } from "./coalesce";
 import { type Courier } from "./courier";
 import { type FinishReporter } from "./finishReporter";

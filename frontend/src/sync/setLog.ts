@@ -1,4 +1,4 @@
-import { ExplainedError } from "../api/errors";
+import { ExplainedError } from "@/api/errors";
 import { type BattleCache } from "./battleCache";
 import { type Clock } from "./clock";
 import { type Device } from "./device";

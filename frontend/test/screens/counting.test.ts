@@ -2,8 +2,8 @@ import { exercises } from "@workout-battle/core";
 import {
   weightRuleOf,
   zeroScoreWarning,
-} from "../../src/components/exercises/counting";
-import { describeExercise } from "../../src/components/exercises/describeExercise";
+} from "@/components/exercises/counting";
+import { describeExercise } from "@/components/exercises/describeExercise";
 
 test("only exercises done with a bar are told to include it", () => {
   const equipment = exercises

@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 import { openAuthSessionAsync, WebBrowserResultType } from "expo-web-browser";
 import { Platform } from "react-native";
 import { expo as appConfig } from "../../app.json";
-import { askGoogle } from "../../src/platform/google/signIn";
+import { askGoogle } from "@/platform/google/signIn";
 
 jest.mock("expo-web-browser", () => ({
   ...jest.requireActual<object>("expo-web-browser"),

@@ -2,8 +2,8 @@ import { act, screen } from "@testing-library/react-native";
 import { exercises, findExercises, variationsOf } from "@workout-battle/core";
 import { openURL } from "expo-linking";
 import { DeviceEventEmitter } from "react-native";
-import { describeExercise } from "../../src/components/exercises/describeExercise";
-import { rememberPicks } from "../../src/stores/habits";
+import { describeExercise } from "@/components/exercises/describeExercise";
+import { rememberPicks } from "@/state";
 import { expectText, openApp, tap, type } from "./support/phone";
 import { openPicker, pick } from "./support/wizard";
 

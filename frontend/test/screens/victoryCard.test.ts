@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 import { captureRef } from "react-native-view-shot";
-import { VictoryCard } from "../../src/components/victory/VictoryCard";
+import { VictoryCard } from "@/components/victory/VictoryCard";
 import { FakeServer } from "./support/FakeServer";
 import { expectText, openBattle, pass, tap } from "./support/phone";
 

@@ -1,7 +1,7 @@
 import { LIMITS } from "@workout-battle/core";
 import { describe, expect, test } from "vitest";
-import { selectOwnSets } from "../../src/sync/ownSets";
-import { UNDO_MS } from "../../src/sync/queueEntries";
+import { selectOwnSets } from "@/sync/ownSets";
+import { UNDO_MS } from "@/sync/queueEntries";
 import { gate } from "./support/gate";
 import { liveGym, lobbyGym, scores } from "./support/gym";
 import { FETCH, NEVER_ANSWERS, NO_SIGNAL, only } from "./support/Link";

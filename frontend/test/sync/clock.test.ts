@@ -1,6 +1,6 @@
 import { MINUTE_MS, REASONS } from "@workout-battle/core";
 import { expect, test } from "vitest";
-import { createClock } from "../../src/sync/clock";
+import { createClock } from "@/sync/clock";
 import { Disk } from "./support/Disk";
 import { at, liveGym, lobbyGym } from "./support/gym";
 import { SAVE } from "./support/Link";

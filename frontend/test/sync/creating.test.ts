@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
-import { EARLIER_PLAN_STANDS } from "../../src/sync/battlePlan";
+import { EARLIER_PLAN_STANDS } from "@/sync/battlePlan";
 import { liveGym } from "./support/gym";
 
 test("a repeated Create says so only when the plan has changed meanwhile", async () => {

@@ -1,6 +1,6 @@
 import { REASONS } from "@workout-battle/core";
 import { expect, test } from "vitest";
-import { UNDO_MS } from "../../src/sync/queueEntries";
+import { UNDO_MS } from "@/sync/queueEntries";
 import { gate } from "./support/gate";
 import { type Gym, liveGym, scores, SPRINT } from "./support/gym";
 import { LOSES_ANSWERS, only, SAVE } from "./support/Link";

@@ -1,12 +1,7 @@
 import { HEARTBEAT_MS } from "@workout-battle/core";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
-import { TIMEOUT_MS } from "../../src/api/http";
-import {
-  type Feed,
-  openFeed,
-  SILENCE_MS,
-  type Socket,
-} from "../../src/api/socket";
+import { TIMEOUT_MS } from "@/api/http";
+import { type Feed, openFeed, SILENCE_MS, type Socket } from "@/api/socket";
 
 const HEARTBEAT = JSON.stringify({
   type: "heartbeat",

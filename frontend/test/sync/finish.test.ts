@@ -1,6 +1,6 @@
 import { REASONS } from "@workout-battle/core";
 import { describe, expect, test } from "vitest";
-import { LAST_TAP_GRACE_MS } from "../../src/sync/finishReporter";
+import { LAST_TAP_GRACE_MS } from "@/sync/finishReporter";
 import { gate } from "./support/gate";
 import { type Gym, liveGym, scores, SPRINT } from "./support/gym";
 import { NO_SIGNAL, only, REPORT, SAVE } from "./support/Link";

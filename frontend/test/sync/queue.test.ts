@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { Client } from "../../../backend/test/support/client";
-import { messageOf } from "../../src/api/errors";
+import { messageOf } from "@/api/errors";
 import { liveGym, scores } from "./support/gym";
 import {
   LOSES_ANSWERS,

@@ -10,7 +10,7 @@ import {
 } from "node:timers/promises";
 import { expect, test } from "vitest";
 import { type Player } from "../../../backend/test/support/client";
-import { UNDO_MS, undoTimeLeft } from "../../src/sync/queueEntries";
+import { UNDO_MS, undoTimeLeft } from "@/sync/queueEntries";
 import { type Gym, liveGym } from "./support/gym";
 import { type Phone } from "./support/Phone";
 import { Dice, Storm } from "./support/Storm";

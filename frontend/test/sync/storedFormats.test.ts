@@ -1,6 +1,6 @@
 import { REASONS } from "@workout-battle/core";
 import { expect, test } from "vitest";
-import { encode } from "../../src/sync/stored";
+import { encode } from "@/sync/stored";
 // What a released app left on a phone. It is never edited: a new format adds a file beside it.
 import queueV1 from "./fixtures/queue-v1.json";
 import { at, liveGym } from "./support/gym";

@@ -1,6 +1,6 @@
 import { type Category } from "@workout-battle/core";
 import { type ReactElement } from "react";
-import { Badge } from "../Badge";
+import { Badge } from "@/components/Badge";
 import { labelOf } from "./labels";
 
 type Props = { category: Category };

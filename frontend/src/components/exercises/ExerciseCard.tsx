@@ -8,13 +8,13 @@ import {
 } from "react";
 import { StyleSheet, View } from "react-native";
 import useLatestCallback from "use-latest-callback";
-import { useTheme } from "../../theme/ThemeProvider";
-import { RADIUS, SPACE, TARGET } from "../../theme/metrics";
-import { useTextScale } from "../../theme/useTextScale";
-import { Badge } from "../Badge";
-import { Icon } from "../Icon";
-import { Text } from "../Text";
-import { Touchable } from "../Touchable";
+import { useTheme } from "@/theme/ThemeProvider";
+import { RADIUS, SPACE, TARGET } from "@/theme/metrics";
+import { useTextScale } from "@/theme/useTextScale";
+import { Badge } from "@/components/Badge";
+import { Icon } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
 import { labelOf } from "./labels";
 import { TutorialLink } from "./TutorialLink";
 

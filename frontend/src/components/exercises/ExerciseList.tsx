@@ -14,8 +14,8 @@ import {
   type NativeSyntheticEvent,
 } from "react-native";
 import useLatestCallback from "use-latest-callback";
-import { useVisibleHeight } from "../../hooks/useVisibleHeight";
-import { LayoutBoundary } from "../../platform/LayoutBoundary";
+import { useVisibleHeight } from "@/hooks/useVisibleHeight";
+import { LayoutBoundary } from "@/platform/LayoutBoundary";
 import { type Listing, ListingContext, ListPlace } from "./ListPlace";
 import { isHeading } from "./pickerRows";
 

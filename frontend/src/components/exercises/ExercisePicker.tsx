@@ -11,9 +11,9 @@ import {
   useState,
 } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { useVisibleHeight } from "../../hooks/useVisibleHeight";
-import { SPACE } from "../../theme/metrics";
-import { Button } from "../Button";
+import { useVisibleHeight } from "@/hooks/useVisibleHeight";
+import { SPACE } from "@/theme/metrics";
+import { Button } from "@/components/Button";
 import { ExerciseList } from "./ExerciseList";
 import { ExerciseSheet } from "./ExerciseSheet";
 import { FilterBar } from "./FilterBar";

@@ -6,11 +6,11 @@ import {
 } from "@workout-battle/core";
 import { memo, type ReactElement, useState } from "react";
 import { Keyboard } from "react-native";
-import { Chip } from "../Chip";
-import { ChipRow } from "../ChipRow";
-import { Sheet } from "../Sheet";
+import { Chip } from "@/components/Chip";
+import { ChipRow } from "@/components/ChipRow";
+import { Sheet } from "@/components/Sheet";
 import { labelOf } from "./labels";
-import { Pill } from "../Pill";
+import { Pill } from "@/components/Pill";
 
 type Props = {
   filter: ExerciseFilter;

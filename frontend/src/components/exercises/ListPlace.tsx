@@ -1,9 +1,9 @@
 import { type Exercise, exercises } from "@workout-battle/core";
 import { Activity, createContext, type ReactElement, useContext } from "react";
 import { StyleSheet, View } from "react-native";
-import { useTheme } from "../../theme/ThemeProvider";
-import { SPACE } from "../../theme/metrics";
-import { Text } from "../Text";
+import { useTheme } from "@/theme/ThemeProvider";
+import { SPACE } from "@/theme/metrics";
+import { Text } from "@/components/Text";
 import { ExerciseCard } from "./ExerciseCard";
 import { type GroupHeading, isHeading, type PickerRow } from "./pickerRows";
 

@@ -2,10 +2,10 @@ import { type Exercise, type Muscle } from "@workout-battle/core";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Body, { type Slug } from "react-native-body-highlighter";
-import { useTheme } from "../../theme/ThemeProvider";
-import { RADIUS, SPACE } from "../../theme/metrics";
-import { useTextScale } from "../../theme/useTextScale";
-import { Text } from "../Text";
+import { useTheme } from "@/theme/ThemeProvider";
+import { RADIUS, SPACE } from "@/theme/metrics";
+import { useTextScale } from "@/theme/useTextScale";
+import { Text } from "@/components/Text";
 import { labelOf } from "./labels";
 
 const SIDES = ["front", "back"] as const;

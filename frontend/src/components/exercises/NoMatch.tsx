@@ -1,8 +1,8 @@
 import { type ExerciseFilter, findExercises } from "@workout-battle/core";
 import { type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Button } from "../Button";
-import { EmptyState } from "../EmptyState";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
 import { labelOf } from "./labels";
 
 /** The filters to drop, fewest first, that bring a match back. */

@@ -1,11 +1,11 @@
 import { type ReactElement, useDeferredValue, useRef } from "react";
 import { StyleSheet, type TextInput, View } from "react-native";
-import { LayoutBoundary } from "../../platform/LayoutBoundary";
-import { useTheme } from "../../theme/ThemeProvider";
-import { RADIUS, SPACE, TARGET } from "../../theme/metrics";
-import { Icon } from "../Icon";
-import { Input } from "../Input";
-import { Touchable } from "../Touchable";
+import { LayoutBoundary } from "@/platform/LayoutBoundary";
+import { useTheme } from "@/theme/ThemeProvider";
+import { RADIUS, SPACE, TARGET } from "@/theme/metrics";
+import { Icon } from "@/components/Icon";
+import { Input } from "@/components/Input";
+import { Touchable } from "@/components/Touchable";
 
 type Props = {
   query: string;

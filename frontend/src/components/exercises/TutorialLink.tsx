@@ -1,12 +1,12 @@
 import { type Exercise, tutorialUrl } from "@workout-battle/core";
 import { type ReactElement } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
-import { openLink } from "../../platform/openLink";
-import { showToast } from "../../stores/toast";
-import { SPACE } from "../../theme/metrics";
-import { Icon } from "../Icon";
-import { Text } from "../Text";
-import { Touchable } from "../Touchable";
+import { openLink } from "@/platform/openLink";
+import { showToast } from "@/state";
+import { SPACE } from "@/theme/metrics";
+import { Icon } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
 
 type Props = { exercise: Exercise; style?: StyleProp<ViewStyle> };
 

@@ -1,10 +1,9 @@
 import { type Battle, type Participant } from "@workout-battle/core/rules";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
-import { useAction } from "../../hooks/useAction";
-import { useUser } from "../../stores/session";
-import { showToast } from "../../stores/toast";
-import { Button } from "../Button";
+import { useAction } from "@/hooks/useAction";
+import { showToast, useUser } from "@/state";
+import { Button } from "@/components/Button";
 import { VictoryCard } from "./VictoryCard";
 
 const IMAGE_WIDTH_PX = 1080;
@@ -14,7 +13,7 @@ function cardWidth(): number {
   return 9 * Math.round(IMAGE_WIDTH_PX / PixelRatio.get() / 9);
 }
 
-const loadSharing = () => import("../../platform/shareImage");
+const loadSharing = () => import("@/platform/shareImage");
 
 type Props = {
   battle: Battle;

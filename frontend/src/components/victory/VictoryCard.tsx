@@ -5,13 +5,13 @@ import {
 } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
 import { StyleSheet, Text, type TextStyle, View } from "react-native";
-import { MODE_INFO } from "../../format/modes";
-import { scoreFormatter, showRank } from "../../format/score";
-import { showDate } from "../../format/time";
-import { DARK } from "../../theme/colors";
-import { SPACE } from "../../theme/metrics";
-import { TYPE } from "../../theme/type";
-import { Logo } from "../Logo";
+import { MODE_INFO } from "@/format/modes";
+import { scoreFormatter, showRank } from "@/format/score";
+import { showDate } from "@/format/time";
+import { DARK } from "@/theme/colors";
+import { SPACE } from "@/theme/metrics";
+import { TYPE } from "@/theme/type";
+import { Logo } from "@/components/Logo";
 
 /** Sizes below are for a card this wide, and scale with it as a whole. */
 const DESIGN_WIDTH = 320;

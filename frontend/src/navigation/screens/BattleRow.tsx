@@ -6,17 +6,17 @@ import {
 } from "@workout-battle/core/rules";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Badge } from "../../components/Badge";
-import { Card } from "../../components/Card";
-import { LiveDot } from "../../components/LiveDot";
-import { Text } from "../../components/Text";
-import { Touchable } from "../../components/Touchable";
-import { MODE_INFO } from "../../format/modes";
-import { scoreFormatter, showRank } from "../../format/score";
-import { showDate, showMoment } from "../../format/time";
-import { useBattleState } from "../../hooks/useBattleState";
-import { useToday } from "../../hooks/useClockValue";
-import { SPACE } from "../../theme/metrics";
+import { Badge } from "@/components/Badge";
+import { Card } from "@/components/Card";
+import { LiveDot } from "@/components/LiveDot";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { MODE_INFO } from "@/format/modes";
+import { scoreFormatter, showRank } from "@/format/score";
+import { showDate, showMoment } from "@/format/time";
+import { useBattleState } from "@/hooks/useBattleState";
+import { useToday } from "@/hooks/useClockValue";
+import { SPACE } from "@/theme/metrics";
 
 const STATUS: Record<
   BattleState,

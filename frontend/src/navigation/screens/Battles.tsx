@@ -1,24 +1,24 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { isOpen, planOf } from "@workout-battle/core/rules";
 import { type ReactElement, useCallback } from "react";
-import { Button } from "../../components/Button";
-import { Dock } from "../../components/Dock";
-import { EmptyState } from "../../components/EmptyState";
-import { FieldError } from "../../components/FieldError";
-import { Heading } from "../../components/Heading";
-import { Screen } from "../../components/Screen";
-import { Section } from "../../components/Section";
-import { Waiting } from "../../components/Waiting";
-import { AT_PREMIUM_LIMIT } from "../../format/limits";
-import { useAction } from "../../hooks/useAction";
+import { Button } from "@/components/Button";
+import { Dock } from "@/components/Dock";
+import { EmptyState } from "@/components/EmptyState";
+import { FieldError } from "@/components/FieldError";
+import { Heading } from "@/components/Heading";
+import { Screen } from "@/components/Screen";
+import { Section } from "@/components/Section";
+import { Waiting } from "@/components/Waiting";
+import { AT_PREMIUM_LIMIT } from "@/format/limits";
+import { useAction } from "@/hooks/useAction";
 import {
   loadMoreBattles,
   refreshBattleList,
+  serverNow,
+  showToast,
   useBattleList,
-} from "../../stores/battleList";
-import { serverNow } from "../../stores/clock";
-import { useUser } from "../../stores/session";
-import { showToast } from "../../stores/toast";
+  useUser,
+} from "@/state";
 import { BattleRow } from "./BattleRow";
 
 export function Battles(): ReactElement {

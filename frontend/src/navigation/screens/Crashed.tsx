@@ -1,8 +1,8 @@
 import { type ReactElement } from "react";
-import { Button } from "../../components/Button";
-import { Dock } from "../../components/Dock";
-import { EmptyState } from "../../components/EmptyState";
-import { Screen } from "../../components/Screen";
+import { Button } from "@/components/Button";
+import { Dock } from "@/components/Dock";
+import { EmptyState } from "@/components/EmptyState";
+import { Screen } from "@/components/Screen";
 
 type Props = { resetErrorBoundary: () => void };
 

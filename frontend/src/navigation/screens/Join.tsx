@@ -6,16 +6,16 @@ import {
 import { codeSchema, CODE_LENGTH, tidyCode } from "@workout-battle/core/rules";
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../components/Button";
-import { Heading } from "../../components/Heading";
-import { Screen } from "../../components/Screen";
-import { TextField } from "../../components/TextField";
-import { useAction } from "../../hooks/useAction";
-import { useCheckedField } from "../../hooks/useCheckedField";
-import { useGoBack } from "../../hooks/useGoBack";
-import { joinBattle } from "../../stores/battles";
-import { SPACE } from "../../theme/metrics";
-import { type Routes } from "../routes";
+import { Button } from "@/components/Button";
+import { Heading } from "@/components/Heading";
+import { Screen } from "@/components/Screen";
+import { TextField } from "@/components/TextField";
+import { useAction } from "@/hooks/useAction";
+import { useCheckedField } from "@/hooks/useCheckedField";
+import { useGoBack } from "@/hooks/useGoBack";
+import { joinBattle } from "@/state";
+import { SPACE } from "@/theme/metrics";
+import { type Routes } from "@/navigation/routes";
 import { ScanQr } from "./join/ScanQr";
 
 type Props = { route: Pick<RouteProp<Routes, "Join">, "params"> };

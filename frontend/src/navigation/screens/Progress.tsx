@@ -1,19 +1,19 @@
 import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../components/Button";
-import { EmptyState } from "../../components/EmptyState";
-import { ExercisePicker } from "../../components/exercises/ExercisePicker";
-import { Heading } from "../../components/Heading";
-import { Screen } from "../../components/Screen";
-import { useHabits } from "../../stores/habits";
-import { SPACE } from "../../theme/metrics";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { ExercisePicker } from "@/components/exercises/ExercisePicker";
+import { Heading } from "@/components/Heading";
+import { Screen } from "@/components/Screen";
+import { usePreferences } from "@/state";
+import { SPACE } from "@/theme/metrics";
 import { ExerciseProgress } from "./progress/ExerciseProgress";
 import { NO_PROGRESS } from "./progress/wording";
 
 const NONE_SELECTED: string[] = [];
 
 export function Progress(): ReactElement {
-  const lastSets = useHabits((habits) => habits.lastSets);
+  const lastSets = usePreferences((preferences) => preferences.lastSets);
   const loggedIds = useMemo(() => Object.keys(lastSets), [lastSets]);
   const [pickedId, setPickedId] = useState<string>();
   const [isPicking, setPicking] = useState(false);

@@ -1,12 +1,12 @@
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Logo } from "../../components/Logo";
-import { Screen } from "../../components/Screen";
-import { Text } from "../../components/Text";
-import { Waiting } from "../../components/Waiting";
-import { useRemote } from "../../hooks/useRemote";
-import { loadConfig, useSession } from "../../stores/session";
-import { SPACE } from "../../theme/metrics";
+import { Logo } from "@/components/Logo";
+import { Screen } from "@/components/Screen";
+import { Text } from "@/components/Text";
+import { Waiting } from "@/components/Waiting";
+import { useRemote } from "@/hooks/useRemote";
+import { loadConfig, useSession } from "@/state";
+import { SPACE } from "@/theme/metrics";
 import { GoogleButton } from "./signIn/GoogleButton";
 import { LocalSignIn } from "./signIn/LocalSignIn";
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { App } from "../../../src/App";
-import { signInLocally, signOut } from "../../../src/stores/session";
+import { App } from "@/App";
+import { signInLocally, signOut } from "@/state";
 import { FakeServer } from "./FakeServer";
 import { connectTo } from "./network";
 

@@ -1,4 +1,4 @@
-import { type ListableStore } from "../../../src/sync/device";
+import { type ListableStore } from "@/sync/device";
 
 /** A device's storage, which outlives the apps and tabs that open it. */
 export class Disk {

@@ -1,11 +1,11 @@
 import { type Standings } from "@workout-battle/core";
 import { randomUUID } from "node:crypto";
 import { expect, onTestFinished } from "vitest";
-import { type Account } from "../../../src/sync/account";
-import { type CachedBattle } from "../../../src/sync/battleCache";
-import { Client } from "../../../src/sync/client";
-import { type OwnSet, selectOwnSets } from "../../../src/sync/ownSets";
-import { countUnsent } from "../../../src/sync/queueEntries";
+import { type Account } from "@/sync/account";
+import { type CachedBattle } from "@/sync/battleCache";
+import { Client } from "@/sync/client";
+import { type OwnSet, selectOwnSets } from "@/sync/ownSets";
+import { countUnsent } from "@/sync/queueEntries";
 import { Disk } from "./Disk";
 import { type Link } from "./Link";
 

@@ -1,15 +1,11 @@
 import { type StaticScreenProps } from "@react-navigation/native";
 import { type Battle as BattleRecord } from "@workout-battle/core/rules";
 import { type ReactElement, useEffect } from "react";
-import { Screen } from "../../../components/Screen";
-import { Waiting } from "../../../components/Waiting";
-import { useBattleState } from "../../../hooks/useBattleState";
-import { useGoBack } from "../../../hooks/useGoBack";
-import {
-  refreshBattle,
-  useBattles,
-  watchBattle,
-} from "../../../stores/battles";
+import { Screen } from "@/components/Screen";
+import { Waiting } from "@/components/Waiting";
+import { useBattleState } from "@/hooks/useBattleState";
+import { useGoBack } from "@/hooks/useGoBack";
+import { refreshBattle, useBattle, useBattleError, watchBattle } from "@/state";
 import { Live } from "./live/Live";
 import { Lobby } from "./Lobby";
 import { Result } from "./Result";
@@ -30,8 +26,8 @@ function CurrentPhase({ battle }: { battle: BattleRecord }): ReactElement {
 export function Battle({ route }: Props): ReactElement {
   const { battleId } = route.params;
   const goBack = useGoBack();
-  const battle = useBattles(({ byId }) => byId[battleId]?.battle);
-  const error = useBattles(({ errors }) => errors[battleId]);
+  const battle = useBattle(battleId);
+  const error = useBattleError(battleId);
   useEffect(() => watchBattle(battleId), [battleId]);
 
   if (battle) return <CurrentPhase key={battleId} battle={battle} />;

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
-import { Button } from "../../../components/Button";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
-import { useToastAction } from "../../../hooks/useToastAction";
-import { cancelBattle } from "../../../stores/battles";
+import { Button } from "@/components/Button";
+import { ConfirmSheet } from "@/components/ConfirmSheet";
+import { useToastAction } from "@/hooks/useToastAction";
+import { cancelBattle } from "@/state";
 
 type Props = { battleId: string };
 

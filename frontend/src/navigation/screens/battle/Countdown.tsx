@@ -1,8 +1,8 @@
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "../../../components/Text";
-import { showCountdown } from "../../../format/time";
-import { useClockValue } from "../../../hooks/useClockValue";
+import { Text } from "@/components/Text";
+import { showCountdown } from "@/format/time";
+import { useClockValue } from "@/hooks/useClockValue";
 
 type Props = { label: string; until: string };
 

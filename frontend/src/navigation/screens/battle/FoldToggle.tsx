@@ -1,9 +1,9 @@
 import { type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Icon } from "../../../components/Icon";
-import { Text } from "../../../components/Text";
-import { Touchable } from "../../../components/Touchable";
-import { SPACE } from "../../../theme/metrics";
+import { Icon } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { SPACE } from "@/theme/metrics";
 
 type Props = { label: string; hasMore: boolean; onPress: () => void };
 

@@ -1,11 +1,10 @@
 import { type Battle } from "@workout-battle/core/rules";
 import { type ReactElement, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { Section } from "../../../components/Section";
-import { scoreFormatter } from "../../../format/score";
-import { useLeaderboard } from "../../../stores/battles";
-import { useUser } from "../../../stores/session";
-import { useTextScale } from "../../../theme/useTextScale";
+import { Section } from "@/components/Section";
+import { scoreFormatter } from "@/format/score";
+import { useLeaderboard, useUser } from "@/state";
+import { useTextScale } from "@/theme/useTextScale";
 import { FoldToggle } from "./FoldToggle";
 import { LeaderboardRow } from "./LeaderboardRow";
 import { OfflineNote } from "./OfflineNote";

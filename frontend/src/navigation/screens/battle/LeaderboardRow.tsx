@@ -1,12 +1,12 @@
 import { type Battle } from "@workout-battle/core/rules";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon } from "../../../components/Icon";
-import { Text } from "../../../components/Text";
-import { Touchable } from "../../../components/Touchable";
-import { Sliding } from "../../../platform/Sliding";
-import { useTheme } from "../../../theme/ThemeProvider";
-import { RADIUS, SPACE } from "../../../theme/metrics";
+import { Icon } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { Sliding } from "@/platform/Sliding";
+import { useTheme } from "@/theme/ThemeProvider";
+import { RADIUS, SPACE } from "@/theme/metrics";
 import { PendingScore } from "./PendingScore";
 
 const GAP = 6;

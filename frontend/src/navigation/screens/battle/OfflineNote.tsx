@@ -1,16 +1,14 @@
 import { type ReactElement } from "react";
-import { useAnnouncement } from "../../../hooks/useAnnouncement";
-import { Text } from "../../../components/Text";
-import { showMoment } from "../../../format/time";
-import { useBattles } from "../../../stores/battles";
-import { useToday } from "../../../hooks/useClockValue";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { Text } from "@/components/Text";
+import { showMoment } from "@/format/time";
+import { useOfflineSince } from "@/state";
+import { useToday } from "@/hooks/useClockValue";
 
 type Props = { battleId: string };
 
 export function OfflineNote({ battleId }: Props): ReactElement | null {
-  const lastUpdate = useBattles(({ offline, byId }) =>
-    offline[battleId] ? byId[battleId]?.updatedAt : undefined,
-  );
+  const lastUpdate = useOfflineSince(battleId);
   const today = useToday();
   useAnnouncement(lastUpdate === undefined ? null : "Offline");
   if (lastUpdate === undefined) return null;

@@ -5,10 +5,9 @@ import {
   tallySets,
 } from "@workout-battle/core/rules";
 import { type ReactElement, useDeferredValue } from "react";
-import { Text } from "../../../components/Text";
-import { count } from "../../../format/plural";
-import { useOwnSets } from "../../../stores/ownSets";
-import { useUser } from "../../../stores/session";
+import { Text } from "@/components/Text";
+import { count } from "@/format/plural";
+import { useOwnSets, useUser } from "@/state";
 
 type Props = { battle: Battle };
 

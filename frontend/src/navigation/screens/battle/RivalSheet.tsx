@@ -4,15 +4,14 @@ import {
   type Participant,
 } from "@workout-battle/core/rules";
 import { type ReactElement, useState } from "react";
-import { Button } from "../../../components/Button";
-import { describeExercise } from "../../../components/exercises/describeExercise";
-import { Section } from "../../../components/Section";
-import { Sheet } from "../../../components/Sheet";
-import { Text } from "../../../components/Text";
-import { Waiting } from "../../../components/Waiting";
-import { useRemote } from "../../../hooks/useRemote";
-import { api } from "../../../stores/api";
-import { useUser } from "../../../stores/session";
+import { Button } from "@/components/Button";
+import { describeExercise } from "@/components/exercises/describeExercise";
+import { Section } from "@/components/Section";
+import { Sheet } from "@/components/Sheet";
+import { Text } from "@/components/Text";
+import { Waiting } from "@/components/Waiting";
+import { useRemote } from "@/hooks/useRemote";
+import { api, useUser } from "@/state";
 import { SetLine } from "./SetLine";
 
 const PAGE = 50;

@@ -1,13 +1,13 @@
 import { type ScoredSet, type Unit } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Badge } from "../../../components/Badge";
-import { Text } from "../../../components/Text";
-import { showSet } from "../../../format/score";
-import { showMoment } from "../../../format/time";
-import { useToday } from "../../../hooks/useClockValue";
-import { type OwnSet } from "../../../stores/ownSets";
-import { SPACE } from "../../../theme/metrics";
+import { Badge } from "@/components/Badge";
+import { Text } from "@/components/Text";
+import { showSet } from "@/format/score";
+import { showMoment } from "@/format/time";
+import { useToday } from "@/hooks/useClockValue";
+import { type OwnSet } from "@/state";
+import { SPACE } from "@/theme/metrics";
 
 export const SET_BADGES: Partial<Record<OwnSet["status"], string>> = {
   pending: "pending",

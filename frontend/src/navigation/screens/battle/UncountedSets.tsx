@@ -1,9 +1,8 @@
 import { type ReactElement } from "react";
-import { Card } from "../../../components/Card";
-import { describeExercise } from "../../../components/exercises/describeExercise";
-import { Section } from "../../../components/Section";
-import { useOwnSets } from "../../../stores/ownSets";
-import { useUser } from "../../../stores/session";
+import { Card } from "@/components/Card";
+import { describeExercise } from "@/components/exercises/describeExercise";
+import { Section } from "@/components/Section";
+import { useOwnSets, useUser } from "@/state";
 import { SET_BADGES, SetLine } from "./SetLine";
 
 type Props = { battleId: string };

@@ -1,16 +1,21 @@
 import { type ReactElement } from "react";
-import { ToastPill } from "../../../components/ToastPill";
-import { showSet } from "../../../format/score";
-import { useToastAction } from "../../../hooks/useToastAction";
-import { useHabits } from "../../../stores/habits";
-import { undoDelete, useUndoableDeletes } from "../../../stores/queue";
-import { useUser } from "../../../stores/session";
+import { ToastPill } from "@/components/ToastPill";
+import { showSet } from "@/format/score";
+import { useToastAction } from "@/hooks/useToastAction";
+import {
+  undoDelete,
+  usePreferences,
+  useUndoableDeletes,
+  useUser,
+} from "@/state";
 
 type Props = { battleId: string };
 
 export function UndoToasts({ battleId }: Props): ReactElement[] {
   const { unit } = useUser();
-  const exerciseUnits = useHabits((habits) => habits.exerciseUnits);
+  const exerciseUnits = usePreferences(
+    (preferences) => preferences.exerciseUnits,
+  );
   const undo = useToastAction(undoDelete);
   return useUndoableDeletes(battleId).map((deleted) => (
     <ToastPill

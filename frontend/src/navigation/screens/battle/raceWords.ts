@@ -6,8 +6,8 @@ import {
   totalTargetSets,
   type Unit,
 } from "@workout-battle/core/rules";
-import { count } from "../../../format/plural";
-import { showMoment } from "../../../format/time";
+import { count } from "@/format/plural";
+import { showMoment } from "@/format/time";
 
 export type Race = Pick<Standings, "battle" | "leaderboard">;
 

@@ -1,7 +1,6 @@
 import { useEffect, useRef } from "react";
-import { successHaptic } from "../../../platform/haptics";
-import { useBattles } from "../../../stores/battles";
-import { useUser } from "../../../stores/session";
+import { successHaptic } from "@/platform/haptics";
+import { useLeaderboard, useOfflineSince, useUser } from "@/state";
 
 /**
  * Celebrates the server's word that the user took first place. Only a set logged
@@ -10,12 +9,10 @@ import { useUser } from "../../../stores/session";
  */
 export function useLeadHaptic(battleId: string): () => void {
   const user = useUser();
-  const isOffline = useBattles(({ offline }) => offline[battleId] ?? false);
+  const isOffline = useOfflineSince(battleId) !== undefined;
   const isArmed = useRef(false);
-  const isLeading = useBattles(({ byId }) => {
-    const leader = byId[battleId]?.leaderboard[0];
-    return leader?.userId === user.id && leader.reps > 0;
-  });
+  const [leader] = useLeaderboard(battleId);
+  const isLeading = leader?.userId === user.id && leader.reps > 0;
 
   useEffect(() => {
     isArmed.current = false;

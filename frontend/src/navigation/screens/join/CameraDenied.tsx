@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
-import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
-import { useAnnouncement } from "../../../hooks/useAnnouncement";
-import { Text } from "../../../components/Text";
-import { openCameraSettings } from "../../../platform/openSettings";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { Text } from "@/components/Text";
+import { openCameraSettings } from "@/platform/openSettings";
 
 const CAMERA_OFF = "Camera access is off";
 

@@ -1,10 +1,10 @@
 import { type ComponentType, type ReactElement, useState } from "react";
 import { Keyboard } from "react-native";
-import { Button } from "../../../components/Button";
-import { Sheet } from "../../../components/Sheet";
-import { useToastAction } from "../../../hooks/useToastAction";
-import { successHaptic } from "../../../platform/haptics";
-import { showToast } from "../../../stores/toast";
+import { Button } from "@/components/Button";
+import { Sheet } from "@/components/Sheet";
+import { useToastAction } from "@/hooks/useToastAction";
+import { successHaptic } from "@/platform/haptics";
+import { showToast } from "@/state";
 import { CameraDenied } from "./CameraDenied";
 import type { ViewfinderProps } from "./Viewfinder";
 

@@ -7,11 +7,11 @@ import {
 } from "expo-camera";
 import { type ReactElement, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { FieldError } from "../../../components/FieldError";
-import { Text } from "../../../components/Text";
-import { prepareQrDecoder } from "../../../platform/qrDecoder";
-import { DARK } from "../../../theme/colors";
-import { RADIUS } from "../../../theme/metrics";
+import { FieldError } from "@/components/FieldError";
+import { Text } from "@/components/Text";
+import { prepareQrDecoder } from "@/platform/qrDecoder";
+import { DARK } from "@/theme/colors";
+import { RADIUS } from "@/theme/metrics";
 
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ["qr"] };
 

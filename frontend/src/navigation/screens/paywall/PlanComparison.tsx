@@ -1,9 +1,9 @@
 import { FREE_PLAN, PREMIUM_PLAN } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Card } from "../../../components/Card";
-import { Text } from "../../../components/Text";
-import { SPACE } from "../../../theme/metrics";
+import { Card } from "@/components/Card";
+import { Text } from "@/components/Text";
+import { SPACE } from "@/theme/metrics";
 
 const BENEFITS = [
   { name: "Battles you host at once", limit: "openBattles" },

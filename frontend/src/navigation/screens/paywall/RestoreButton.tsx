@@ -1,8 +1,7 @@
 import { type ReactElement } from "react";
-import { Button } from "../../../components/Button";
-import { useToastAction } from "../../../hooks/useToastAction";
-import { showToast } from "../../../stores/toast";
-import { billing } from "../../../stores/billing";
+import { Button } from "@/components/Button";
+import { useToastAction } from "@/hooks/useToastAction";
+import { billing, showToast } from "@/state";
 
 export function RestoreButton(): ReactElement {
   const restore = useToastAction(async () => {

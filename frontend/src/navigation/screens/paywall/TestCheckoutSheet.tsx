@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect } from "react";
-import { Button } from "../../../components/Button";
-import { Sheet } from "../../../components/Sheet";
-import { Text } from "../../../components/Text";
-import { useTestCheckout } from "../../../billing/testCheckout";
+import { Button } from "@/components/Button";
+import { Sheet } from "@/components/Sheet";
+import { Text } from "@/components/Text";
+import { useTestCheckout } from "@/billing/testCheckout";
 
 export function TestCheckoutSheet(): ReactElement | null {
   const checkout = useTestCheckout((state) => state.checkout);

@@ -1,14 +1,13 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
-import { Button } from "../../../components/Button";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
-import { Section } from "../../../components/Section";
-import { Text } from "../../../components/Text";
-import { Touchable } from "../../../components/Touchable";
-import { count } from "../../../format/plural";
-import { useToastAction } from "../../../hooks/useToastAction";
-import { useUnsentCount } from "../../../stores/queue";
-import { deleteAccount, signOut } from "../../../stores/session";
+import { Button } from "@/components/Button";
+import { ConfirmSheet } from "@/components/ConfirmSheet";
+import { Section } from "@/components/Section";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { count } from "@/format/plural";
+import { useToastAction } from "@/hooks/useToastAction";
+import { deleteAccount, signOut, useUnsentCount } from "@/state";
 
 const DELETION_WARNING =
   "This removes your account and all your sets, and can't be undone. You leave your open battles, and lobbies you host are cancelled. Finished battles keep your score under “Deleted user”.";

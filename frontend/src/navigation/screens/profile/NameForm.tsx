@@ -1,13 +1,12 @@
 import { displayNameSchema, tidyName } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/Button";
-import { TextField } from "../../../components/TextField";
-import { useAction } from "../../../hooks/useAction";
-import { useCheckedField } from "../../../hooks/useCheckedField";
-import { renameUser } from "../../../stores/session";
-import { showToast } from "../../../stores/toast";
-import { SPACE } from "../../../theme/metrics";
+import { Button } from "@/components/Button";
+import { TextField } from "@/components/TextField";
+import { useAction } from "@/hooks/useAction";
+import { useCheckedField } from "@/hooks/useCheckedField";
+import { renameUser, showToast } from "@/state";
+import { SPACE } from "@/theme/metrics";
 
 type Props = { savedName: string };
 

@@ -2,14 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { planOf } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Badge } from "../../../components/Badge";
-import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
-import { Section } from "../../../components/Section";
-import { Text } from "../../../components/Text";
-import { count } from "../../../format/plural";
-import { useUser } from "../../../stores/session";
-import { RestoreButton } from "../paywall/RestoreButton";
+import { Badge } from "@/components/Badge";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Section } from "@/components/Section";
+import { Text } from "@/components/Text";
+import { count } from "@/format/plural";
+import { useUser } from "@/state";
+import { RestoreButton } from "@/navigation/screens/paywall/RestoreButton";
 
 export function PlanStatus(): ReactElement {
   const navigation = useNavigation();

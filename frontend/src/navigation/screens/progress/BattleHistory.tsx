@@ -1,16 +1,16 @@
 import { type Progress, showWeight } from "@workout-battle/core/rules";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
-import { Section } from "../../../components/Section";
-import { Stats } from "../../../components/Stats";
-import { Text } from "../../../components/Text";
-import { showSet } from "../../../format/score";
-import { showDate } from "../../../format/time";
-import { useUser } from "../../../stores/session";
-import { SPACE } from "../../../theme/metrics";
-import { useTextScale } from "../../../theme/useTextScale";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Section } from "@/components/Section";
+import { Stats } from "@/components/Stats";
+import { Text } from "@/components/Text";
+import { showSet } from "@/format/score";
+import { showDate } from "@/format/time";
+import { useUser } from "@/state";
+import { SPACE } from "@/theme/metrics";
+import { useTextScale } from "@/theme/useTextScale";
 
 const PAGE_SIZE = 20;
 /** With less room beside the volume, the name takes the whole line. */

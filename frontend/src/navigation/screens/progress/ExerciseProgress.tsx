@@ -1,10 +1,10 @@
 import { type ReactElement } from "react";
-import { EmptyState } from "../../../components/EmptyState";
-import { describeExercise } from "../../../components/exercises/describeExercise";
-import { Heading } from "../../../components/Heading";
-import { Waiting } from "../../../components/Waiting";
-import { useRemote } from "../../../hooks/useRemote";
-import { api } from "../../../stores/api";
+import { EmptyState } from "@/components/EmptyState";
+import { describeExercise } from "@/components/exercises/describeExercise";
+import { Heading } from "@/components/Heading";
+import { Waiting } from "@/components/Waiting";
+import { useRemote } from "@/hooks/useRemote";
+import { api } from "@/state";
 import { BattleHistory } from "./BattleHistory";
 import { NO_PROGRESS } from "./wording";
 

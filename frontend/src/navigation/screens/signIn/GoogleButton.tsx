@@ -1,12 +1,11 @@
 import { type ReactElement, useEffect } from "react";
-import { Button } from "../../../components/Button";
-import { useToastAction } from "../../../hooks/useToastAction";
-import type { GoogleSettings } from "../../../platform/google/signIn";
-import { newSecret } from "../../../platform/ids";
-import { signInWithGoogle } from "../../../stores/session";
-import { showToast } from "../../../stores/toast";
+import { Button } from "@/components/Button";
+import { useToastAction } from "@/hooks/useToastAction";
+import type { GoogleSettings } from "@/platform/google/signIn";
+import { newSecret } from "@/platform/ids";
+import { showToast, signInWithGoogle } from "@/state";
 
-const loadGoogle = () => import("../../../platform/google/signIn");
+const loadGoogle = () => import("@/platform/google/signIn");
 
 type Props = { settings: GoogleSettings };
 

@@ -1,13 +1,13 @@
 import { displayNameSchema } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/Button";
-import { Text } from "../../../components/Text";
-import { TextField } from "../../../components/TextField";
-import { useCheckedField } from "../../../hooks/useCheckedField";
-import { useToastAction } from "../../../hooks/useToastAction";
-import { signInLocally, useSession } from "../../../stores/session";
-import { SPACE } from "../../../theme/metrics";
+import { Button } from "@/components/Button";
+import { Text } from "@/components/Text";
+import { TextField } from "@/components/TextField";
+import { useCheckedField } from "@/hooks/useCheckedField";
+import { useToastAction } from "@/hooks/useToastAction";
+import { signInLocally, useSession } from "@/state";
+import { SPACE } from "@/theme/metrics";
 
 export function LocalSignIn(): ReactElement {
   const rememberedName = useSession((session) => session.rememberedName);

@@ -1,12 +1,12 @@
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Chip } from "../../../components/Chip";
-import { ChipRow } from "../../../components/ChipRow";
-import { FieldError } from "../../../components/FieldError";
-import { Section } from "../../../components/Section";
-import { TextField } from "../../../components/TextField";
-import { showDuration } from "../../../format/time";
-import { SPACE } from "../../../theme/metrics";
+import { Chip } from "@/components/Chip";
+import { ChipRow } from "@/components/ChipRow";
+import { FieldError } from "@/components/FieldError";
+import { Section } from "@/components/Section";
+import { TextField } from "@/components/TextField";
+import { showDuration } from "@/format/time";
+import { SPACE } from "@/theme/metrics";
 import { type Draft, type TypedDuration } from "./draft";
 import { DURATION_PARTS, MINUTES_IN } from "./readDraft";
 

@@ -1,17 +1,17 @@
 import { type Exercise, LIMITS } from "@workout-battle/core";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/Button";
-import { describeExercise } from "../../../components/exercises/describeExercise";
-import { ExercisePicker } from "../../../components/exercises/ExercisePicker";
-import { FieldError } from "../../../components/FieldError";
-import { Heading } from "../../../components/Heading";
-import { Text } from "../../../components/Text";
-import { useVisibleHeight } from "../../../hooks/useVisibleHeight";
-import { lightHaptic } from "../../../platform/haptics";
-import { useHabits } from "../../../stores/habits";
-import { SPACE, TARGET } from "../../../theme/metrics";
-import { useTextScale } from "../../../theme/useTextScale";
+import { Button } from "@/components/Button";
+import { describeExercise } from "@/components/exercises/describeExercise";
+import { ExercisePicker } from "@/components/exercises/ExercisePicker";
+import { FieldError } from "@/components/FieldError";
+import { Heading } from "@/components/Heading";
+import { Text } from "@/components/Text";
+import { useVisibleHeight } from "@/hooks/useVisibleHeight";
+import { lightHaptic } from "@/platform/haptics";
+import { usePreferences } from "@/state";
+import { SPACE, TARGET } from "@/theme/metrics";
+import { useTextScale } from "@/theme/useTextScale";
 import { PickTray } from "./PickTray";
 import { StepFrame, type StepProps } from "./StepFrame";
 import { ZeroScoreNotice } from "./ZeroScoreNotice";
@@ -28,7 +28,7 @@ export function ExercisesStep({
   onBack,
   onNext,
 }: StepProps): ReactElement {
-  const recentPicks = useHabits((habits) => habits.recentPicks);
+  const recentPicks = usePreferences((preferences) => preferences.recentPicks);
   const [isOverLimit, setOverLimit] = useState(false);
   const isCramped = useVisibleHeight() < ROOMY_HEIGHT * useTextScale();
   const { exerciseIds } = draft;

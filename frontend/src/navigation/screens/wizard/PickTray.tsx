@@ -1,8 +1,8 @@
 import { type Exercise } from "@workout-battle/core";
 import { type ReactElement, useRef, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { Pill } from "../../../components/Pill";
-import { SPACE } from "../../../theme/metrics";
+import { Pill } from "@/components/Pill";
+import { SPACE } from "@/theme/metrics";
 
 type Props = {
   picks: readonly Exercise[];

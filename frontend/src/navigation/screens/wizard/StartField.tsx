@@ -7,17 +7,17 @@ import {
 import { startOfHour } from "date-fns/startOfHour";
 import { type ReactElement, useState } from "react";
 import { Keyboard } from "react-native";
-import { Button } from "../../../components/Button";
-import { Chip } from "../../../components/Chip";
-import { ChipRow } from "../../../components/ChipRow";
-import { FieldError } from "../../../components/FieldError";
-import { Pill } from "../../../components/Pill";
-import { Section } from "../../../components/Section";
-import { Sheet } from "../../../components/Sheet";
-import { Text } from "../../../components/Text";
-import { showMoment } from "../../../format/time";
-import { StartTimePicker } from "../../../platform/StartTimePicker";
-import { serverNow } from "../../../stores/clock";
+import { Button } from "@/components/Button";
+import { Chip } from "@/components/Chip";
+import { ChipRow } from "@/components/ChipRow";
+import { FieldError } from "@/components/FieldError";
+import { Pill } from "@/components/Pill";
+import { Section } from "@/components/Section";
+import { Sheet } from "@/components/Sheet";
+import { Text } from "@/components/Text";
+import { showMoment } from "@/format/time";
+import { StartTimePicker } from "@/platform/StartTimePicker";
+import { serverNow } from "@/state";
 
 type Props = {
   startAt: number | null;

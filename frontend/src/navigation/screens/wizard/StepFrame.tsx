@@ -1,10 +1,10 @@
 import { type ComponentProps, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Screen } from "../../../components/Screen";
-import { useAnnouncement } from "../../../hooks/useAnnouncement";
-import { Text } from "../../../components/Text";
-import { useTheme } from "../../../theme/ThemeProvider";
-import { RADIUS, SPACE } from "../../../theme/metrics";
+import { Screen } from "@/components/Screen";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { Text } from "@/components/Text";
+import { useTheme } from "@/theme/ThemeProvider";
+import { RADIUS, SPACE } from "@/theme/metrics";
 import { type ChangeDraft, type Draft } from "./draft";
 import { type DraftErrors, type Step, STEPS } from "./readDraft";
 

@@ -1,14 +1,14 @@
 import { type Range, readWholeNumber } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { FieldError } from "../../../components/FieldError";
-import { IconButton } from "../../../components/IconButton";
-import { Input } from "../../../components/Input";
-import { Text } from "../../../components/Text";
-import { useTheme } from "../../../theme/ThemeProvider";
-import { RADIUS, SPACE } from "../../../theme/metrics";
-import { TYPE } from "../../../theme/type";
-import { useTextScale } from "../../../theme/useTextScale";
+import { FieldError } from "@/components/FieldError";
+import { IconButton } from "@/components/IconButton";
+import { Input } from "@/components/Input";
+import { Text } from "@/components/Text";
+import { useTheme } from "@/theme/ThemeProvider";
+import { RADIUS, SPACE } from "@/theme/metrics";
+import { TYPE } from "@/theme/type";
+import { useTextScale } from "@/theme/useTextScale";
 import { ANY_AMOUNT } from "./readDraft";
 
 /** Fits the longest word; with less room the controls go under the label. */

@@ -1,12 +1,12 @@
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { zeroScoreWarning } from "../../../components/exercises/counting";
-import { describeExercise } from "../../../components/exercises/describeExercise";
-import { useAnnouncement } from "../../../hooks/useAnnouncement";
-import { Text } from "../../../components/Text";
-import { Touchable } from "../../../components/Touchable";
-import { useTheme } from "../../../theme/ThemeProvider";
-import { RADIUS, SPACE } from "../../../theme/metrics";
+import { zeroScoreWarning } from "@/components/exercises/counting";
+import { describeExercise } from "@/components/exercises/describeExercise";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { useTheme } from "@/theme/ThemeProvider";
+import { RADIUS, SPACE } from "@/theme/metrics";
 import { type ChangeDraft, type Draft } from "./draft";
 
 type Props = { draft: Draft; onChange: ChangeDraft };

@@ -1,11 +1,11 @@
 import { type Battle } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { LiveDot } from "../../../../components/LiveDot";
-import { SerifTitle } from "../../../../components/SerifTitle";
-import { Text } from "../../../../components/Text";
-import { MODE_INFO } from "../../../../format/modes";
-import { SPACE } from "../../../../theme/metrics";
+import { LiveDot } from "@/components/LiveDot";
+import { SerifTitle } from "@/components/SerifTitle";
+import { Text } from "@/components/Text";
+import { MODE_INFO } from "@/format/modes";
+import { SPACE } from "@/theme/metrics";
 
 type Props = { battle: Battle; oneLine: boolean };
 

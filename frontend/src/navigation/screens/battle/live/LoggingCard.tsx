@@ -2,18 +2,16 @@ import { type Exercise } from "@workout-battle/core";
 import { type Battle } from "@workout-battle/core/rules";
 import { memo, type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Card } from "../../../../components/Card";
-import { CategoryBadge } from "../../../../components/exercises/CategoryBadge";
-import { describeExercise } from "../../../../components/exercises/describeExercise";
-import { ExerciseSheet } from "../../../../components/exercises/ExerciseSheet";
-import { TutorialLink } from "../../../../components/exercises/TutorialLink";
-import { Icon } from "../../../../components/Icon";
-import { Text } from "../../../../components/Text";
-import { Touchable } from "../../../../components/Touchable";
-import { useHabits } from "../../../../stores/habits";
-import { useOwnSets } from "../../../../stores/ownSets";
-import { useUser } from "../../../../stores/session";
-import { RADIUS, SPACE } from "../../../../theme/metrics";
+import { Card } from "@/components/Card";
+import { CategoryBadge } from "@/components/exercises/CategoryBadge";
+import { describeExercise } from "@/components/exercises/describeExercise";
+import { ExerciseSheet } from "@/components/exercises/ExerciseSheet";
+import { TutorialLink } from "@/components/exercises/TutorialLink";
+import { Icon } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { useOwnSets, usePreferences, useUser } from "@/state";
+import { RADIUS, SPACE } from "@/theme/metrics";
 import { SetEntryRow } from "./SetEntryRow";
 import { SetList } from "./SetList";
 import { TargetProgress } from "./TargetProgress";
@@ -58,8 +56,9 @@ export const LoggingCard = memo(function LoggingCard({
   const user = useUser();
   const exercise = describeExercise(exerciseId);
   const unit =
-    useHabits(({ exerciseUnits }) => exerciseUnits[exerciseId]) ?? user.unit;
-  const lastEverSet = useHabits(({ lastSets }) => lastSets[exerciseId]);
+    usePreferences(({ exerciseUnits }) => exerciseUnits[exerciseId]) ??
+    user.unit;
+  const lastEverSet = usePreferences(({ lastSets }) => lastSets[exerciseId]);
   const sets = useOwnSets(battle.id, exerciseId);
   const surviving = sets.filter(
     ({ status }) => status === "saved" || status === "pending",

@@ -1,10 +1,10 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Input, type InputProps } from "../../../../components/Input";
-import { useTheme } from "../../../../theme/ThemeProvider";
-import { RADIUS, SPACE } from "../../../../theme/metrics";
-import { TYPE } from "../../../../theme/type";
-import { useTextScale } from "../../../../theme/useTextScale";
+import { Input, type InputProps } from "@/components/Input";
+import { useTheme } from "@/theme/ThemeProvider";
+import { RADIUS, SPACE } from "@/theme/metrics";
+import { TYPE } from "@/theme/type";
+import { useTextScale } from "@/theme/useTextScale";
 
 type Props = InputProps & {
   suffix: ReactNode;

@@ -1,14 +1,13 @@
 import { type Battle } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { FloatingSurface } from "../../../../components/FloatingSurface";
-import { Icon } from "../../../../components/Icon";
-import { Text } from "../../../../components/Text";
-import { MODE_INFO } from "../../../../format/modes";
-import { useLeaderboard } from "../../../../stores/battles";
-import { useUser } from "../../../../stores/session";
-import { RADIUS, SPACE, TARGET } from "../../../../theme/metrics";
-import { raceLine } from "../raceWords";
+import { FloatingSurface } from "@/components/FloatingSurface";
+import { Icon } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { MODE_INFO } from "@/format/modes";
+import { useLeaderboard, useUser } from "@/state";
+import { RADIUS, SPACE, TARGET } from "@/theme/metrics";
+import { raceLine } from "@/navigation/screens/battle/raceWords";
 
 type Props = { battle: Battle };
 

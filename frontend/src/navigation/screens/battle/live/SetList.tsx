@@ -6,9 +6,9 @@ import {
 } from "@workout-battle/core/rules";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { View } from "react-native";
-import { count } from "../../../../format/plural";
-import { type OwnSet } from "../../../../stores/ownSets";
-import { FoldToggle } from "../FoldToggle";
+import { count } from "@/format/plural";
+import { type OwnSet } from "@/state";
+import { FoldToggle } from "@/navigation/screens/battle/FoldToggle";
 import { SetRow } from "./SetRow";
 
 const NEWEST = 3;

@@ -1,15 +1,14 @@
 import { type Unit } from "@workout-battle/core/rules";
 import { memo, type ReactElement, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon } from "../../../../components/Icon";
-import { Touchable } from "../../../../components/Touchable";
-import { showSet } from "../../../../format/score";
-import { useToastAction } from "../../../../hooks/useToastAction";
-import { type OwnSet } from "../../../../stores/ownSets";
-import { deleteSet } from "../../../../stores/queue";
-import { TARGET } from "../../../../theme/metrics";
-import { useTheme } from "../../../../theme/ThemeProvider";
-import { SET_BADGES, SetLine } from "../SetLine";
+import { Icon } from "@/components/Icon";
+import { Touchable } from "@/components/Touchable";
+import { showSet } from "@/format/score";
+import { useToastAction } from "@/hooks/useToastAction";
+import { deleteSet, type OwnSet } from "@/state";
+import { TARGET } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeProvider";
+import { SET_BADGES, SetLine } from "@/navigation/screens/battle/SetLine";
 import { SwipeToDelete } from "./SwipeToDelete";
 
 type Props = {

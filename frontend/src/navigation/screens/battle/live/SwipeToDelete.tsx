@@ -6,9 +6,9 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
-import { Icon } from "../../../../components/Icon";
-import { useTheme } from "../../../../theme/ThemeProvider";
-import { SPACE } from "../../../../theme/metrics";
+import { Icon } from "@/components/Icon";
+import { useTheme } from "@/theme/ThemeProvider";
+import { SPACE } from "@/theme/metrics";
 
 const START_DISTANCE = 16;
 /** A finger that drifts this far up or down first is scrolling. */

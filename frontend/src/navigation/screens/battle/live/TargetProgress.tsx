@@ -6,10 +6,10 @@ import {
 } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "../../../../components/Text";
-import { showTarget } from "../../../../format/score";
-import { useTheme } from "../../../../theme/ThemeProvider";
-import { SPACE } from "../../../../theme/metrics";
+import { Text } from "@/components/Text";
+import { showTarget } from "@/format/score";
+import { useTheme } from "@/theme/ThemeProvider";
+import { SPACE } from "@/theme/metrics";
 
 type Props = { battle: Battle; target: Target; sets: readonly ScoredSet[] };
 

@@ -1,14 +1,14 @@
 import { type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Card } from "../../../../components/Card";
-import { Text } from "../../../../components/Text";
-import { UnitChips } from "../../../../components/UnitChips";
-import { useHabits } from "../../../../stores/habits";
-import { SPACE } from "../../../../theme/metrics";
+import { Card } from "@/components/Card";
+import { Text } from "@/components/Text";
+import { UnitChips } from "@/components/UnitChips";
+import { usePreferences } from "@/state";
+import { SPACE } from "@/theme/metrics";
 
 /** Asked once, before the first set ever: 225 meant as pounds must not score as kilos. */
 export function UnitQuestion(): ReactElement | null {
-  const wasAsked = useHabits(({ unitAsked }) => unitAsked);
+  const wasAsked = usePreferences(({ unitAsked }) => unitAsked);
   if (wasAsked) return null;
   return (
     <Card style={styles.card}>
