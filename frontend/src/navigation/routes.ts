@@ -9,7 +9,8 @@ export type TabRoutes = {
 export type Routes = {
   SignIn: undefined;
   Home: NavigatorScreenParams<TabRoutes> | undefined;
-  Wizard: undefined;
+  /** With a battle's id: `edit` changes that lobby, and `again` copies its plan into a new one. */
+  Wizard: { edit?: string; again?: string } | undefined;
   Join: { code?: string } | undefined;
   Battle: { battleId: string };
   Paywall: undefined;
