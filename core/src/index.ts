@@ -1,3 +1,4 @@
+export * from "./exercises/amounts";
 export * from "./exercises/library";
 export type { Exercise } from "./exercises/schema";
 export * from "./exercises/search";

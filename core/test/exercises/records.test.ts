@@ -172,9 +172,7 @@ describe("counting", () => {
       (/\b(hold|carry|plank|hang)$/i.test(name) &&
         !/up-down|spiderman/i.test(name)) ||
       equipment === "cardio machine";
-    expect(
-      offenders((it) => needsUnit(it) && !it.repRule.startsWith("1 rep = ")),
-    ).toEqual([]);
+    expect(offenders((it) => needsUnit(it) && !it.unit)).toEqual([]);
   });
 
   it("states each rule in one sentence", () => {

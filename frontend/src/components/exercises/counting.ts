@@ -3,29 +3,49 @@ import {
   type Exercise,
   getExercise,
   type Mode,
+  unitInWords,
 } from "@workout-battle/core";
 
-const BARS: readonly Equipment[] = [
-  "barbell",
-  "ez bar",
-  "trap bar",
-  "smith machine",
-];
+const WITH_BAR = "Total weight, bar included.";
 
-const ONE_OF_A_PAIR: Partial<Record<Equipment, string>> = {
-  dumbbell: "dumbbell",
-  kettlebell: "kettlebell",
-  cable: "stack",
+const TOTAL_RULES: Partial<Record<Equipment, string>> = {
+  barbell: WITH_BAR,
+  "ez bar": WITH_BAR,
+  "trap bar": WITH_BAR,
+  "smith machine":
+    "Total weight, bar included as marked. An unmarked bar is 0.",
+  dumbbell: "Weight of the dumbbell. Use only one.",
+  kettlebell: "Weight of the kettlebell. Use only one.",
+  cable: "The number on the stack.",
+  machine: "The stack or all the plates, not the machine's arms.",
+  plate: "Weight of all the plates held.",
+  "medicine ball": "Weight of the ball.",
 };
 
-function loadRuleOf({ load, equipment }: Exercise): string {
-  switch (load) {
+const EACH_RULES: Partial<Record<Equipment, string>> = {
+  dumbbell: "Weight of one dumbbell, not both. Use a pair.",
+  kettlebell: "Weight of one kettlebell, not both. Use a pair.",
+  cable: "Weight of one stack, not both.",
+  machine: "Plates on one side, not both, and not the machine's arm.",
+};
+
+function totalRuleOf({ equipment, excludes }: Exercise): string {
+  if (!excludes)
+    return TOTAL_RULES[equipment] ?? "Total weight, implement included.";
+  if (equipment === "barbell")
+    return `Total weight, bar included, but not the ${excludes}.`;
+  return `${equipment === "machine" ? "Plates or stack" : "Plates"} only, not the ${excludes}.`;
+}
+
+function loadRuleOf(exercise: Exercise): string {
+  switch (exercise.load) {
     case "total":
-      return BARS.includes(equipment)
-        ? "Total weight, bar included."
-        : "Total weight.";
+      return totalRuleOf(exercise);
     case "each":
-      return `Weight of one ${ONE_OF_A_PAIR[equipment] ?? "side"}, not both.`;
+      return (
+        EACH_RULES[exercise.equipment] ??
+        "Weight of one side, implement included, not both."
+      );
     case "added":
       return "Added weight only. Leave blank for bodyweight.";
     case "none":
@@ -33,20 +53,33 @@ function loadRuleOf({ load, equipment }: Exercise): string {
   }
 }
 
-/** What to type for a set, so that rivals count alike. */
-export function weightRuleOf(exercise: Exercise): string {
-  if (!getExercise(exercise.id)) return "Ask the host how to count the weight.";
-  return (
-    loadRuleOf(exercise) + (exercise.perSide ? " Count reps per side." : "")
+function unitRuleOf(exercise: Exercise): string | null {
+  const unit = unitInWords(exercise);
+  return unit && `1 rep = ${unit}.`;
+}
+
+function inOneText(...sentences: (string | null)[]): string {
+  return sentences.filter(Boolean).join(" ");
+}
+
+/** What to type for a set, so that rivals count alike. A battle counted in reps takes no weight. */
+export function weightRuleOf(exercise: Exercise, repsOnly = false): string {
+  if (!getExercise(exercise.id) && !repsOnly)
+    return "Ask the host how to count the weight.";
+  return inOneText(
+    loadRuleOf(repsOnly ? { ...exercise, load: "none" } : exercise),
+    exercise.perSide ? "Count reps per side. Both sides make one set." : null,
   );
 }
 
 /** The weight's rule, and the unit of a hold or of cardio, where a rep is no plain rep. */
-export function entryRuleOf(exercise: Exercise): string {
-  const rule = weightRuleOf(exercise);
-  return exercise.repRule.startsWith("1 rep =")
-    ? `${rule} ${exercise.repRule}`
-    : rule;
+export function entryRuleOf(exercise: Exercise, repsOnly = false): string {
+  return inOneText(weightRuleOf(exercise, repsOnly), unitRuleOf(exercise));
+}
+
+/** What makes a rep count, after its unit if it has one. */
+export function repRuleOf(exercise: Exercise): string {
+  return inOneText(unitRuleOf(exercise), exercise.repRule);
 }
 
 /** Says which picks are worth nothing in a mode that scores weight, or null if all score. */
