@@ -7,6 +7,8 @@ const DIGITS = /\p{Nd}/gu;
 const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const DECIMAL = /^(\d*)(?:[.,\u066b\u060c\u3002\uff0c\uff0e\uff61](\d*))?$/;
 const MAX_LENGTH = 32;
+/** Five digits. No weight or count that can be typed gets this far, so each types back. */
+export const GROUPED_FROM = 10_000;
 
 export interface Decimal {
   /** The number times 100. */
@@ -51,4 +53,23 @@ export function readWholeNumber(
   return Number.isInteger(value) && value >= range.min && value <= range.max
     ? { ok: true, value }
     : refuse(wholeNumberRule(subject, range));
+}
+
+const numberFormats = new Map<boolean, Intl.NumberFormat>();
+
+/** In the device's locale: 82.5 or 82,5; 1300; 12,000. */
+export function showNumber(value: number, decimals = 0): string {
+  // Rounded here, because the phones' Intl and the browsers' round halves differently.
+  const rounded = Number(value.toFixed(decimals));
+  const useGrouping = rounded >= GROUPED_FROM;
+  const format =
+    numberFormats.get(useGrouping) ??
+    new Intl.NumberFormat(undefined, {
+      useGrouping,
+      maximumFractionDigits: 10,
+      // The words around a figure are English, and so are the ranks and the clock.
+      numberingSystem: "latn",
+    });
+  numberFormats.set(useGrouping, format);
+  return format.format(rounded);
 }

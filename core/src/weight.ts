@@ -1,6 +1,6 @@
 import { LIMITS } from "./limits";
 import { type Checked, refuse } from "./result";
-import { readDecimal } from "./typedNumber";
+import { GROUPED_FROM, readDecimal, showNumber } from "./typedNumber";
 
 export const UNITS = ["kg", "lb"] as const;
 export type Unit = (typeof UNITS)[number];
@@ -19,7 +19,7 @@ export function toQuanta(weightKg: number): number {
 
 export function weightRule(unit: Unit): string {
   const max = Math.floor(MAX_QUANTA / QUANTA_PER_HUNDREDTH[unit]) / 100;
-  return `Weight must be from 0 to ${max} ${unit}.`;
+  return `Weight must be from 0 to ${showNumber(max, TYPED_DECIMALS)} ${unit}.`;
 }
 
 export function readWeight(
@@ -28,36 +28,58 @@ export function readWeight(
 ): Checked<{ weightKg: number }> {
   if (text.trim() === "") return refuse("Enter the weight.");
   const decimal = readDecimal(text);
-  if (!decimal) return refuse("Weight must be a plain number, like 82.5.");
+  if (!decimal)
+    return refuse(
+      `Weight must be a plain number, like ${showNumber(82.5, 1)}.`,
+    );
   if (decimal.tooManyDecimals) {
-    return refuse("Weight takes at most 2 decimals, like 82.5 or 13.75.");
+    return refuse(
+      `Weight takes at most 2 decimals, like ${showNumber(82.5, 1)} or ${showNumber(13.75, 2)}.`,
+    );
   }
   const quanta = decimal.hundredths * QUANTA_PER_HUNDREDTH[unit];
   if (quanta > MAX_QUANTA) return refuse(weightRule(unit));
   return { ok: true, weightKg: quanta / QUANTA_PER_KG };
 }
 
-/** The figure alone, without grouping, so that it can be typed back. */
-export function showWeight(
-  weightKg: number,
-  unit: Unit,
-  decimals = TYPED_DECIMALS,
-): string {
+/**
+ * The figure alone, in the device's locale; a set's weight can be typed back.
+ * It has `decimals` places at most, and below five digits up to two in any case.
+ */
+export function showWeight(weightKg: number, unit: Unit, decimals = 0): string {
   const kgPerUnit = (QUANTA_PER_HUNDREDTH[unit] * 100) / QUANTA_PER_KG;
-  return (weightKg / kgPerUnit).toFixed(decimals).replace(/\.?0+$/, "") || "0";
+  const figure = weightKg / kgPerUnit;
+  const usualDecimals = figure < GROUPED_FROM ? TYPED_DECIMALS : 0;
+  return showNumber(figure, Math.max(decimals, usualDecimals));
 }
 
-/** The fewest decimals, from two up, at which no two different weights read alike. */
+/** The fewest decimals for `showWeight` at which no two different weights read alike. */
 export function decimalsToTellApart(
   weightsKg: readonly number[],
   unit: Unit,
 ): number {
   const distinct = [...new Set(weightsKg)];
-  for (let decimals = TYPED_DECIMALS; decimals < EXACT_DECIMALS; decimals++) {
+  for (let decimals = 0; decimals < EXACT_DECIMALS; decimals++) {
     const shown = new Set(distinct.map((kg) => showWeight(kg, unit, decimals)));
     if (shown.size === distinct.length) return decimals;
   }
   return EXACT_DECIMALS;
+}
+
+/**
+ * The unit that a weight was typed in. Within the limits, only 0 is a whole
+ * number of hundredths in both; a program may send a weight that is in neither.
+ */
+export function typedUnitOf(weightKg: number): Unit | undefined {
+  const quanta = toQuanta(weightKg);
+  if (quanta === 0) return undefined;
+  return UNITS.find((unit) => quanta % QUANTA_PER_HUNDREDTH[unit] === 0);
+}
+
+/** The lightest weight that can be typed in `unit` and is at least `weightKg`: 88.19 lb for 40 kg. */
+export function typableAtLeast(weightKg: number, unit: Unit): number {
+  const step = QUANTA_PER_HUNDREDTH[unit];
+  return (Math.ceil(toQuanta(weightKg) / step) * step) / QUANTA_PER_KG;
 }
 
 /** True for a likely slip, such as 375 typed for 37.5. */

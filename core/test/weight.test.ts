@@ -7,6 +7,8 @@ import {
   refuse,
   showWeight,
   toQuanta,
+  typableAtLeast,
+  typedUnitOf,
   UNITS,
 } from "../src/rules";
 import { SEEDED, typedKg } from "./support";
@@ -96,7 +98,22 @@ describe("showing a weight", () => {
   });
 
   test("equal scores need no further decimals", () => {
-    expect(decimalsToTellApart([500, 500, 82.5], "kg")).toBe(2);
+    expect(decimalsToTellApart([500, 500, 82.5], "kg")).toBe(0);
+  });
+
+  test.each(UNITS)("every weight typed in %s is known to have been", (unit) => {
+    const unknown = Array.from({ length: MAX_HUNDREDTHS[unit] }, (_, index) =>
+      String((index + 1) / 100),
+    ).filter((text) => typedUnitOf(typedKg(text, unit)) !== unit);
+    expect(unknown).toEqual([]);
+    expect(typedUnitOf(0)).toBeUndefined();
+  });
+
+  test("a minimum in the other unit rounds up, so that typing it reaches it", () => {
+    expect(showWeight(40, "lb")).toBe("88.18");
+    expect(typableAtLeast(40, "lb")).toBe(typedKg("88.19", "lb"));
+    expect(typableAtLeast(40, "kg")).toBe(40);
+    expect(typableAtLeast(typedKg("95", "lb"), "kg")).toBe(43.1);
   });
 
   test("a weight in pounds and its nearest in kilos never look equal", () => {

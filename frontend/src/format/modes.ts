@@ -20,3 +20,13 @@ export const MODE_INFO = {
   Mode,
   { name: string; howToWin: string; icon: string }
 >;
+
+export function howToWin({
+  mode,
+  repsOnly,
+}: {
+  mode: Mode;
+  repsOnly?: boolean;
+}): string {
+  return repsOnly ? "Most reps, added up, wins." : MODE_INFO[mode].howToWin;
+}

@@ -1,3 +1,5 @@
+import { showNumber } from "@workout-battle/core/rules";
+
 export function count(amount: number, noun: string): string {
-  return `${amount} ${noun}${amount === 1 ? "" : "s"}`;
+  return `${showNumber(amount)} ${noun}${amount === 1 ? "" : "s"}`;
 }

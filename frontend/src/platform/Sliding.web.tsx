@@ -1,6 +1,5 @@
 import { type ReactElement, useLayoutEffect, useRef } from "react";
 import { View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 import { type SlidingProps } from "./slidingProps";
 
 /** The browser animates off the main thread, where Reanimated's frames would delay a tap. */
@@ -14,10 +13,10 @@ export function Sliding({
   const transform = `translateY(${offset}px)`;
   const previous = useRef(transform);
   const slide = useRef<Animation>(null);
-  const isStill = useReducedMotion();
 
   // Not a CSS transition, which a row loses when React moves it among its siblings.
   useLayoutEffect(() => {
+    const isStill = matchMedia("(prefers-reduced-motion: reduce)").matches;
     if (previous.current !== transform && !isStill) {
       const row = view.current as unknown as HTMLElement;
       // A second slide takes over from the first: two at once would run on the main thread.
@@ -32,7 +31,7 @@ export function Sliding({
       );
     }
     previous.current = transform;
-  }, [transform, duration, isStill]);
+  }, [transform, duration]);
 
   return <View ref={view} {...props} style={[style, { transform }]} />;
 }
