@@ -21,7 +21,11 @@ const CHECKS: Record<string, () => Promise<void>> = {
   "Types (tsc)": checkTypes,
   "Rules, server and sync (Vitest)": () => runTool("vitest", ["run"]),
   "Screens on iOS and Android (Jest)": () =>
-    runTool("jest", [], { cwd: FRONTEND }),
+    runTool("jest", [], {
+      cwd: FRONTEND,
+      // Figures and times follow the locale.
+      env: { ...process.env, LC_ALL: "en_US.UTF-8" },
+    }),
 };
 
 runScript(async () => {
