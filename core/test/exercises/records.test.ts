@@ -1,18 +1,16 @@
 import { describe, expect, it } from "vitest";
-import { exercises } from "../../src/exercises/library";
+import { exercises, variationsOf } from "../../src/exercises/library";
 import { exerciseSchema, type Exercise } from "../../src/exercises/schema";
 import {
   CATEGORIES,
   EQUIPMENT,
   MUSCLES,
+  musclesOf,
   type Equipment,
+  type Muscle,
 } from "../../src/exercises/vocabulary";
+import { offenders } from "./offenders";
 import permanentIds from "./permanentIds.json";
-
-/** The ids of the records that break a rule, so that a failure names them. */
-function offenders(breaksRule: (exercise: Exercise) => boolean): string[] {
-  return exercises.filter(breaksRule).map(({ id }) => id);
-}
 
 function repeats(values: readonly string[]): string[] {
   return values.filter((value, at) => values.indexOf(value) !== at);
@@ -118,6 +116,95 @@ describe("names", () => {
   });
 });
 
+describe("aliases", () => {
+  /** Words that make another exercise of a name. */
+  const DISTINCTIONS = [
+    /iso-lateral|hammer strength/i,
+    /\badvanced\b/i,
+    /\bATG\b|knees-over-toes/i,
+    /jump-over/i,
+    /\bmarch/i,
+    /snatch/i,
+    /sandbag/i,
+    /\bring\b/i,
+    /kettlebell/i,
+    /smith/i,
+  ];
+  /** Here the name says the same in other words. */
+  const SAME_ANYWAY = [
+    "wide_grip_bent_over_barbell_row",
+    "single_leg_leg_press",
+    "single_leg_machine_leg_extension",
+    "kneeling_machine_leg_curl",
+    "barbell_panda_pull",
+    "rucking",
+  ];
+
+  it("add no word that makes another exercise", () => {
+    const strays = offenders(({ name, aliases }) =>
+      DISTINCTIONS.some(
+        (word) => !word.test(name) && aliases.some((alias) => word.test(alias)),
+      ),
+    );
+    expect(strays.sort()).toEqual(SAME_ANYWAY.sort());
+  });
+});
+
+describe("grouping", () => {
+  it("puts a record in a category that it mainly works", () => {
+    const ALSO: Record<string, Muscle[]> = {
+      chest: ["chest"],
+      core: ["lower back"],
+    };
+    expect(
+      offenders(({ category, primaryMuscles }) => {
+        const muscles = [...musclesOf(category), ...(ALSO[category] ?? [])];
+        return (
+          muscles.length > 0 &&
+          !primaryMuscles.some((it) => muscles.includes(it))
+        );
+      }),
+    ).toEqual([]);
+  });
+
+  it("leaves no record alone in its family", () => {
+    expect(offenders((it) => variationsOf(it).length === 0)).toEqual([]);
+  });
+
+  it.each([
+    ["erg", /rowing|ski erg/i],
+    ["thruster", /thruster|cluster|complex|wall ball/i],
+    ["hollow_body", /hollow|v-sit|hundred/i],
+    ["tibialis_raise", /tib|heel walk/i],
+    ["y_raise", /raise|fly|slide|angel/i],
+  ])("keeps the %s family to its movement", (family, movement) => {
+    expect(
+      offenders((it) => it.family === family && !movement.test(it.name)),
+    ).toEqual([]);
+  });
+
+  it("counts the biceps as a main muscle of every arm curl", () => {
+    const ARM_CURLS = ["curl", "hammer_curl", "preacher_curl", "reverse_curl"];
+    expect(
+      offenders(
+        (it) =>
+          ARM_CURLS.includes(it.family) &&
+          !it.primaryMuscles.includes("biceps"),
+      ),
+    ).toEqual([]);
+  });
+
+  it("searches tutorials for more than a cardio machine's name, which finds shops", () => {
+    expect(
+      offenders(
+        (it) =>
+          it.equipment === "cardio machine" &&
+          it.tutorialQuery === it.name.toLowerCase(),
+      ),
+    ).toEqual([]);
+  });
+});
+
 describe("counting", () => {
   it("lists no muscle twice in a record", () => {
     expect(
@@ -175,9 +262,67 @@ describe("counting", () => {
     expect(offenders((it) => needsUnit(it) && !it.unit)).toEqual([]);
   });
 
+  it("starts every race over a unit or a climb from a target of its own", () => {
+    expect(
+      offenders((it) => (!!it.unit || it.family === "climb") && !it.target),
+    ).toEqual([]);
+  });
+
+  it("leaves the sled and the landmine's bar out of the weight", () => {
+    const hasSled = ({ name, equipment }: Exercise): boolean =>
+      equipment === "sled" ||
+      (equipment === "machine" &&
+        /leg press|(hack |pendulum |V-)squat/i.test(name));
+    expect(offenders((it) => hasSled(it) !== (it.excludes === "sled"))).toEqual(
+      [],
+    );
+    expect(
+      offenders((it) => it.equipment === "landmine" && it.excludes !== "bar"),
+    ).toEqual([]);
+  });
+
+  it("leaves bands and chains on a bar out of the weight", () => {
+    expect(
+      offenders(
+        (it) =>
+          it.equipment === "barbell" &&
+          /\b(band|chain)/i.test(it.name) &&
+          !it.excludes,
+      ),
+    ).toEqual([]);
+  });
+
+  it("asks for one side on iso-lateral machines, and on no other", () => {
+    expect(
+      offenders(
+        ({ equipment, name, load }) =>
+          equipment === "machine" &&
+          name.startsWith("Iso-lateral") !== (load === "each"),
+      ),
+    ).toEqual([]);
+  });
+
+  it("takes the same weight on straps as on rings", () => {
+    const loadOf = new Map(exercises.map(({ id, load }) => [id, load]));
+    expect(
+      offenders(
+        ({ id, load }) =>
+          (loadOf.get(id.replace(/^suspension_/, "ring_")) ?? load) !== load,
+      ),
+    ).toEqual([]);
+  });
+
+  it("lets a hang or a hanging raise take added weight", () => {
+    const isHang =
+      /(dead|active|arm|towel|hangboard) hang$|^hanging .*raise|-to-(bar|elbows)$/i;
+    expect(
+      offenders((it) => isHang.test(it.name) && it.load !== "added"),
+    ).toEqual([]);
+  });
+
   it("states each rule in one sentence", () => {
     expect(
-      offenders(({ repRule }) => !/^[A-Z1][^.]+\.$/.test(repRule)),
+      offenders(({ repRule }) => !/^[A-Z][^.=]+\.$/.test(repRule)),
     ).toEqual([]);
   });
 });

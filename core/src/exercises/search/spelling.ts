@@ -117,6 +117,11 @@ export function guessWords(
   const verb = typed.replace(/(?:ing|ed)$/, "");
   return (
     pick(
+      swaps(typed)
+        .map(singular)
+        .filter((word) => uses.has(word)),
+    ) ??
+    pick(
       oneSlipFrom(typed, uses).filter(
         (word) => typed.length >= SHORTEST_CORRECTED || fitsBeside(word),
       ),

@@ -53,6 +53,14 @@ function loadRuleOf(exercise: Exercise): string {
   }
 }
 
+/** What bands and chains add can't be typed, so a lighter one would win. */
+function gearRuleOf({ equipment, excludes }: Exercise): string | null {
+  if (equipment === "band") return "Use the agreed band.";
+  return excludes === "bands" || excludes === "chains"
+    ? `Use the agreed ${excludes}.`
+    : null;
+}
+
 function unitRuleOf(exercise: Exercise): string | null {
   const unit = unitInWords(exercise);
   return unit && `1 rep = ${unit}.`;
@@ -68,6 +76,7 @@ export function weightRuleOf(exercise: Exercise, repsOnly = false): string {
     return "Ask the host how to count the weight.";
   return inOneText(
     loadRuleOf(repsOnly ? { ...exercise, load: "none" } : exercise),
+    gearRuleOf(exercise),
     exercise.perSide ? "Count reps per side. Both sides make one set." : null,
   );
 }
