@@ -8,9 +8,17 @@ import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 
-type Props = { exercise: Exercise; style?: StyleProp<ViewStyle> };
+type Props = {
+  exercise: Exercise;
+  iconOnly?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
 
-export function TutorialLink({ exercise, style }: Props): ReactElement {
+export function TutorialLink({
+  exercise,
+  iconOnly = false,
+  style,
+}: Props): ReactElement {
   function open(): void {
     openLink(tutorialUrl(exercise)).catch(() =>
       showToast("Can't open the tutorial on this device."),
@@ -23,12 +31,17 @@ export function TutorialLink({ exercise, style }: Props): ReactElement {
       onPress={open}
       style={[styles.link, style]}
     >
-      <Icon name="logo-youtube" size={16} />
-      <Text variant="fieldLabel">Tutorial</Text>
+      <Icon name="logo-youtube" size={iconOnly ? 20 : 16} />
+      {!iconOnly && <Text variant="fieldLabel">Tutorial</Text>}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
+  link: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACE.xs,
+  },
 });
