@@ -6,6 +6,7 @@ import { Waiting } from "@/components/Waiting";
 import { useBattleState } from "@/hooks/useBattleState";
 import { useGoBack } from "@/hooks/useGoBack";
 import { refreshBattle, useBattle, useBattleError, watchBattle } from "@/state";
+import { LastingSheetHost } from "./LastingSheet";
 import { Live } from "./live/Live";
 import { Lobby } from "./Lobby";
 import { Result } from "./Result";
@@ -30,7 +31,12 @@ export function Battle({ route }: Props): ReactElement {
   const error = useBattleError(battleId);
   useEffect(() => watchBattle(battleId), [battleId]);
 
-  if (battle) return <CurrentPhase key={battleId} battle={battle} />;
+  if (battle)
+    return (
+      <LastingSheetHost key={battleId}>
+        <CurrentPhase battle={battle} />
+      </LastingSheetHost>
+    );
   return (
     <Screen onBack={goBack}>
       <Waiting error={error} onRetry={() => void refreshBattle(battleId)} />

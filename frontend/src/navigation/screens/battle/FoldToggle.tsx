@@ -5,11 +5,25 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { SPACE } from "@/theme/metrics";
 
-type Props = { label: string; hasMore: boolean; onPress: () => void };
+type Props = {
+  label: string; /** For a screen with several toggles of one label. */
+  accessibleLabel?: string;
+  hasMore: boolean;
+  onPress: () => void;
+};
 
-export function FoldToggle({ label, hasMore, onPress }: Props): ReactElement {
+export function FoldToggle({
+  label,
+  accessibleLabel = label,
+  hasMore,
+  onPress,
+}: Props): ReactElement {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.toggle}>
+    <Touchable
+      aria-label={accessibleLabel}
+      onPress={onPress}
+      style={styles.toggle}
+    >
       <Text variant="compact" tone="muted">
         {label}
       </Text>

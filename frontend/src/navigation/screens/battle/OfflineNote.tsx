@@ -1,7 +1,7 @@
 import { type ReactElement } from "react";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { Text } from "@/components/Text";
-import { showMoment } from "@/format/time";
+import { showLastUpdate } from "@/format/time";
 import { useOfflineSince } from "@/state";
 import { useToday } from "@/hooks/useClockValue";
 
@@ -17,6 +17,6 @@ export function OfflineNote({ battleId }: Props): ReactElement | null {
       role="status"
       variant="labelNote"
       tone="danger"
-    >{`Offline – last updated ${showMoment(lastUpdate, today)}`}</Text>
+    >{`Offline – last updated ${showLastUpdate(lastUpdate, today)}`}</Text>
   );
 }
