@@ -4,8 +4,7 @@ import { stepsOf } from "../../src/exercises/steps";
 import stepsById from "../../src/exercises/steps.json";
 import { offenders } from "./offenders";
 
-
-const LONGEST_STEP = 115;
+const LONGEST_STEP = 110;
 
 const ONE_SENTENCE = /^[A-Z][^\s.]*( [^\s.]+){3,}\.$/;
 
