@@ -50,7 +50,8 @@ describe("codes", () => {
       else server.setTime(at("18:45"));
       expect(refusalOf(await newcomerJoins(server, code))).toEqual({
         status: 409,
-        reason: REASONS.battleFinished,
+        reason: REASONS.battle_finished,
+        code: "battle_finished",
       });
       expect((await bo.join(code)).leaderboard).toHaveLength(4);
     },
@@ -70,7 +71,8 @@ describe("codes", () => {
       cy.post("/battles/join", { code: UNKNOWN_CODE });
     expect(refusalOf(await guess())).toEqual({
       status: 404,
-      reason: REASONS.codeNotFound,
+      reason: REASONS.code_not_found,
+      code: "code_not_found",
     });
     expect(await statusesOf(Array.from({ length: 10 }, guess))).toEqual([
       ...Array<number>(9).fill(404),
@@ -90,7 +92,8 @@ describe("seats", () => {
     expect(await crowdJoins(server, code, 2)).toEqual([200, 409]);
     expect(refusalOf(await newcomerJoins(server, code))).toEqual({
       status: 409,
-      reason: REASONS.battleFull,
+      reason: REASONS.battle_full,
+      code: "battle_full",
     });
   });
 
@@ -112,7 +115,8 @@ describe("hosting", () => {
     const { server, ann, bo, id } = await lobbyDuel();
     expect(refusalOf(await ann.post("/battles", newBattle()))).toEqual({
       status: 409,
-      reason: REASONS.battleLimitReached,
+      reason: REASONS.battle_limit_reached,
+      code: "battle_limit_reached",
     });
     expect((await bo.post("/battles", newBattle())).status).toBe(201);
     await ann.act(id, "cancel");

@@ -19,14 +19,14 @@ describe("a set's stamp, received at 18:40", () => {
   });
 
   test.each([
-    ["18:47", REASONS.loggedAfterEnd],
-    ["17:59:54.999", REASONS.loggedTooEarly],
-  ])("%s is refused", async (sent, reason) => {
+    ["18:47", "logged_after_end"],
+    ["17:59:54.999", "logged_too_early"],
+  ] as const)("%s is refused", async (sent, code) => {
     const { server, ann, id } = await liveDuel();
     server.setTime(at("18:40"));
     expect(
       refusalOf(await ann.tryLog(id, newSet(100, 5, { loggedAt: at(sent) }))),
-    ).toEqual({ status: 409, reason });
+    ).toEqual({ status: 409, reason: REASONS[code], code });
   });
 
   test("can't be from before a late joiner joined", async () => {
@@ -58,7 +58,8 @@ describe("after the finish", () => {
     );
     expect(refusalOf(tooLate)).toEqual({
       status: 409,
-      reason: REASONS.loggedAfterEnd,
+      reason: REASONS.logged_after_end,
+      code: "logged_after_end",
     });
 
     const result = await ann.read(id);
@@ -92,7 +93,8 @@ describe("after the finish", () => {
     );
     expect(refusalOf(answer)).toEqual({
       status: 409,
-      reason: REASONS.syncWindowClosed,
+      reason: REASONS.sync_window_closed,
+      code: "sync_window_closed",
     });
     expect((await bo.read(id)).battle).toMatchObject({
       final: true,
@@ -113,7 +115,8 @@ describe("after the finish", () => {
     const inTime = { loggedAt: at("18:20") };
     expect(refusalOf(await ann.tryLog(id, newSet(100, 5, inTime)))).toEqual({
       status: 409,
-      reason: REASONS.alreadyReported,
+      reason: REASONS.already_reported,
+      code: "already_reported",
     });
     await bo.log(id, 100, 5, inTime);
     expect((await bo.act(id, "synced")).battle).toMatchObject({
@@ -126,7 +129,11 @@ describe("after the finish", () => {
     const { server, ann, id } = await liveDuel();
     const { set } = await ann.log(id, 100, 5);
     server.setTime(at("18:45:03"));
-    const refusal = { status: 409, reason: REASONS.deletedAfterEnd };
+    const refusal = {
+      status: 409,
+      reason: REASONS.deleted_after_end,
+      code: "deleted_after_end",
+    };
     expect(refusalOf(await ann.tryRemove(set.id))).toEqual(refusal);
     expect(refusalOf(await ann.tryRemove(set.id, at("18:45:01")))).toEqual(
       refusal,

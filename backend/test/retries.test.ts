@@ -157,7 +157,8 @@ describe("withdrawing a set", () => {
     const set = newSet(100, 5, { deletedAt });
     expect(refusalOf(await ann.tryLog(id, set))).toEqual({
       status: 409,
-      reason: REASONS.notStarted,
+      reason: REASONS.not_started,
+      code: "not_started",
     });
     server.setTime(at("20:00"));
     expect((await ann.tryLog(id, set)).status).toBe(404);

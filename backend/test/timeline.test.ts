@@ -44,7 +44,8 @@ describe("starting", () => {
     const { ann, id } = await lobbyDuel();
     expect(refusalOf(await ann.tryLog(id, newSet(100, 5)))).toEqual({
       status: 409,
-      reason: REASONS.notStarted,
+      reason: REASONS.not_started,
+      code: "not_started",
     });
   });
 });
@@ -106,7 +107,8 @@ describe("ending", () => {
     for (const action of ["start", "cancel"]) {
       expect(refusalOf(await ann.post(`/battles/${id}/${action}`))).toEqual({
         status: 409,
-        reason: REASONS.battleFinished,
+        reason: REASONS.battle_finished,
+        code: "battle_finished",
       });
     }
   });
@@ -148,7 +150,11 @@ describe("ending", () => {
     expect(scores(cancelled)).toEqual(["Ann 500", "Bo 0"]);
     expect(await ann.act(id, "cancel")).toEqual(cancelled);
 
-    const refusal = { status: 409, reason: REASONS.battleCancelled };
+    const refusal = {
+      status: 409,
+      reason: REASONS.battle_cancelled,
+      code: "battle_cancelled",
+    };
     expect(refusalOf(await ann.tryLog(id, newSet(80, 10)))).toEqual(refusal);
     expect(refusalOf(await ann.tryRemove(set.id))).toEqual(refusal);
     expect(refusalOf(await ann.post(`/battles/${id}/start`))).toEqual(refusal);

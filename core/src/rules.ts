@@ -1,9 +1,11 @@
 // Everything but the exercise library, which the app loads after its first screen.
 export * from "./battle/codes";
 export * from "./battle/kinds";
+export * from "./battle/names";
 export * from "./battle/ranking";
 export * from "./battle/tally";
 export * from "./battle/timeline";
+export * from "./battle/weights";
 export * from "./battle/writes";
 export * from "./contract/answers";
 export * from "./contract/events";

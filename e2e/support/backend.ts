@@ -12,12 +12,12 @@ export interface Backend {
   now(): number;
   /** Moves the server's clock, which keeps ticking. */
   advance(ms: number): void;
-  /** Stops the server and starts it again on the same port and database. */
-  restart(): Promise<void>;
+  /** Stops the server and starts it again on the same port and database, with another web build if one is given. */
+  restart(webDir?: string): Promise<void>;
   close(): Promise<void>;
 }
 
-const WEB_DIR = resolve(
+export const WEB_DIR = resolve(
   process.env.WEB_DIR ?? join(import.meta.dirname, "../../dist/web"),
 );
 
@@ -34,10 +34,13 @@ export async function startBackend(settings: Settings): Promise<Backend> {
   const dataDir = await mkdtemp(join(tmpdir(), "workout-battle-"));
   let offset = 0;
   const now = (): number => Date.now() + offset;
-  const start = (port: string): ReturnType<typeof startServer> =>
+  const start = (
+    port: string,
+    webDir = WEB_DIR,
+  ): ReturnType<typeof startServer> =>
     startServer(
       { DATA_DIR: dataDir, PORT: port, ...settings },
-      { now, webDir: WEB_DIR },
+      { now, webDir },
     );
 
   let server = await start("0");
@@ -47,9 +50,9 @@ export async function startBackend(settings: Settings): Promise<Backend> {
     advance(ms) {
       offset += ms;
     },
-    async restart() {
+    async restart(webDir) {
       await server.close();
-      server = await start(new URL(server.url).port);
+      server = await start(new URL(server.url).port, webDir);
     },
     async close() {
       await server.close();

@@ -1,17 +1,16 @@
-import { Kysely, type SelectQueryBuilder, SqliteAdapter, sql } from "kysely";
+import { type Dialect, Kysely, sql } from "kysely";
 import { mkdirSync } from "node:fs";
 import { join, resolve } from "node:path";
-import { messageOf, StartupError } from "../errors";
+import { logFailure, messageOf, StartupError } from "../errors";
 import { type Settings } from "../settings";
-import { isLostRace } from "./failures";
 import { migrate } from "./migrate";
 import { postgresDialect } from "./postgres";
 import { sqliteDialect } from "./sqlite";
 import { type Db, type Tables } from "./tables";
+import { isSqlite } from "./transactions";
 
 const SQLITE_FILE = "workout-battle.db";
 const IN_MEMORY = ":memory:";
-const MAX_ATTEMPTS = 4;
 
 export function postgresUrl({ DATABASE_URL }: Settings): string | undefined {
   return DATABASE_URL === IN_MEMORY ? undefined : DATABASE_URL;
@@ -23,18 +22,41 @@ function sqliteFile({ DATABASE_URL, DATA_DIR }: Settings): string {
   return join(DATA_DIR, SQLITE_FILE);
 }
 
-export async function openDatabase(settings: Settings): Promise<Db> {
-  const url = postgresUrl(settings);
-  let db: Db | undefined;
+function connect(dialect: Dialect): Db {
+  return new Kysely<Tables>({ dialect });
+}
+
+async function openPostgres(url: string): Promise<Db> {
+  // Migrating a large database, or waiting while another process does, outlasts a request's time limits.
+  const patient = connect(postgresDialect(url, { timeLimits: false }));
+  await migrate(patient).finally(() => patient.destroy());
+  return connect(postgresDialect(url, { timeLimits: true }));
+}
+
+async function openSqlite(file: string): Promise<Db> {
+  const db = connect(sqliteDialect(file));
   try {
-    const dialect = url
-      ? postgresDialect(url)
-      : sqliteDialect(sqliteFile(settings));
-    db = new Kysely<Tables>({ dialect });
-    await migrate(db);
+    // Release 0.1.0 left deleted names in the file's free space. Rewriting the file drops them.
+    if (await migrate(db)) {
+      await sql`vacuum`
+        .execute(db)
+        .catch((error: unknown) =>
+          logFailure("Compacting the database", error),
+        );
+      await eraseDeletedRows(db);
+    }
     return db;
   } catch (error) {
-    await db?.destroy();
+    await db.destroy();
+    throw error;
+  }
+}
+
+export async function openDatabase(settings: Settings): Promise<Db> {
+  const url = postgresUrl(settings);
+  try {
+    return await (url ? openPostgres(url) : openSqlite(sqliteFile(settings)));
+  } catch (error) {
     if (error instanceof StartupError) throw error;
     const place = url
       ? "at DATABASE_URL"
@@ -45,30 +67,7 @@ export async function openDatabase(settings: Settings): Promise<Db> {
   }
 }
 
-export async function pingDatabase(db: Db): Promise<void> {
-  await sql`select 1`.execute(db);
-}
-
-/** `action` runs again if it loses a race, so it must change nothing but the database. */
-export async function inTransaction<Result>(
-  db: Db,
-  action: (trx: Db) => Promise<Result>,
-): Promise<Result> {
-  for (let attempt = 1; ; attempt++) {
-    try {
-      return await db.transaction().execute(action);
-    } catch (error) {
-      if (attempt === MAX_ATTEMPTS || !isLostRace(error)) throw error;
-    }
-  }
-}
-
-/** Holds the selected rows until the commit. A SQLite transaction already holds them all. */
-export function locking<Table extends keyof Tables, Row>(
-  trx: Db,
-  query: SelectQueryBuilder<Tables, Table, Row>,
-): SelectQueryBuilder<Tables, Table, Row> {
-  return trx.getExecutor().adapter instanceof SqliteAdapter
-    ? query
-    : query.forUpdate();
+/** SQLite overwrites a deleted row, but keeps older copies of its page in the log until that is emptied. */
+export async function eraseDeletedRows(db: Db): Promise<void> {
+  if (isSqlite(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }

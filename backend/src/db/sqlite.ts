@@ -4,6 +4,7 @@ import {
   type DatabaseConnection,
   type Dialect,
   SqliteAdapter,
+  type SqliteDatabase,
   SqliteDriver,
   SqliteIntrospector,
   SqliteQueryCompiler,
@@ -13,10 +14,24 @@ import { LRUCache } from "lru-cache";
 
 /** Takes the write lock at the start, which stands in for PostgreSQL's row locks. */
 class LockingDriver extends SqliteDriver {
+  constructor(
+    database: SqliteDatabase,
+    private readonly isInTransaction: () => boolean,
+  ) {
+    super({ database });
+  }
+
   override async beginTransaction(
     connection: DatabaseConnection,
   ): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw("begin immediate"));
+  }
+
+  /** On a full disk SQLite rolls back by itself. A second rollback would throw, and hide the cause. */
+  override async rollbackTransaction(
+    connection: DatabaseConnection,
+  ): Promise<void> {
+    if (this.isInTransaction()) await super.rollbackTransaction(connection);
   }
 }
 
@@ -32,6 +47,8 @@ export function sqliteDialect(file: string): Dialect {
   sqlite.pragma("journal_mode = WAL");
   // WAL's default syncs only at checkpoints, and an acknowledged set must survive a power cut.
   sqlite.pragma("synchronous = FULL");
+  // Overwrites what is deleted, so that a deleted account's name can't be read from the file.
+  sqlite.pragma("secure_delete = ON");
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
     memoMethod: (text) => sqlite.prepare(text),
@@ -42,7 +59,7 @@ export function sqliteDialect(file: string): Dialect {
   };
   return {
     createAdapter: () => new TransactionalAdapter(),
-    createDriver: () => new LockingDriver({ database }),
+    createDriver: () => new LockingDriver(database, () => sqlite.inTransaction),
     createIntrospector: (db) => new SqliteIntrospector(db),
     createQueryCompiler: () => new SqliteQueryCompiler(),
   };

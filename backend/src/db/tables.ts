@@ -1,5 +1,6 @@
 import { type BattleState, type Mode, type Unit } from "@workout-battle/core";
 import { type Kysely } from "kysely";
+import { type Departure } from "../model/battle";
 
 /** SQLite binds no booleans. */
 export type Flag = 0 | 1;
@@ -23,7 +24,13 @@ export interface UserRow {
 export interface SessionRow {
   token_hash: string;
   user_id: string;
+  /** Null if the app named none: the session is then a device of its own. */
+  device_id: string | null;
+  /** 0 for a session of release 0.1.0. */
+  created_at: number;
   last_used_at: number;
+  /** The token no longer works, but results still wait for the sets on its device. */
+  signed_out: Flag;
 }
 
 export interface BattleRow {
@@ -40,6 +47,7 @@ export interface BattleRow {
   exercise_ids: string;
   /** JSON. */
   targets: string;
+  reps_only: Flag;
   max_participants: number;
   created_at: number;
   /** When it finished or was cancelled. */
@@ -57,7 +65,12 @@ export interface ParticipantRow {
   /** JSON, with the points as text: they outgrow both databases' exact numbers. */
   tally: string;
   set_count: number;
+  last_set_at: number;
+  sets_after_end: number;
+  /** JSON. */
+  reported_devices: string;
   synced: Flag;
+  departure: Departure | null;
   /** The battle's place in this user's list, so that a page is one index range. */
   list_position: number;
 }
@@ -71,7 +84,10 @@ export interface SetRow {
   reps: number;
   logged_at: number;
   received_at: number;
-  /** The order of arrival among one participant's sets. */
+  /** For a correction: the set that it replaced, and that set's place in lists. */
+  replaces: string | null;
+  placed_at: number | null;
+  /** The order of arrival among one participant's sets. A correction keeps the replaced set's. */
   ordinal: number;
   deleted: Flag;
 }
@@ -83,6 +99,8 @@ export interface Tables {
   participants: ParticipantRow;
   sets: SetRow;
   code_misses: { user_id: string; missed_at: number };
+  /** Empty but for a moment, when the health check tries whether the disk takes writes again. */
+  disk_probe: { filler: string };
 }
 
 /** The database, or a transaction on it. */

@@ -1,21 +1,19 @@
 import {
   type BattleState,
+  cancel,
   EMPTY_TALLY,
-  finishEarly,
-  isFinal,
-  isOpen,
   type Mode,
-  nextDeadline,
-  stateAt,
   type Tally,
   type Target,
-  type Timeline,
   type User,
 } from "@workout-battle/core";
-import { ApiError } from "../errors";
+import { accepted, ApiError } from "../errors";
 
 // Records are never changed in place: an untouched one keeps its identity, which
 // is how the store knows what to write. Times are milliseconds since the epoch.
+
+/** Why someone is no longer in a battle, as the error code that they are given. */
+export type Departure = "left_battle" | "removed_from_battle";
 
 export interface Member {
   readonly userId: string;
@@ -24,7 +22,13 @@ export interface Member {
   readonly tally: Tally;
   /** Deleted sets included. */
   readonly setCount: number;
+  /** When their latest set arrived; 0 before the first. */
+  readonly lastSetAt: number;
+  readonly setsAfterEnd: number;
+  /** The devices that have reported while another is still awaited. */
+  readonly reportedDevices: readonly string[];
   readonly synced: boolean;
+  readonly departure: Departure | null;
 }
 
 export interface BattleRecord {
@@ -39,6 +43,7 @@ export interface BattleRecord {
   readonly durationMinutes: number;
   readonly exerciseIds: string[];
   readonly targets: Record<string, Target>;
+  readonly repsOnly: boolean;
   readonly maxParticipants: number;
   readonly createdAt: number;
   /** When it finished or was cancelled. */
@@ -47,6 +52,8 @@ export interface BattleRecord {
   readonly dueAt: number | null;
   readonly version: number;
   readonly members: readonly Member[];
+  /** Those who left or were removed, kept in case they join again. */
+  readonly formerMembers: readonly Member[];
 }
 
 export interface SetRecord {
@@ -58,6 +65,9 @@ export interface SetRecord {
   readonly reps: number;
   readonly loggedAt: number;
   readonly receivedAt: number;
+  readonly replaces: string | null;
+  /** Lists are ordered by this, then by `ordinal`. A correction keeps both. */
+  readonly placedAt: number;
   readonly ordinal: number;
   readonly deleted: boolean;
 }
@@ -69,7 +79,11 @@ export function newMember(user: User, now: number): Member {
     joinedAt: now,
     tally: EMPTY_TALLY,
     setCount: 0,
+    lastSetAt: 0,
+    setsAfterEnd: 0,
+    reportedDevices: [],
     synced: false,
+    departure: null,
   };
 }
 
@@ -80,16 +94,29 @@ export function findMember(
   return battle.members.find((member) => member.userId === userId);
 }
 
+export function findFormerMember(
+  battle: BattleRecord,
+  userId: string,
+): Member | undefined {
+  return battle.formerMembers.find((member) => member.userId === userId);
+}
+
 export interface Seat {
   battle: BattleRecord;
   member: Member;
 }
 
-/** To anyone outside it, a battle looks the same as none. */
+/** A stranger is told that there is no such battle; a former member is told why they are out. */
 export function seatIn(battle: BattleRecord | undefined, userId: string): Seat {
   const member = battle && findMember(battle, userId);
-  if (!battle || !member) throw new ApiError(404, "Battle not found");
-  return { battle, member };
+  if (battle && member) return { battle, member };
+  const former = battle && findFormerMember(battle, userId);
+  throw new ApiError(former?.departure ?? "battle_not_found");
+}
+
+export function requireHost({ battle, member }: Seat): BattleRecord {
+  if (battle.hostId !== member.userId) throw new ApiError("host_only");
+  return battle;
 }
 
 export function changeMember(
@@ -102,42 +129,10 @@ export function changeMember(
   return { ...battle, members };
 }
 
-export function isDue(
-  { dueAt }: Pick<BattleRecord, "dueAt">,
-  now: number,
-): boolean {
-  return dueAt !== null && dueAt <= now;
-}
-
-/** Applies what follows by itself from the clock and the standings: start, finish, finality. */
-export function settle(battle: BattleRecord, now: number): BattleRecord {
-  const { members, startAt } = battle;
-  const byClock: Timeline = {
-    state: stateAt(battle, now),
-    startAt,
-    endAt: battle.endAt,
-  };
-  const someoneFinished = members.some(
-    ({ tally }) => tally.finishedAt !== null,
-  );
-  const timeline = someoneFinished ? finishEarly(byClock, now) : byClock;
-
-  // A final result stays final, even if the clock is set back.
-  const final =
-    battle.dueAt === null ||
-    isFinal(
-      timeline,
-      members.every(({ synced }) => synced),
-      now,
-    );
-  const dueAt = final ? null : nextDeadline(timeline);
-  const closedAt = isOpen(timeline.state)
-    ? null
-    : (battle.closedAt ?? Math.min(now, timeline.endAt));
-
-  const unchanged =
-    timeline.state === battle.state &&
-    dueAt === battle.dueAt &&
-    closedAt === battle.closedAt;
-  return unchanged ? battle : { ...battle, ...timeline, dueAt, closedAt };
+/** An open battle without this participant. With nobody left, it is cancelled. */
+export function withoutMember({ battle, member }: Seat): BattleRecord {
+  const members = battle.members.filter((other) => other !== member);
+  return members.length > 0
+    ? { ...battle, members }
+    : { ...battle, ...accepted(cancel(battle)).timeline, members };
 }

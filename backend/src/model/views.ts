@@ -1,7 +1,9 @@
 import {
   type Battle,
+  exerciseScores,
   type Participant,
   rank,
+  type SavedSet,
   scoreOf,
   type SetEntry,
   type Standings,
@@ -9,6 +11,7 @@ import {
   winnerOf,
 } from "@workout-battle/core";
 import { type BattleRecord, type Member, type SetRecord } from "./battle";
+import { jsonOf, withJson } from "./json";
 
 export function isoTime(time: number): string {
   return new Date(time).toISOString();
@@ -20,7 +23,7 @@ function isoTimeOrNull(time: number | null): string | null {
 
 export type Board = Omit<Standings, "now">;
 
-// Records are immutable, so each is put into the API's words once.
+// Records never change, so each is converted to the API's shape only once.
 const boards = new WeakMap<BattleRecord, Board>();
 const participants = new WeakMap<Member, Participant>();
 
@@ -31,7 +34,7 @@ function participantOf(
 ): Participant {
   const known = participants.get(member);
   if (known?.rank === place) return known;
-  const participant: Participant = {
+  const participant: Participant = withJson({
     battleId: battle.id,
     userId: member.userId,
     displayName: member.displayName,
@@ -40,8 +43,10 @@ function participantOf(
     finishedAt: isoTimeOrNull(member.tally.finishedAt),
     rank: place,
     reps: member.tally.reps,
+    byExercise: known?.byExercise ?? exerciseScores(battle.mode, member.tally),
+    setsAfterEnd: member.setsAfterEnd,
     synced: member.synced,
-  };
+  });
   participants.set(member, participant);
   return participant;
 }
@@ -56,9 +61,11 @@ function battleOf(record: BattleRecord, ranked: Member[]): Battle {
     state: record.state,
     startAt: isoTime(record.startAt),
     endAt: isoTime(record.endAt),
+    endedAt: isoTimeOrNull(record.closedAt),
     durationMinutes: record.durationMinutes,
     exerciseIds: record.exerciseIds,
     targets: record.targets,
+    repsOnly: record.repsOnly,
     maxParticipants: record.maxParticipants,
     winnerId: winnerOf(record.state, ranked),
     createdAt: isoTime(record.createdAt),
@@ -71,11 +78,15 @@ export function boardOf(record: BattleRecord): Board {
   const known = boards.get(record);
   if (known) return known;
   const ranked = rank(record.members);
+  const leaderboard = ranked.map((member, index) =>
+    participantOf(record, member, index + 1),
+  );
   const board: Board = {
     version: record.version,
-    battle: battleOf(record, ranked),
-    leaderboard: ranked.map((member, index) =>
-      participantOf(record, member, index + 1),
+    battle: withJson(battleOf(record, ranked)),
+    leaderboard: withJson(
+      leaderboard,
+      `[${leaderboard.map(jsonOf).join(",")}]`,
     ),
   };
   boards.set(record, board);
@@ -87,6 +98,7 @@ export function standingsOf(record: BattleRecord, now: number): Standings {
 }
 
 export function setEntryOf(set: SetRecord): SetEntry {
+  const loggedAt = isoTime(set.loggedAt);
   return {
     id: set.id,
     battleId: set.battleId,
@@ -94,8 +106,18 @@ export function setEntryOf(set: SetRecord): SetEntry {
     exerciseId: set.exerciseId,
     weightKg: set.weightKg,
     reps: set.reps,
-    loggedAt: isoTime(set.loggedAt),
+    loggedAt,
     receivedAt: isoTime(set.receivedAt),
+    replaces: set.replaces,
+    placedAt: set.placedAt === set.loggedAt ? loggedAt : isoTime(set.placedAt),
     deleted: set.deleted,
   };
+}
+
+export function savedSetOf(
+  record: BattleRecord,
+  set: SetRecord,
+  now: number,
+): SavedSet {
+  return { ...standingsOf(record, now), set: setEntryOf(set) };
 }

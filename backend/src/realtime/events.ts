@@ -1,8 +1,9 @@
 import { type BattleEvent } from "@workout-battle/core";
+import { jsonOf } from "../model/json";
 import { type Board } from "../model/views";
 
 function differs<Value>(before: Value, after: Value): boolean {
-  return before !== after && JSON.stringify(before) !== JSON.stringify(after);
+  return before !== after && jsonOf(before) !== jsonOf(after);
 }
 
 /** What a new socket hears first. */
@@ -18,15 +19,15 @@ export function openingEvents({
 }
 
 /**
- * Events come from comparing two versions, not from the actions between them,
- * so merged changes and another process's changes need nothing of their own.
+ * The events that take a socket from one version to a later one. Comparing the two
+ * works however many changes lie between, and whichever process made them.
  * The leaderboard goes before the state, so that a finish arrives with its ranks.
  */
 export function eventsBetween(before: Board, after: Board): BattleEvent[] {
   const { version, battle, leaderboard } = after;
   const known = new Set(before.leaderboard.map(({ userId }) => userId));
   const events: BattleEvent[] = leaderboard
-    // The stand-in for a deleted account is new too, but has already reported.
+    // A deleted account's row has a new id but is no newcomer. Unlike one, it is already synced.
     .filter(({ userId, synced }) => !known.has(userId) && !synced)
     .map((participant) => ({
       type: "participant_joined",

@@ -1,12 +1,12 @@
-import { type BattleRecord } from "../model/battle";
+import { type BattleRecord, findFormerMember } from "../model/battle";
 import { type Board, boardOf, isoTime } from "../model/views";
 import { eventsBetween, openingEvents } from "./events";
 import { CLOSE_CODES, encodeEvent, type Watcher } from "./watcher";
 
 const MAX_SOCKETS_PER_USER = 20;
 
-// Changes go out at once until a window's messages are spent. After that each
-// room waits for the window's end and sends only its newest standings.
+// Changes go out at once, up to this many messages in each window of time. Beyond
+// that, each room waits for the window's end and sends only its newest standings.
 const WINDOW_MS = 100;
 const MESSAGES_PER_WINDOW = 500;
 
@@ -14,6 +14,15 @@ interface Room {
   watchers: Set<Watcher>;
   sent: Board;
   newest: BattleRecord;
+}
+
+/** A closing socket is sent nothing more. The close reason is the error code. */
+function closeIfDeparted(
+  battle: BattleRecord,
+  { socket, userId }: Watcher,
+): void {
+  const departure = findFormerMember(battle, userId)?.departure;
+  if (departure) socket.close(CLOSE_CODES.policy, departure);
 }
 
 /** This process's sockets, by battle. */
@@ -47,6 +56,8 @@ export class Rooms {
       if (own.size === 0) this.byUser.delete(watcher.userId);
       if (room.watchers.size === 0) this.rooms.delete(battle.id);
     });
+    // They may have been removed while their socket was opening.
+    closeIfDeparted(room.newest, watcher);
     for (const event of openingEvents(room.sent))
       watcher.send(encodeEvent(event));
   }
@@ -86,7 +97,7 @@ export class Rooms {
   }
 
   private endWindow(): void {
-    // Held rooms are charged to the next window, so that lasting pressure keeps merging.
+    // The held messages count towards the next window, so merging goes on while the load lasts.
     this.messagesInWindow = 0;
     this.window = this.held.size > 0 ? this.window?.refresh() : undefined;
     for (const room of this.held) this.flush(room);
@@ -99,6 +110,7 @@ export class Rooms {
     const messages = eventsBetween(room.sent, board).map(encodeEvent);
     room.sent = board;
     for (const watcher of room.watchers) {
+      closeIfDeparted(room.newest, watcher);
       for (const message of messages) watcher.send(message);
     }
     this.messagesInWindow += messages.length * room.watchers.size;

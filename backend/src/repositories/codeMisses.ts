@@ -17,15 +17,17 @@ export async function countCodeMisses(
 export async function recordCodeMiss(
   trx: Db,
   userId: string,
-  times: { now: number; since: number },
+  now: number,
 ): Promise<void> {
   await trx
-    .deleteFrom("code_misses")
-    .where("user_id", "=", userId)
-    .where("missed_at", "<=", times.since)
-    .execute();
-  await trx
     .insertInto("code_misses")
-    .values({ user_id: userId, missed_at: times.now })
+    .values({ user_id: userId, missed_at: now })
     .execute();
+}
+
+export async function removeCodeMissesBefore(
+  db: Db,
+  time: number,
+): Promise<void> {
+  await db.deleteFrom("code_misses").where("missed_at", "<", time).execute();
 }

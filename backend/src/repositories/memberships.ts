@@ -20,9 +20,29 @@ export function findOpenBattles(db: Db, userId: string): Promise<OpenBattle[]> {
     .select(["battles.id", "host_id as hostId", "due_at as dueAt"])
     .where("user_id", "=", userId)
     .where("list_position", ">=", OPEN_POSITIONS_FROM)
+    .where("departure", "is", null)
     .execute();
 }
 
+/** Battles that ended after `since`, and that the user has not yet reported on from every device. */
+export async function findUnreportedBattleIds(
+  db: Db,
+  userId: string,
+  since: number,
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom("participants")
+    .select("battle_id")
+    .where("user_id", "=", userId)
+    .where("list_position", ">", since)
+    .where("list_position", "<", OPEN_POSITIONS_FROM)
+    .where("departure", "is", null)
+    .where("synced", "=", 0)
+    .execute();
+  return rows.map((row) => row.battle_id);
+}
+
+/** Those that the user has left are included. */
 export async function findAllBattleIds(
   db: Db,
   userId: string,
@@ -35,7 +55,7 @@ export async function findAllBattleIds(
   return rows.map((row) => row.battle_id);
 }
 
-/** Live battles, then lobbies, then ended ones, each newest first. */
+/** Live battles, newest first; lobbies, the next to start first; then ended ones, newest first. */
 export function findListPlaces(
   db: Db,
   userId: string,
@@ -46,6 +66,7 @@ export function findListPlaces(
     .selectFrom("participants")
     .select(["list_position as position", "battle_id as battleId"])
     .where("user_id", "=", userId)
+    .where("departure", "is", null)
     .orderBy("list_position", "desc")
     .orderBy("battle_id", "desc")
     .limit(limit);

@@ -8,6 +8,7 @@ export async function insertSession(
   await trx.insertInto("sessions").values(session).execute();
 }
 
+/** Signed-out sessions are left out. */
 export async function findSessions(
   db: Db,
   tokenHashes: readonly string[],
@@ -19,12 +20,14 @@ export async function findSessions(
         .selectFrom("sessions")
         .selectAll()
         .where("token_hash", "in", chunk)
+        .where("signed_out", "=", 0)
         .execute()),
     );
   }
   return sessions;
 }
 
+/** Signed-out sessions are included. */
 export function findSessionsOf(db: Db, userId: string): Promise<SessionRow[]> {
   return db
     .selectFrom("sessions")
@@ -47,18 +50,30 @@ export async function touchSessions(
   }
 }
 
-export async function removeSession(db: Db, tokenHash: string): Promise<void> {
-  await db.deleteFrom("sessions").where("token_hash", "=", tokenHash).execute();
+export async function markSignedOut(
+  db: Db,
+  tokenHash: string,
+  deviceId: string,
+): Promise<void> {
+  await db
+    .updateTable("sessions")
+    .set({ signed_out: 1, device_id: deviceId })
+    .where("token_hash", "=", tokenHash)
+    .execute();
+}
+
+export async function removeSessions(
+  db: Db,
+  tokenHashes: readonly string[],
+): Promise<void> {
+  for (const chunk of inChunks(tokenHashes)) {
+    await db.deleteFrom("sessions").where("token_hash", "in", chunk).execute();
+  }
 }
 
 export async function removeSessionsUnusedSince(
-  trx: Db,
-  userId: string,
+  db: Db,
   time: number,
 ): Promise<void> {
-  await trx
-    .deleteFrom("sessions")
-    .where("user_id", "=", userId)
-    .where("last_used_at", "<", time)
-    .execute();
+  await db.deleteFrom("sessions").where("last_used_at", "<", time).execute();
 }

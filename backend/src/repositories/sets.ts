@@ -1,3 +1,5 @@
+import { type BattleState } from "@workout-battle/core";
+import { sql } from "kysely";
 import { type Db, flag, type SetRow } from "../db/tables";
 import { type SetRecord } from "../model/battle";
 
@@ -5,11 +7,16 @@ import { type SetRecord } from "../model/battle";
 export interface WeightGroup {
   battleId: string;
   name: string;
+  state: BattleState;
   startAt: number;
+  /** For a cancelled battle, when it was cancelled. */
+  endAt: number;
   weightKg: number;
   totalReps: number;
   bestReps: number;
 }
+
+const PLACE = sql<number>`coalesce(placed_at, logged_at)`;
 
 function fromRow(row: SetRow): SetRecord {
   return {
@@ -21,6 +28,8 @@ function fromRow(row: SetRow): SetRecord {
     reps: row.reps,
     loggedAt: row.logged_at,
     receivedAt: row.received_at,
+    replaces: row.replaces,
+    placedAt: row.placed_at ?? row.logged_at,
     ordinal: row.ordinal,
     deleted: row.deleted === 1,
   };
@@ -36,6 +45,8 @@ function toRow(set: SetRecord): SetRow {
     reps: set.reps,
     logged_at: set.loggedAt,
     received_at: set.receivedAt,
+    replaces: set.replaces,
+    placed_at: set.replaces === null ? null : set.placedAt,
     ordinal: set.ordinal,
     deleted: flag(set.deleted),
   };
@@ -45,6 +56,7 @@ export async function findSets(
   db: Db,
   ids: readonly string[],
 ): Promise<SetRecord[]> {
+  if (ids.length === 0) return [];
   const rows = await db
     .selectFrom("sets")
     .selectAll()
@@ -73,7 +85,7 @@ export async function removeSetsOf(trx: Db, userId: string): Promise<void> {
   await trx.deleteFrom("sets").where("user_id", "=", userId).execute();
 }
 
-/** Oldest first. */
+/** Oldest first, with each correction in the place of the set that it replaced. */
 export async function findSurvivingSets(
   db: Db,
   battleId: string,
@@ -85,7 +97,7 @@ export async function findSurvivingSets(
     .where("battle_id", "=", battleId)
     .where("user_id", "=", userId)
     .where("deleted", "=", 0)
-    .orderBy("logged_at")
+    .orderBy(PLACE)
     .orderBy("ordinal")
     .execute();
   return rows.map(fromRow);
@@ -102,7 +114,7 @@ export async function findLastSet(
     .where("user_id", "=", userId)
     .where("exercise_id", "=", exerciseId)
     .where("deleted", "=", 0)
-    .orderBy("logged_at", "desc")
+    .orderBy(PLACE, "desc")
     .orderBy("ordinal", "desc")
     .limit(1)
     .executeTakeFirst();
@@ -123,7 +135,7 @@ export async function findLastSets(
         .over((over) =>
           over
             .partitionBy("exercise_id")
-            .orderBy("logged_at", "desc")
+            .orderBy(PLACE, "desc")
             .orderBy("ordinal", "desc"),
         )
         .as("recency"),
@@ -134,13 +146,13 @@ export async function findLastSets(
     .selectFrom(numbered.as("numbered"))
     .selectAll()
     .where("recency", "=", 1)
-    .orderBy("logged_at", "desc")
+    .orderBy(PLACE, "desc")
     .orderBy("ordinal", "desc")
     .execute();
   return rows.map(fromRow);
 }
 
-/** Newest battle first, and within a battle the heaviest weight first. */
+/** The battle that ends last comes first, and within a battle the heaviest weight first. */
 export function findWeightGroups(
   db: Db,
   userId: string,
@@ -152,7 +164,9 @@ export function findWeightGroups(
     .select(({ fn }) => [
       "battles.id as battleId",
       "name",
+      "state",
       "start_at as startAt",
+      fn.coalesce("closed_at", "end_at").as("endAt"),
       "weight_kg as weightKg",
       fn.sum<number>("reps").as("totalReps"),
       fn.max("reps").as("bestReps"),
@@ -161,6 +175,7 @@ export function findWeightGroups(
     .where("exercise_id", "=", exerciseId)
     .where("deleted", "=", 0)
     .groupBy(["battles.id", "weight_kg"])
+    .orderBy("endAt", "desc")
     .orderBy("start_at", "desc")
     .orderBy("battles.id")
     .orderBy("weight_kg", "desc")

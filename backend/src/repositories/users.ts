@@ -1,6 +1,6 @@
 import { type User } from "@workout-battle/core";
-import { locking } from "../db/connect";
 import { type Db, flag, type UserRow } from "../db/tables";
+import { locking } from "../db/transactions";
 import { isoTime } from "../model/views";
 
 function fromRow(row: UserRow): User {

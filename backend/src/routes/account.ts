@@ -4,6 +4,7 @@ import {
   progressSchema,
   purchaseSchema,
   setListSchema,
+  signOutSchema,
   userSchema,
 } from "@workout-battle/core";
 import {
@@ -16,6 +17,7 @@ import {
 import { type Context } from "../services/context";
 import { readLastSets, readProgress } from "../services/progress";
 import { type Api, noContent, refusals } from "./api";
+import { clearKeyCookie } from "./keyCookie";
 
 export function addAccountRoutes(api: Api, context: Context): void {
   const user = { 200: userSchema, ...refusals };
@@ -26,11 +28,12 @@ export function addAccountRoutes(api: Api, context: Context): void {
     {
       schema: {
         summary: "End this session and close its sockets",
+        body: signOutSchema.nullish(),
         response: done,
       },
     },
-    async ({ caller }, reply) => {
-      await signOut(context, caller);
+    async ({ caller, body }, reply) => {
+      await signOut(context, caller, body ?? {});
       return reply.code(204).send();
     },
   );
@@ -58,6 +61,7 @@ export function addAccountRoutes(api: Api, context: Context): void {
     { schema: { summary: "Delete the account and its sets", response: done } },
     async ({ caller }, reply) => {
       await deleteAccount(context, caller.userId);
+      clearKeyCookie(reply);
       return reply.code(204).send();
     },
   );
@@ -79,7 +83,7 @@ export function addAccountRoutes(api: Api, context: Context): void {
     {
       schema: {
         summary:
-          "The caller's best set and volume in each battle, newest first",
+          "The caller's best set and volume in each battle, the last to end first",
         querystring: progressQuerySchema,
         response: { 200: progressSchema, ...refusals },
       },

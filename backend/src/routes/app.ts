@@ -1,13 +1,15 @@
 import websocket from "@fastify/websocket";
 import Fastify, { type FastifyInstance, type FastifyRequest } from "fastify";
 import { validatorCompiler } from "fastify-type-provider-zod";
+import { ApiError } from "../errors";
+import { encode } from "../model/json";
 import { createAuthenticator } from "../security/sessions";
 import { type Context } from "../services/context";
 import { type Settings } from "../settings";
 import { addAccountRoutes } from "./account";
 import { type Api } from "./api";
-import { addBattleRoutes } from "./battles";
-import { answerBrokenHttp, answerFailure, notFound } from "./failures";
+import { addBattleRoutes, addInviteRoute } from "./battles";
+import { answerBrokenHttp, answerFailure } from "./failures";
 import { addGuards } from "./guards";
 import { addSetRoutes } from "./sets";
 import { addSignInRoutes } from "./signIn";
@@ -40,6 +42,8 @@ export function createApp(settings: Settings): FastifyInstance {
   const app = Fastify({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // Drops a client that has stopped reading its answer.
+    connectionTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
     return503OnClosing: false,
     routerOptions: { ignoreTrailingSlash: true },
@@ -53,11 +57,11 @@ export function createApp(settings: Settings): FastifyInstance {
   });
   acceptEmptyJson(app);
   app.setValidatorCompiler(validatorCompiler);
-  // The answers' schemas type the handlers, and tests check against them; a request need not.
-  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  // Answers are not checked against their schemas here: the types and the tests do that.
+  app.setSerializerCompiler(() => encode);
   app.setErrorHandler(answerFailure);
   app.setNotFoundHandler(() => {
-    throw notFound();
+    throw new ApiError("not_found");
   });
   return app;
 }
@@ -81,6 +85,7 @@ export async function addApi(
       done();
     });
     addSignInRoutes(api, context);
+    addInviteRoute(api, context);
 
     await api.register((signedIn: Api, _options, done) => {
       signedIn.addHook("onRequest", async (request) => {

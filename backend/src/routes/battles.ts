@@ -1,23 +1,23 @@
 import {
   battleDetailSchema,
   battlePageSchema,
+  battlePlanSchema,
+  codeSchema,
+  idSchema,
+  inviteSchema,
   joinSchema,
   newBattleSchema,
   standingsSchema,
-  syncedQuerySchema,
 } from "@workout-battle/core";
 import { z } from "zod";
+import { ApiError } from "../errors";
 import { type Context } from "../services/context";
-import { createBattle } from "../services/creating";
-import { joinBattle } from "../services/joining";
+import { changePlan, createBattle } from "../services/plans";
 import { listBattles, readBattleDetail } from "../services/reading";
-import {
-  actOnBattle,
-  cancelBattle,
-  reportSynced,
-  startBattle,
-} from "../services/running";
-import { type Api, idParams, refusals } from "./api";
+import { reportSynced } from "../services/reports";
+import { actOnBattle, cancelBattle, startBattle } from "../services/running";
+import { freeSeatOf, joinBattle, readInvite } from "../services/seats";
+import { type Api, idParams, noContent, refusals } from "./api";
 
 const pageQuery = z.object({
   cursor: z
@@ -66,7 +66,12 @@ export function addBattleRoutes(api: Api, context: Context): void {
         response: standings,
       },
     },
-    ({ caller, body }) => joinBattle(context, caller.userId, body.code),
+    ({ caller, ip, body }) =>
+      joinBattle(context, {
+        userId: caller.userId,
+        address: ip,
+        code: body.code,
+      }),
   );
 
   api.get(
@@ -74,7 +79,7 @@ export function addBattleRoutes(api: Api, context: Context): void {
     {
       schema: {
         summary:
-          "The caller's battles: live ones, lobbies, then ended ones, each newest first",
+          "The caller's battles: live ones, lobbies by start, then ended ones, newest first",
         querystring: pageQuery,
         response: { 200: battlePageSchema, ...refusals },
       },
@@ -94,6 +99,40 @@ export function addBattleRoutes(api: Api, context: Context): void {
     ({ caller, params }) => readBattleDetail(context, caller.userId, params.id),
   );
 
+  api.patch(
+    "/battles/:id",
+    {
+      schema: {
+        summary: "Replace a lobby's plan (host only)",
+        params: idParams,
+        body: battlePlanSchema,
+        response: standings,
+      },
+    },
+    ({ caller, params, body }) =>
+      actOnBattle(context, caller.userId, params.id, changePlan(body)),
+  );
+
+  api.delete(
+    "/battles/:id/participants/:userId",
+    {
+      schema: {
+        summary: "Leave, or as the host remove someone who has no sets",
+        params: idParams.extend({ userId: idSchema }),
+        response: { 204: noContent, ...refusals },
+      },
+    },
+    async ({ caller, params }, reply) => {
+      await actOnBattle(
+        context,
+        caller.userId,
+        params.id,
+        freeSeatOf(params.userId),
+      );
+      return reply.code(204).send();
+    },
+  );
+
   for (const { path, summary, action } of ACTIONS) {
     api.post(
       `/battles/:id/${path}`,
@@ -107,15 +146,32 @@ export function addBattleRoutes(api: Api, context: Context): void {
     "/battles/:id/synced",
     {
       schema: {
-        summary: "Report, after the end, that no sets are left to send",
+        summary:
+          "Report, after the end, that this device has no sets left to send",
         params: idParams,
-        querystring: syncedQuerySchema,
         response: standings,
       },
     },
-    ({ caller, params, query }) => {
-      const report = reportSynced(caller, query.idle === "true");
-      return actOnBattle(context, caller.userId, params.id, report);
+    ({ caller, params }) =>
+      actOnBattle(context, caller.userId, params.id, reportSynced(caller)),
+  );
+}
+
+export function addInviteRoute(api: Api, context: Context): void {
+  api.get(
+    "/invites/:code",
+    {
+      schema: {
+        summary: "What a code invites to",
+        security: [],
+        params: z.object({ code: z.string() }),
+        response: { 200: inviteSchema, ...refusals },
+      },
+    },
+    ({ ip, params }) => {
+      const code = codeSchema.safeParse(params.code).data;
+      if (!code) throw new ApiError("code_not_found");
+      return readInvite(context, ip, code);
     },
   );
 }

@@ -3,17 +3,20 @@ import rateLimit from "@fastify/rate-limit";
 import { MINUTE_MS } from "@workout-battle/core";
 import { type FastifyInstance } from "fastify";
 import helmet from "helmet";
+import { type Socket } from "node:net";
+import { ApiError } from "../errors";
+import { networkOf } from "../security/addresses";
 import { type Settings } from "../settings";
-import { tooManyRequests } from "./failures";
 
 /** For one address and one process: far above what a full gym behind one router sends. */
 const REQUEST_RATE = { max: 12_000, timeWindow: MINUTE_MS };
 
+/** Requests that one connection may have sent without taking their answers. */
+const MAX_PIPELINED = 16;
+
 function contentPolicy(settings: Settings): Record<string, string[]> {
-  const provider =
-    settings.GOOGLE_CLIENT_IDS.length > 0
-      ? [new URL(settings.GOOGLE_ISSUER).origin]
-      : [];
+  // Allowed even with Google off: browsers keep the page with this header for offline use, and it may be turned on later.
+  const provider = new URL(settings.GOOGLE_ISSUER).origin;
   // No upgrade-insecure-requests: friends on a local network use plain http.
   return {
     defaultSrc: ["'self'"],
@@ -30,14 +33,31 @@ function contentPolicy(settings: Settings): Record<string, string[]> {
     mediaSrc: ["'self'", "blob:"],
     fontSrc: ["'self'", "data:"],
     // The victory card is fetched from a data: address to become a file.
-    connectSrc: ["'self'", "data:", "blob:", ...provider],
+    connectSrc: ["'self'", "data:", "blob:", provider],
   };
+}
+
+/**
+ * A client can send hundreds of requests down one connection and read none of the
+ * answers, which would all pile up in memory. Such a connection is dropped.
+ */
+function limitPipelining(app: FastifyInstance): void {
+  const unanswered = new WeakMap<Socket, { count: number }>();
+  app.addHook("onRequest", ({ socket }, reply, done) => {
+    const open = unanswered.get(socket) ?? { count: 0 };
+    unanswered.set(socket, open);
+    if (++open.count > MAX_PIPELINED) socket.destroy();
+    if (socket.destroyed) reply.hijack();
+    else reply.raw.once("finish", () => open.count--);
+    done();
+  });
 }
 
 export async function addGuards(
   app: FastifyInstance,
   settings: Settings,
 ): Promise<void> {
+  limitPipelining(app);
   // Built once: Fastify's helmet plugin would parse the policy again for each request.
   const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
@@ -48,6 +68,8 @@ export async function addGuards(
     crossOriginOpenerPolicy: false,
     // Browsers log a warning for this one over plain http.
     originAgentCluster: false,
+    // With no referrer at all, some browsers hide the Origin that the key cookie is checked by.
+    referrerPolicy: { policy: "same-origin" },
     strictTransportSecurity: settings.PUBLIC_URL?.startsWith("https:")
       ? { includeSubDomains: false }
       : false,
@@ -56,7 +78,7 @@ export async function addGuards(
   app.addHook("onRequest", (request, reply, done) => {
     setSecurityHeaders(request.raw, reply.raw, () => done());
   });
-  // Sessions are bearer tokens, not cookies, so another origin gains nothing by calling.
+  // Any origin may call, without cookies: sessions are bearer tokens, which it does not have.
   await app.register(cors, {
     methods: ["GET", "HEAD", "POST", "PATCH", "DELETE"],
     maxAge: 7200,
@@ -64,7 +86,8 @@ export async function addGuards(
   if (settings.RATE_LIMITS === "off") return;
   await app.register(rateLimit, {
     global: false,
-    errorResponseBuilder: tooManyRequests,
+    keyGenerator: ({ ip }) => networkOf(ip),
+    errorResponseBuilder: () => new ApiError("too_many_requests"),
   });
   // A hook on the app runs before any session look-up, and on unknown paths too.
   const limit = app.createRateLimit(REQUEST_RATE);
@@ -72,6 +95,6 @@ export async function addGuards(
     const verdict = await limit(request);
     if (verdict.isAllowed || !verdict.isExceeded) return;
     void reply.header("retry-after", verdict.ttlInSeconds);
-    throw tooManyRequests();
+    throw new ApiError("too_many_requests");
   });
 }

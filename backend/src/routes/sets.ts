@@ -8,9 +8,9 @@ import {
 } from "@workout-battle/core";
 import { z } from "zod";
 import { type Context } from "../services/context";
-import { deleteSet } from "../services/deleting";
 import { createSetLogger } from "../services/logging";
 import { readSetsOf } from "../services/reading";
+import { deleteSet } from "../services/revising";
 import { type Api, idParams, refusals } from "./api";
 
 const ownerQuery = z.object({
@@ -24,7 +24,7 @@ export function addSetRoutes(api: Api, context: Context): void {
     "/battles/:id/sets",
     {
       schema: {
-        summary: "Log a set; a repeat answers 200",
+        summary: "Log or correct a set; a repeat answers 200",
         params: idParams,
         body: newSetSchema,
         response: { 200: savedSetSchema, 201: savedSetSchema, ...refusals },
@@ -32,7 +32,7 @@ export function addSetRoutes(api: Api, context: Context): void {
     },
     async ({ caller, params, body }, reply) => {
       const { created, answer } = await logSet({
-        userId: caller.userId,
+        caller,
         battleId: params.id,
         set: body,
       });
@@ -71,6 +71,6 @@ export function addSetRoutes(api: Api, context: Context): void {
       },
     },
     ({ caller, params, query }) =>
-      deleteSet(context, caller.userId, params.id, query.deletedAt),
+      deleteSet(context, caller, params.id, query.deletedAt),
   );
 }

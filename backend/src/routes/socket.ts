@@ -1,5 +1,5 @@
 import { type WebsocketPluginOptions } from "@fastify/websocket";
-import { BEARER_PROTOCOL, idSchema } from "@workout-battle/core";
+import { BEARER_PROTOCOL, idSchema, REASONS } from "@workout-battle/core";
 import { type FastifyRequest } from "fastify";
 import { z } from "zod";
 import { ApiError } from "../errors";
@@ -10,9 +10,6 @@ import { readOwnBattle } from "../services/reading";
 import { catchUpSockets } from "../services/sockets";
 import { inBackground } from "../services/upkeep";
 import { type Api } from "./api";
-
-const TOO_MANY_SOCKETS =
-  "Too many open connections. Close another tab or device.";
 
 export const SOCKET_OPTIONS: WebsocketPluginOptions["options"] = {
   // Apps have nothing to say on the socket.
@@ -43,17 +40,17 @@ export function addSocketRoute(api: Api, context: Context): void {
         await readOwnBattle(context, caller.userId, query.battleId),
       );
       if (!rooms.hasRoomFor(caller.userId))
-        throw new ApiError(429, TOO_MANY_SOCKETS);
+        throw new ApiError("too_many_sockets");
     },
     handler: () => {
-      throw new ApiError(426, "Open this address as a WebSocket.");
+      throw new ApiError("socket_required");
     },
     wsHandler: (socket, { caller, raw }) => {
       const battle = admitted.get(raw);
       admitted.delete(raw);
       // Asked again, since several handshakes can pass the first check together.
       if (!battle || !rooms.hasRoomFor(caller.userId))
-        return socket.close(CLOSE_CODES.policy, TOO_MANY_SOCKETS);
+        return socket.close(CLOSE_CODES.policy, REASONS.too_many_sockets);
       rooms.enter(battle, new Watcher(socket, caller.userId, caller.tokenHash));
       // The battle may have changed between the check and the upgrade.
       void inBackground(

@@ -30,10 +30,7 @@ export type VerifyGoogleToken = (
 ) => Promise<GoogleAccount>;
 
 function refused(): ApiError {
-  return new ApiError(
-    401,
-    "Google's sign-in could not be verified. Try again.",
-  );
+  return new ApiError("google_refused");
 }
 
 async function discoverKeys(issuer: string): Promise<JWTVerifyGetKey> {
@@ -77,7 +74,7 @@ export function createGoogleVerifier(
         error instanceof errors.JWKSMultipleMatchingKeys
       )
         throw error;
-      throw new ApiError(503, "Can't reach Google. Try again in a moment.");
+      throw new ApiError("google_unreachable");
     }
   };
 

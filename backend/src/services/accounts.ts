@@ -1,23 +1,25 @@
 import {
   cancel,
+  DELETED_NAME,
   isOpen,
   planOf,
   type Session,
+  type SignOutRequest,
   type User,
 } from "@workout-battle/core";
 import { randomUUID } from "node:crypto";
-import { inTransaction } from "../db/connect";
+import { eraseDeletedRows } from "../db/connect";
 import { type Db } from "../db/tables";
-import { accepted, ApiError } from "../errors";
+import { inTransaction } from "../db/transactions";
+import { accepted, ApiError, logFailure } from "../errors";
 import {
   type BattleRecord,
   changeMember,
-  type Seat,
-  seatIn,
+  findMember,
+  withoutMember,
 } from "../model/battle";
 import { isoTime } from "../model/views";
 import { findAllBattleIds, findOpenBattles } from "../repositories/memberships";
-import { removeSession } from "../repositories/sessions";
 import { removeSetsOf } from "../repositories/sets";
 import {
   findUser,
@@ -25,20 +27,19 @@ import {
   removeUser,
   updateUser,
 } from "../repositories/users";
-import { type Caller, openSession, signedOut } from "../security/sessions";
+import { type Caller, endSession, openSession } from "../security/sessions";
 import { type Context } from "./context";
+import { recountReports } from "./reports";
 import { closeSignedOutSockets } from "./sockets";
 
-const DELETED_NAME = "Deleted user";
-
-/** With `lock`, one user's creates, joins and account changes take turns. Lock them before any battle. */
+/** With `lock`, one user's creates, joins and account changes take turns. */
 export async function requireUser(
   db: Db,
   id: string,
   options?: { lock: boolean },
 ): Promise<User> {
   const user = await findUser(db, { id }, options);
-  if (!user) throw signedOut();
+  if (!user) throw new ApiError("signed_out");
   return user;
 }
 
@@ -47,6 +48,7 @@ export function signIn(
   { db, clock }: Context,
   identity: string,
   displayName: string,
+  deviceId: string | undefined,
 ): Promise<Session> {
   return inTransaction(db, async (trx) => {
     let user = await findUser(trx, { identity }, { lock: true });
@@ -61,7 +63,8 @@ export function signIn(
       };
       await insertUser(trx, identity, user);
     }
-    return { token: await openSession(trx, user.id, now), user };
+    const token = await openSession(trx, { userId: user.id, deviceId }, now);
+    return { token, user };
   });
 }
 
@@ -73,24 +76,46 @@ async function announceSignOut(
   await closeSignedOutSockets(context, [userId]);
 }
 
-export async function signOut(context: Context, caller: Caller): Promise<void> {
-  await removeSession(context.db, caller.tokenHash);
+export async function signOut(
+  context: Context,
+  caller: Caller,
+  request: SignOutRequest,
+): Promise<void> {
+  await context.store.transact(async (work) => {
+    await endSession(work.trx, caller, request);
+    if (request.idle) await recountReports(work, caller.userId);
+  });
   await announceSignOut(context, caller.userId);
 }
 
-/** The battle with the user's present name and, if they host it, their plan's cap. */
+/** The battle with the user's present name and, if they host it and it is open, their plan's cap. */
 function reflectUser(
-  seat: Seat,
+  battle: BattleRecord,
   { id, displayName, isPremium }: User,
 ): BattleRecord {
-  const battle =
-    seat.member.displayName === displayName
-      ? seat.battle
-      : changeMember(seat, { displayName });
+  const member = findMember(battle, id);
+  const renamed =
+    member && member.displayName !== displayName
+      ? changeMember({ battle, member }, { displayName })
+      : battle;
   const maxParticipants = planOf(isPremium).participants;
-  return battle.hostId === id && maxParticipants > battle.maxParticipants
-    ? { ...battle, maxParticipants }
-    : battle;
+  const raisesCap =
+    battle.hostId === id &&
+    isOpen(battle.state) &&
+    maxParticipants > battle.maxParticipants;
+  return raisesCap ? { ...renamed, maxParticipants } : renamed;
+}
+
+/** A name shows in every battle, ended ones too. A plan matters only to open ones. */
+async function battlesAffected(
+  trx: Db,
+  before: User,
+  after: User,
+): Promise<string[]> {
+  if (before.displayName !== after.displayName)
+    return findAllBattleIds(trx, after.id);
+  if (before.isPremium === after.isPremium) return [];
+  return (await findOpenBattles(trx, after.id)).map(({ id }) => id);
 }
 
 export function changeUser(
@@ -99,16 +124,12 @@ export function changeUser(
   change: Partial<User>,
 ): Promise<User> {
   return store.transact(async (work) => {
-    const user = {
-      ...(await requireUser(work.trx, userId, { lock: true })),
-      ...change,
-    };
+    const before = await requireUser(work.trx, userId, { lock: true });
+    const user = { ...before, ...change };
+    const battleIds = await battlesAffected(work.trx, before, user);
+    for (const battle of await work.lock(battleIds))
+      work.put(reflectUser(battle, user));
     await updateUser(work.trx, user);
-    const open = await findOpenBattles(work.trx, userId);
-    for (const battle of await work.lock(open.map(({ id }) => id))) {
-      if (isOpen(battle.state))
-        work.put(reflectUser(seatIn(battle, userId), user));
-    }
     return user;
   });
 }
@@ -118,36 +139,38 @@ export async function grantPremium(
   userId: string,
 ): Promise<User> {
   if (context.settings.BILLING === "off") {
-    throw new ApiError(403, "Purchases are turned off on this server.");
+    throw new ApiError("billing_off");
   }
   return changeUser(context, userId, { isPremium: true });
 }
 
-/** An ended battle keeps the score under an id that leads nowhere; an open one loses the seat. */
-function withoutAccount(seat: Seat): BattleRecord {
-  const { battle, member } = seat;
-  const nobody = randomUUID();
-  const wasHost = battle.hostId === member.userId;
-  const hostId = wasHost ? nobody : battle.hostId;
-  if (!isOpen(battle.state)) {
-    return {
-      ...changeMember(seat, {
-        userId: nobody,
-        displayName: DELETED_NAME,
-        synced: true,
-      }),
-      hostId,
-    };
+/** In an ended battle the score stays, under a new id that belongs to no account. An open one loses the participant. */
+function withoutAccount(battle: BattleRecord, userId: string): BattleRecord {
+  const member = findMember(battle, userId);
+  if (!member) {
+    const formerMembers = battle.formerMembers.filter(
+      (former) => former.userId !== userId,
+    );
+    return { ...battle, formerMembers };
   }
-  const members = battle.members.filter((other) => other !== member);
-  const abandoned =
-    members.length === 0 || (wasHost && battle.state === "lobby");
-  return {
-    ...battle,
-    ...(abandoned && accepted(cancel(battle)).timeline),
-    hostId,
-    members,
+  const nobody = randomUUID();
+  const wasHost = battle.hostId === userId;
+  const seat = {
+    battle: wasHost ? { ...battle, hostId: nobody } : battle,
+    member,
   };
+  if (!isOpen(battle.state)) {
+    return changeMember(seat, {
+      userId: nobody,
+      displayName: DELETED_NAME,
+      reportedDevices: [],
+      synced: true,
+    });
+  }
+  const left = withoutMember(seat);
+  return wasHost && battle.state === "lobby"
+    ? { ...left, ...accepted(cancel(left)).timeline }
+    : left;
 }
 
 export async function deleteAccount(
@@ -159,10 +182,14 @@ export async function deleteAccount(
     for (const battle of await work.lock(
       await findAllBattleIds(work.trx, userId),
     )) {
-      work.put(withoutAccount(seatIn(battle, userId)));
+      work.put(withoutAccount(battle, userId));
     }
     await removeSetsOf(work.trx, userId);
     await removeUser(work.trx, userId);
   });
   await announceSignOut(context, userId);
+  // The account is gone either way, so a failure here is only logged.
+  await eraseDeletedRows(context.db).catch((error: unknown) =>
+    logFailure("Erasing a deleted account", error),
+  );
 }

@@ -1,8 +1,10 @@
 import { type Db } from "../db/tables";
 import { type Peers } from "../realtime/peers";
 import { type Rooms } from "../realtime/rooms";
+import { type CodeGuesses } from "../security/addresses";
 import { type Settings } from "../settings";
 import { type BattleStore } from "./battleStore";
+import { type SetLists } from "./setLists";
 
 /** What one running server's actions work with. */
 export interface Context {
@@ -10,6 +12,8 @@ export interface Context {
   clock: () => number;
   db: Db;
   store: BattleStore;
+  setLists: SetLists;
+  codeGuesses: CodeGuesses;
   rooms: Rooms;
   peers: Peers;
 }

@@ -1,43 +1,63 @@
-import { type SavedSet } from "@workout-battle/core";
-import { batched } from "../batching";
+import { judgeSet, type SavedSet } from "@workout-battle/core";
+import { batched, lanes } from "../batching";
+import { isOutage } from "../db/failures";
 import { accepted, ApiError } from "../errors";
 import { seatIn, type SetRecord } from "../model/battle";
-import { setEntryOf, standingsOf } from "../model/views";
+import { occasionOf } from "../model/timing";
+import { savedSetOf } from "../model/views";
 import { findSets, insertSets } from "../repositories/sets";
 import { type Work } from "./battleStore";
 import { type Context, type Outcome } from "./context";
-import { withdrawSet } from "./deleting";
-import { requireOwnRepeat, type SetRequest, takeSet } from "./setRules";
+import { reviseSet } from "./revising";
+import {
+  newSetRecord,
+  requireFittingExercise,
+  requireOwnRepeat,
+  type SetRequest,
+  stampOf,
+  withSet,
+  writerOf,
+} from "./setRules";
 
 export type LogSet = (request: SetRequest) => Promise<Outcome<SavedSet>>;
 
-interface Staged {
+interface Taken {
   created: boolean;
   set: SetRecord;
 }
 
-function stage(
+/** Judges one set and counts it. `known` holds the stored sets and those taken before it. */
+function take(
   work: Work,
   known: Map<string, SetRecord>,
-  request: SetRequest,
-): Staged {
-  const seat = seatIn(work.get(request.battleId), request.userId);
-  const earlier = known.get(request.set.id);
+  { caller, battleId, set: request }: SetRequest,
+): Taken {
+  const seat = seatIn(work.get(battleId), caller.userId);
+  const earlier = known.get(request.id);
   if (earlier) {
-    requireOwnRepeat(earlier, request);
+    requireOwnRepeat(earlier, seat);
     return { created: false, set: earlier };
   }
-  const { set, battle } = accepted(takeSet(seat, request.set, work.now));
-  work.put(battle);
+  requireFittingExercise(seat.battle, request);
+  const occasion = occasionOf(seat.battle, work.now);
+  const stampedAt = stampOf(request.loggedAt, occasion.now);
+  const { loggedAt } = accepted(
+    judgeSet(occasion, writerOf(seat, caller), stampedAt),
+  );
+  const set = newSetRecord(seat, request, {
+    loggedAt,
+    receivedAt: occasion.now,
+  });
+  work.put(withSet(seat, set));
   known.set(set.id, set);
   return { created: true, set };
 }
 
+/** Logs sets whose battles are locked. A refusal is that set's own result. */
 async function logTogether(
   work: Work,
   requests: SetRequest[],
 ): Promise<(Outcome<SavedSet> | ApiError)[]> {
-  await work.lock(requests.map(({ battleId }) => battleId));
   const stored = await findSets(
     work.trx,
     requests.map(({ set }) => set.id),
@@ -46,7 +66,7 @@ async function logTogether(
 
   const results = requests.map((request) => {
     try {
-      return stage(work, known, request);
+      return take(work, known, request);
     } catch (error) {
       if (error instanceof ApiError) return error;
       throw error;
@@ -54,25 +74,63 @@ async function logTogether(
   });
   await insertSets(work.trx, [...known.values()].slice(stored.length));
 
-  // Answers are made last: a version must stand for one leaderboard only.
+  // The commit raises each version once, so every answer must show all of the batch's sets.
   return results.map((result) => {
     if (result instanceof ApiError) return result;
     const { created, set } = result;
     const { battle } = seatIn(work.get(set.battleId), set.userId);
-    return {
-      created,
-      answer: { ...standingsOf(battle, work.now), set: setEntryOf(set) },
-    };
+    return { created, answer: savedSetOf(battle, set, work.now) };
   });
 }
 
-/** Sets that wait together share one transaction, and each is answered only after its commit. */
+/** An outage or a busy battle would fail each set alone too. Any other failure may be one set's. */
+function failsAll(error: unknown): boolean {
+  return isOutage(error) || error instanceof ApiError;
+}
+
+/**
+ * Sets that wait together share one transaction, whatever their battle, and each
+ * is answered only after its commit. That transaction waits for no lock: the sets
+ * of a battle that something else holds move to a lane of their own.
+ */
 export function createSetLogger(context: Context): LogSet {
-  const log = batched<SetRequest, Outcome<SavedSet>>((requests) =>
-    context.store.transact((work) => logTogether(work, requests)),
+  const { store } = context;
+
+  const logInSharedLane = batched<SetRequest, Outcome<SavedSet> | undefined>(
+    (requests) =>
+      store.transact(async (work) => {
+        const { busyIds } = await work.lockFree(
+          requests.map(({ battleId }) => battleId),
+        );
+        const free = requests.filter(
+          ({ battleId }) => !busyIds.includes(battleId),
+        );
+        const results = await logTogether(work, free);
+        const byRequest = new Map(
+          free.map((request, index) => [request, results[index]]),
+        );
+        return requests.map((request) => byRequest.get(request));
+      }),
+    failsAll,
   );
-  return (request) =>
-    request.set.deletedAt === undefined
-      ? log(request)
-      : withdrawSet(context, request);
+
+  const inOwnLane = lanes((battleId) =>
+    batched<SetRequest, Outcome<SavedSet>>(
+      (requests) =>
+        store.transact(async (work) => {
+          await work.lock([battleId]);
+          return logTogether(work, requests);
+        }),
+      failsAll,
+    ),
+  );
+
+  return async (request) => {
+    const { replaces, deletedAt } = request.set;
+    if (replaces || deletedAt) return reviseSet(context, request);
+    return (
+      (await logInSharedLane(request)) ??
+      inOwnLane(request.battleId, (log) => log(request))
+    );
+  };
 }

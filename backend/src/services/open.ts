@@ -1,9 +1,11 @@
 import { openDatabase, postgresUrl } from "../db/connect";
 import { NO_PEERS, PostgresPeers } from "../realtime/peers";
 import { Rooms } from "../realtime/rooms";
+import { CodeGuesses } from "../security/addresses";
 import { type Settings } from "../settings";
 import { BattleStore } from "./battleStore";
 import { type Context } from "./context";
+import { SetLists } from "./setLists";
 import { hearPeers } from "./sockets";
 import { inBackground } from "./upkeep";
 
@@ -29,7 +31,16 @@ export async function openContext(
     rooms.publish(battle);
     peers.tell({ id: battle.id, version: battle.version });
   });
-  const context: Context = { settings, clock, db, store, rooms, peers };
+  const context: Context = {
+    settings,
+    clock,
+    db,
+    store,
+    setLists: new SetLists(db),
+    codeGuesses: new CodeGuesses(clock, settings.RATE_LIMITS === "on"),
+    rooms,
+    peers,
+  };
   await listener?.connect();
   return context;
 }

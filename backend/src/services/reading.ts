@@ -5,15 +5,15 @@ import {
   type SetEntry,
   summaryFor,
 } from "@workout-battle/core";
-import { ApiError } from "../errors";
-import { isDue, type BattleRecord, findMember, seatIn } from "../model/battle";
-import { setEntryOf, standingsOf, boardOf } from "../model/views";
+import { ApiError, invalidField } from "../errors";
+import { type BattleRecord, findMember, seatIn } from "../model/battle";
+import { isDue } from "../model/timing";
+import { boardOf, standingsOf } from "../model/views";
 import {
   findListPlaces,
   findOpenBattles,
   type ListPlace,
 } from "../repositories/memberships";
-import { findSurvivingSets } from "../repositories/sets";
 import { type Context } from "./context";
 
 const CURSOR = /^(\d{1,16})_([0-9a-f-]{36})$/;
@@ -27,18 +27,15 @@ export async function readOwnBattle(
   return seatIn(battle, userId).battle;
 }
 
-/** Read under the lock, so that the sets add up to exactly the score beside them. */
-export function readBattleDetail(
-  { store }: Context,
+export async function readBattleDetail(
+  context: Context,
   userId: string,
   battleId: string,
 ): Promise<BattleDetail> {
-  return store.transact(async (work) => {
-    const [locked] = await work.lock([battleId]);
-    const { battle } = seatIn(locked, userId);
-    const sets = await findSurvivingSets(work.trx, battleId, userId);
-    return { ...standingsOf(battle, work.now), sets: sets.map(setEntryOf) };
-  });
+  const { battle, sets } = await context.setLists.read(async () =>
+    seatIn(await readOwnBattle(context, userId, battleId), userId),
+  );
+  return { ...standingsOf(battle, context.clock()), sets };
 }
 
 export async function readSetsOf(
@@ -47,22 +44,19 @@ export async function readSetsOf(
   battleId: string,
   userId: string,
 ): Promise<SetEntry[]> {
-  const battle = await readOwnBattle(context, callerId, battleId);
-  if (!findMember(battle, userId))
-    throw new ApiError(404, "Participant not found");
-  return (await findSurvivingSets(context.db, battleId, userId)).map(
-    setEntryOf,
-  );
+  const { sets } = await context.setLists.read(async () => {
+    const battle = await readOwnBattle(context, callerId, battleId);
+    const member = findMember(battle, userId);
+    if (!member) throw new ApiError("participant_not_found");
+    return { battle, member };
+  });
+  return sets;
 }
 
 function readCursor(cursor: string): ListPlace {
   const [, position, battleId] = CURSOR.exec(cursor) ?? [];
   if (!position || !battleId)
-    throw new ApiError(
-      400,
-      "That cursor isn't one of this server's.",
-      "cursor",
-    );
+    throw invalidField("cursor", "That cursor isn't one of this server's.");
   return { position: Number(position), battleId };
 }
 
@@ -75,7 +69,7 @@ export async function listBattles(
   // A battle that has just run out must be listed among the ended ones.
   const open = await findOpenBattles(db, userId);
   const now = clock();
-  await store.advance(
+  await store.read(
     open.filter((battle) => isDue(battle, now)).map(({ id }) => id),
   );
 

@@ -1,11 +1,12 @@
 import {
   addSet,
+  endedEarly,
   getExercise,
-  judgeSet,
   LIMITS,
   type NewSet,
-  type Checked,
-  refuse,
+  takesWeight,
+  tallySets,
+  type Writer,
 } from "@workout-battle/core";
 import { ApiError } from "../errors";
 import {
@@ -14,9 +15,10 @@ import {
   type Seat,
   type SetRecord,
 } from "../model/battle";
+import { type Caller } from "../security/sessions";
 
 export interface SetRequest {
-  userId: string;
+  caller: Caller;
   battleId: string;
   set: NewSet;
 }
@@ -25,67 +27,90 @@ export function stampOf(time: string | undefined, now: number): number {
   return time === undefined ? now : Date.parse(time);
 }
 
-/** A known id is a repeat only if it comes from the same user for the same battle. */
-export function requireOwnRepeat(
-  known: SetRecord,
-  { userId, battleId }: SetRequest,
-): void {
-  if (known.userId !== userId || known.battleId !== battleId) {
-    throw new ApiError(409, "That id belongs to another set.");
-  }
+/** A device's report closes only that device's writes, until all of them have reported. */
+export function writerOf({ member }: Seat, { deviceId }: Caller): Writer {
+  const synced = member.synced || member.reportedDevices.includes(deviceId);
+  return { joinedAt: member.joinedAt, synced };
 }
 
-function requireFittingExercise(
+export function belongsTo(set: SetRecord, { battle, member }: Seat): boolean {
+  return set.userId === member.userId && set.battleId === battle.id;
+}
+
+/** A known id is a repeat only if it comes from the same user for the same battle. */
+export function requireOwnRepeat(known: SetRecord, seat: Seat): void {
+  if (!belongsTo(known, seat))
+    throw new ApiError("id_taken", {
+      reason: "That id belongs to another set.",
+    });
+}
+
+export function requireFittingExercise(
   battle: BattleRecord,
   { exerciseId, weightKg }: NewSet,
 ): void {
-  if (!battle.exerciseIds.includes(exerciseId)) {
-    throw new ApiError(
-      400,
-      "That exercise isn't part of this battle.",
-      "exerciseId",
-    );
-  }
-  if (weightKg !== 0 && getExercise(exerciseId)?.load === "none") {
-    throw new ApiError(
-      400,
-      "That exercise is logged without a weight.",
-      "weightKg",
-    );
-  }
+  if (!battle.exerciseIds.includes(exerciseId))
+    throw new ApiError("exercise_not_in_battle", { field: "exerciseId" });
+  if (weightKg !== 0 && !takesWeight(battle, getExercise(exerciseId)?.load))
+    throw new ApiError("weight_not_taken", { field: "weightKg" });
 }
 
-/** A new set as it is stored, and the battle with it counted. */
-export function takeSet(
-  seat: Seat,
+/** A set as it is stored, placed in lists by its own time. */
+export function newSetRecord(
+  { battle, member }: Seat,
   request: NewSet,
-  now: number,
-): Checked<{ set: SetRecord; battle: BattleRecord }> {
-  const { battle, member } = seat;
-  requireFittingExercise(battle, request);
-  const verdict = judgeSet(battle, member, stampOf(request.loggedAt, now), now);
-  if (!verdict.ok) return verdict;
-  if (member.setCount >= LIMITS.maxSets) {
-    return refuse(
-      `You have reached the limit of ${LIMITS.maxSets.toLocaleString("en")} sets in one battle.`,
-    );
-  }
-  const set: SetRecord = {
+  { loggedAt, receivedAt }: Pick<SetRecord, "loggedAt" | "receivedAt">,
+): SetRecord {
+  return {
     id: request.id,
     battleId: battle.id,
     userId: member.userId,
     exerciseId: request.exerciseId,
     weightKg: request.weightKg,
     reps: request.reps,
-    loggedAt: verdict.loggedAt,
-    receivedAt: now,
+    loggedAt,
+    receivedAt,
+    replaces: null,
+    placedAt: loggedAt,
     ordinal: member.setCount,
     deleted: request.deletedAt !== undefined,
   };
-  const tally = set.deleted ? member.tally : addSet(battle, member.tally, set);
-  return {
-    ok: true,
-    set,
-    battle: changeMember(seat, { tally, setCount: member.setCount + 1 }),
-  };
+}
+
+function arrivedAfterEnd(battle: BattleRecord, set: SetRecord): boolean {
+  return set.receivedAt > battle.endAt;
+}
+
+/** The battle with one more stored set, which scores unless it is stored as deleted. */
+export function withSet(seat: Seat, set: SetRecord): BattleRecord {
+  const { battle, member } = seat;
+  if (member.setCount >= LIMITS.maxSets)
+    throw new ApiError("set_limit_reached");
+  return changeMember(seat, {
+    setCount: member.setCount + 1,
+    lastSetAt: set.receivedAt,
+    ...(!set.deleted && {
+      tally: addSet(battle, member.tally, set),
+      setsAfterEnd: member.setsAfterEnd + Number(arrivedAfterEnd(battle, set)),
+    }),
+  });
+}
+
+/** The battle with the participant counted afresh from the sets that are left. */
+export function recounted(seat: Seat, surviving: SetRecord[]): BattleRecord {
+  const battle = changeMember(seat, {
+    tally: tallySets(seat.battle, surviving),
+    setsAfterEnd: surviving.filter((set) => arrivedAfterEnd(seat.battle, set))
+      .length,
+  });
+  const hasFinisher = ({ members }: BattleRecord): boolean =>
+    members.some(({ tally }) => tally.finishedAt !== null);
+  // The finish stopped everyone else, and a finished battle never reopens.
+  if (
+    endedEarly(battle, battle.durationMinutes) &&
+    hasFinisher(seat.battle) &&
+    !hasFinisher(battle)
+  )
+    throw new ApiError("race_needs_finisher");
+  return battle;
 }

@@ -11,6 +11,8 @@ const EXPECTED: Record<Route, Statuses> = {
   "GET /config": [200, 200, 200],
   "POST /auth/google": [403, 403, 403],
   "POST /auth/local": [200, 200, 200],
+  "POST /auth/local/remembered": [200, 200, 200],
+  "GET /invites/{code}": [200, 200, 200],
   "POST /auth/sign-out": [401, 204, 204],
   "GET /me": [401, 200, 200],
   "PATCH /me": [401, 200, 200],
@@ -22,6 +24,8 @@ const EXPECTED: Record<Route, Statuses> = {
   "POST /battles/join": [401, 404, 404],
   "GET /battles": [401, 200, 200],
   "GET /battles/{id}": [401, 404, 200],
+  "PATCH /battles/{id}": [401, 404, 403],
+  "DELETE /battles/{id}/participants/{userId}": [401, 404, 403],
   "POST /battles/{id}/start": [401, 404, 403],
   "POST /battles/{id}/cancel": [401, 404, 403],
   "POST /battles/{id}/synced": [401, 404, 409],
@@ -94,8 +98,15 @@ describe("nobody, a stranger and a rival", () => {
       await bo.post("/battles", newBattle({ id })),
       await bo.tryLog(id, newSet(1, 1, { id: setId })),
       await bo.tryLog(id, newSet(1, 1, { id: setId, deletedAt: before.now })),
+      await bo.tryLog(id, newSet(1, 1, { replaces: setId })),
+      await bo.tryLog(
+        id,
+        newSet(1, 1, { replaces: setId, replacesLoggedAt: before.now }),
+      ),
     ];
-    expect(answers.map(({ status }) => status)).toEqual([409, 409, 409, 409]);
+    expect(answers.map(({ status }) => status)).toEqual([
+      409, 409, 409, 409, 404, 404,
+    ]);
     expect(JSON.stringify(answers)).not.toContain(code);
     expect(await ann.read(id)).toEqual(before);
   });

@@ -16,4 +16,5 @@ export function isOpen(state: BattleState): boolean {
 export interface Target {
   sets: number;
   minReps: number;
+  minWeightKg?: number;
 }

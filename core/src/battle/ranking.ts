@@ -19,7 +19,7 @@ function betterFirst(a: Contender, b: Contender): number {
   return (
     earlierFirst(a.tally.finishedAt, b.tally.finishedAt) ||
     ascending(b.tally.points, a.tally.points) ||
-    // Bodyweight work scores 0, so reps order those on 0, and only them.
+    // Bodyweight work scores 0, so people on 0 are ranked by their reps.
     (a.tally.points === 0n ? b.tally.reps - a.tally.reps : 0) ||
     earlierFirst(a.tally.reachedAt, b.tally.reachedAt) ||
     a.joinedAt - b.joinedAt ||

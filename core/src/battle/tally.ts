@@ -4,6 +4,8 @@ import { type Mode, type Target } from "./kinds";
 export interface ScoringRules {
   mode: Mode;
   targets: Readonly<Record<string, Target>>;
+  /** Every weight is 0, and the reps are what people race on. */
+  repsOnly?: boolean;
 }
 
 export interface ScoredSet {
@@ -19,11 +21,16 @@ export interface Mark {
   at: number;
 }
 
-/** One participant's standing. Times are milliseconds since the epoch. */
-export interface Tally {
+export interface Subtotal {
   /** Exact: quanta of weight, or target sets in First to finish. */
   points: bigint;
   reps: number;
+}
+
+/** One participant's standing. Times are milliseconds since the epoch. */
+export interface Tally extends Subtotal {
+  /** Only the exercises that have sets. */
+  byExercise: Readonly<Record<string, Subtotal>>;
   /** When the last set that raised the score was logged. */
   reachedAt: number | null;
   finishedAt: number | null;
@@ -38,6 +45,13 @@ interface ModeScoring {
   pointsPerScore: number;
 }
 
+export function meetsTarget(
+  { reps, weightKg }: Pick<ScoredSet, "reps" | "weightKg">,
+  { minReps, minWeightKg = 0 }: Target,
+): boolean {
+  return reps >= minReps && toQuanta(weightKg) >= toQuanta(minWeightKg);
+}
+
 const SCORING: Record<Mode, ModeScoring> = {
   max_volume: {
     pointsOf: (set) => toQuanta(set.weightKg) * set.reps,
@@ -50,7 +64,7 @@ const SCORING: Record<Mode, ModeScoring> = {
     pointsPerScore: QUANTA_PER_KG,
   },
   first_to_finish: {
-    pointsOf: (set, target) => (target && set.reps >= target.minReps ? 1 : 0),
+    pointsOf: (set, target) => (target && meetsTarget(set, target) ? 1 : 0),
     countedSets: (target) => target?.sets ?? 0,
     pointsPerScore: 1,
   },
@@ -59,6 +73,7 @@ const SCORING: Record<Mode, ModeScoring> = {
 export const EMPTY_TALLY: Tally = {
   points: 0n,
   reps: 0,
+  byExercise: {},
   reachedAt: null,
   finishedAt: null,
   marks: {},
@@ -70,26 +85,19 @@ export function totalTargetSets({ mode, targets }: ScoringRules): number {
   return Object.values(targets).reduce((sum, target) => sum + target.sets, 0);
 }
 
-/**
- * The one scoring step. Its result does not depend on the order of the sets,
- * so a late arrival costs no replay; only a delete does.
- */
-export function addSet(
-  rules: ScoringRules,
-  tally: Tally,
-  set: ScoredSet,
-): Tally {
+/** The tally's points and times with one more set. */
+function addPoints(rules: ScoringRules, tally: Tally, set: ScoredSet): Tally {
   const scoring = SCORING[rules.mode];
   const target = rules.targets[set.exerciseId];
   const mark = { points: scoring.pointsOf(set, target), at: set.loggedAt };
-  const reps = tally.reps + set.reps;
-  if (mark.points === 0) return { ...tally, reps };
+  // Counted in reps, every set raises what people race on, though it scores 0.
+  if (mark.points === 0 && !rules.repsOnly) return tally;
 
   const countedSets = scoring.countedSets(target);
   if (countedSets === null) {
     const points = tally.points + BigInt(mark.points);
     const reachedAt = Math.max(tally.reachedAt ?? mark.at, mark.at);
-    return { ...tally, points, reps, reachedAt };
+    return { ...tally, points, reachedAt };
   }
 
   const best = [...(tally.marks[set.exerciseId] ?? []), mark]
@@ -99,11 +107,33 @@ export function addSet(
   const counted = Object.values(marks).flat();
   const reachedAt = Math.max(...counted.map(({ at }) => at));
   return {
+    ...tally,
     points: BigInt(counted.reduce((sum, { points }) => sum + points, 0)),
-    reps,
     reachedAt,
     finishedAt: counted.length === totalTargetSets(rules) ? reachedAt : null,
     marks,
+  };
+}
+
+/**
+ * The tally with one more set. Sets give the same result in any order, so one
+ * that arrives late is simply added. After a delete, count the rest afresh.
+ */
+export function addSet(
+  rules: ScoringRules,
+  tally: Tally,
+  set: ScoredSet,
+): Tally {
+  const scored = addPoints(rules, tally, set);
+  const before = tally.byExercise[set.exerciseId] ?? EMPTY_TALLY;
+  const subtotal: Subtotal = {
+    points: before.points + scored.points - tally.points,
+    reps: before.reps + set.reps,
+  };
+  return {
+    ...scored,
+    reps: tally.reps + set.reps,
+    byExercise: { ...tally.byExercise, [set.exerciseId]: subtotal },
   };
 }
 
@@ -118,4 +148,22 @@ export function tallySets(
 /** The score as the API states it: kilograms, or target sets in First to finish. */
 export function scoreOf(mode: Mode, points: bigint): number {
   return Number(points) / SCORING[mode].pointsPerScore;
+}
+
+export interface ExerciseScore {
+  score: number;
+  reps: number;
+}
+
+/** The API's `byExercise`. */
+export function exerciseScores(
+  mode: Mode,
+  { byExercise }: Tally,
+): Record<string, ExerciseScore> {
+  return Object.fromEntries(
+    Object.entries(byExercise).map(([exerciseId, { points, reps }]) => [
+      exerciseId,
+      { score: scoreOf(mode, points), reps },
+    ]),
+  );
 }

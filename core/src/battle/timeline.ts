@@ -1,12 +1,11 @@
 import { DAY_MS, LIMITS, MINUTE_MS } from "../limits";
-import { REASONS } from "../reasons";
-import { type Checked, refuse } from "../result";
+import { deny, type Verdict } from "../result";
 import { type BattleState } from "./kinds";
 
 /** A battle created for "now" waits this long for friends, unless its host starts it. */
 export const LOBBY_MINUTES = 15;
 /** How long after the end a phone may still deliver sets that were made in time. */
-const SYNC_WINDOW_MS = DAY_MS;
+export const SYNC_WINDOW_MS = DAY_MS;
 
 /** Times are milliseconds since the epoch. */
 export interface Timeline {
@@ -19,16 +18,34 @@ export function planTimeline(
   requestedStart: number | null,
   durationMinutes: number,
   now: number,
-): Checked<{ timeline: Timeline }> {
+): Verdict<{ timeline: Timeline }> {
   const startAt = requestedStart ?? now + LOBBY_MINUTES * MINUTE_MS;
-  if (startAt <= now) return refuse("Pick a start time in the future.");
+  if (startAt <= now)
+    return deny("invalid_request", "Pick a start time in the future.");
   if (startAt > now + LIMITS.maxStartDelayDays * DAY_MS) {
-    return refuse(
+    return deny(
+      "invalid_request",
       `Pick a start time within the next ${LIMITS.maxStartDelayDays} days.`,
     );
   }
   const endAt = startAt + durationMinutes * MINUTE_MS;
   return { ok: true, timeline: { state: "lobby", startAt, endAt } };
+}
+
+/**
+ * A battle's time never runs backwards. A server's clock may step back, or lag
+ * behind another server's, so it is raised to what has already happened:
+ * the start, the end, and the latest join or set (`lastEventAt`).
+ */
+export function battleTime(
+  { state, startAt, endAt }: Timeline,
+  lastEventAt: number,
+  clock: number,
+): number {
+  const startedAt = state === "live" ? startAt : -Infinity;
+  const afterEnd =
+    state === "finished" && clock < endAt ? endAt + 1 : -Infinity;
+  return Math.max(clock, lastEventAt, startedAt, afterEnd);
 }
 
 /** The state that the clock alone has brought a battle to. */
@@ -48,10 +65,10 @@ export function nextDeadline(timeline: Timeline): number | null {
 export function startNow(
   timeline: Timeline,
   now: number,
-): Checked<{ timeline: Timeline }> {
+): Verdict<{ timeline: Timeline }> {
   const { state, startAt, endAt } = timeline;
-  if (state === "finished") return refuse(REASONS.battleFinished);
-  if (state === "cancelled") return refuse(REASONS.battleCancelled);
+  if (state === "finished") return deny("battle_finished");
+  if (state === "cancelled") return deny("battle_cancelled");
   if (state === "live") return { ok: true, timeline };
   return {
     ok: true,
@@ -59,8 +76,8 @@ export function startNow(
   };
 }
 
-export function cancel(timeline: Timeline): Checked<{ timeline: Timeline }> {
-  if (timeline.state === "finished") return refuse(REASONS.battleFinished);
+export function cancel(timeline: Timeline): Verdict<{ timeline: Timeline }> {
+  if (timeline.state === "finished") return deny("battle_finished");
   const { startAt, endAt } = timeline;
   return { ok: true, timeline: { state: "cancelled", startAt, endAt } };
 }
@@ -72,6 +89,14 @@ export function cancel(timeline: Timeline): Checked<{ timeline: Timeline }> {
 export function finishEarly(timeline: Timeline, now: number): Timeline {
   if (timeline.state !== "live") return timeline;
   return { state: "finished", startAt: timeline.startAt, endAt: now };
+}
+
+/** True for a race that a finisher ended before its time was up. */
+export function endedEarly(
+  { state, startAt, endAt }: Timeline,
+  durationMinutes: number,
+): boolean {
+  return state === "finished" && endAt < startAt + durationMinutes * MINUTE_MS;
 }
 
 export function syncUntil({ state, endAt }: Timeline): number | null {

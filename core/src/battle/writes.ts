@@ -1,59 +1,79 @@
 import { MINUTE_MS } from "../limits";
-import { REASONS } from "../reasons";
-import { type Checked, type Refusal, refuse } from "../result";
+import { type Denial, deny, type Verdict } from "../result";
 import { isFinal, type Timeline } from "./timeline";
 
 /** Clock error that is forgiven on a set logged right at the start. */
-const EARLY_GRACE_MS = 5000;
+export const EARLY_GRACE_MS = 5000;
 const LATE_SYNC_MS = MINUTE_MS;
 
 export interface Writer {
   joinedAt: number;
-  /** Their app has reported, after the finish, that it has nothing left to send. */
+  /** Their device has reported, after the finish, that it has nothing left to send. */
   synced: boolean;
 }
 
-function refuseClosed(
-  timeline: Timeline,
-  writer: Writer,
-  now: number,
-): Refusal | null {
-  if (timeline.state === "lobby") return refuse(REASONS.notStarted);
-  if (timeline.state === "cancelled") return refuse(REASONS.battleCancelled);
-  if (isFinal(timeline, false, now)) return refuse(REASONS.syncWindowClosed);
-  return writer.synced ? refuse(REASONS.alreadyReported) : null;
+/** A battle as a write finds it, already brought up to `now`. */
+export interface Occasion extends Timeline {
+  final: boolean;
+  /** The battle's time, from `battleTime`. */
+  now: number;
+  /** What the server's clock reads, which is earlier if it has stepped back. */
+  clock: number;
 }
 
-/**
- * A write is judged by when it was made, not by when it arrives. Gives the
- * time to store. The timeline must already be brought up to `now`.
- */
+function denyIfClosed(occasion: Occasion, writer: Writer): Denial | null {
+  if (occasion.state === "lobby") return deny("not_started");
+  if (occasion.state === "cancelled") return deny("battle_cancelled");
+  if (isFinal(occasion, false, occasion.now)) return deny("sync_window_closed");
+  if (writer.synced) return deny("already_reported");
+  // The clock passed the 24 hours and has since been set back.
+  return occasion.final ? deny("sync_window_closed") : null;
+}
+
+export function earliestStamp({ startAt }: Timeline, writer: Writer): number {
+  return Math.max(startAt, writer.joinedAt);
+}
+
+/** A set is judged by when it was made, not by when it arrives. Gives the time to store. */
 export function judgeSet(
-  timeline: Timeline,
+  occasion: Occasion,
   writer: Writer,
   stampedAt: number,
-  now: number,
-): Checked<{ loggedAt: number }> {
-  if (stampedAt > timeline.endAt) return refuse(REASONS.loggedAfterEnd);
-  const closed = refuseClosed(timeline, writer, now);
+): Verdict<{ loggedAt: number }> {
+  const { endAt, now, clock } = occasion;
+  if (stampedAt > endAt) return deny("logged_after_end");
+  const closed = denyIfClosed(occasion, writer);
   if (closed) return closed;
-  const earliest = Math.max(timeline.startAt, writer.joinedAt);
-  const loggedAt = Math.min(stampedAt, now);
-  if (loggedAt < earliest - EARLY_GRACE_MS) {
-    return refuse(REASONS.loggedTooEarly);
-  }
-  return { ok: true, loggedAt: Math.max(loggedAt, earliest) };
+  const earliest = earliestStamp(occasion, writer);
+  // Phones follow the server's clock. If that steps back to before the start,
+  // so do their stamps, and a set that was made just now is still a good one.
+  const forgivenFrom =
+    clock < earliest ? clock - LATE_SYNC_MS : earliest - EARLY_GRACE_MS;
+  if (stampedAt < forgivenFrom) return deny("logged_too_early");
+  return { ok: true, loggedAt: Math.max(Math.min(stampedAt, now), earliest) };
+}
+
+/** A correction counts from when it was made, and never from before the set that it replaces. */
+export function judgeCorrection(
+  occasion: Occasion,
+  writer: Writer,
+  stamps: { loggedAt: number; correctedAt: number },
+): Verdict<{ loggedAt: number }> {
+  const stampedAt = Math.max(stamps.loggedAt, stamps.correctedAt);
+  return judgeSet(occasion, writer, stampedAt);
 }
 
 export function judgeDelete(
-  timeline: Timeline,
+  occasion: Occasion,
   writer: Writer,
   stamps: { loggedAt: number; deletedAt: number },
-  now: number,
-): Checked<{ deletedAt: number }> {
-  const deletedAt = Math.max(stamps.loggedAt, Math.min(stamps.deletedAt, now));
-  if (deletedAt > timeline.endAt) return refuse(REASONS.deletedAfterEnd);
-  return refuseClosed(timeline, writer, now) ?? { ok: true, deletedAt };
+): Verdict<{ deletedAt: number }> {
+  const deletedAt = Math.max(
+    stamps.loggedAt,
+    Math.min(stamps.deletedAt, occasion.now),
+  );
+  if (deletedAt > occasion.endAt) return deny("deleted_after_end");
+  return denyIfClosed(occasion, writer) ?? { ok: true, deletedAt };
 }
 
 export function isSyncedLate(loggedAt: number, receivedAt: number): boolean {

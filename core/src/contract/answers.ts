@@ -6,6 +6,8 @@ const time = z.string().meta({ format: "date-time" });
 
 export const errorSchema = z.object({
   reason: z.string(),
+  // Any string, so that an older app can read a newer server's codes.
+  code: z.string().default(""),
   field: z.string().optional(),
 });
 export type ErrorAnswer = z.infer<typeof errorSchema>;
@@ -31,6 +33,11 @@ export type User = z.infer<typeof userSchema>;
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
+export const rememberedSchema = z.object({
+  displayName: z.string().nullable(),
+});
+export type Remembered = z.infer<typeof rememberedSchema>;
+
 export const battleSchema = z.object({
   id: z.string(),
   code: z.string(),
@@ -40,9 +47,17 @@ export const battleSchema = z.object({
   state: z.enum(STATES),
   startAt: time,
   endAt: time,
+  endedAt: time
+    .nullable()
+    .describe("When it finished or was cancelled")
+    .default(null),
   durationMinutes: z.number(),
   exerciseIds: z.array(z.string()),
   targets: z.record(z.string(), targetSchema),
+  repsOnly: z
+    .boolean()
+    .describe("Counted in reps; every score is 0")
+    .default(false),
   maxParticipants: z.number(),
   winnerId: z.string().nullable(),
   createdAt: time,
@@ -50,6 +65,17 @@ export const battleSchema = z.object({
   syncUntil: time.nullable(),
 });
 export type Battle = z.infer<typeof battleSchema>;
+
+export const inviteSchema = battleSchema
+  .pick({
+    name: true,
+    mode: true,
+    state: true,
+    startAt: true,
+    maxParticipants: true,
+  })
+  .extend({ hostName: z.string(), participantCount: z.number() });
+export type Invite = z.infer<typeof inviteSchema>;
 
 export const participantSchema = z.object({
   battleId: z.string(),
@@ -60,7 +86,15 @@ export const participantSchema = z.object({
   finishedAt: time.nullable(),
   rank: z.number(),
   reps: z.number(),
-  synced: z.boolean(),
+  byExercise: z
+    .record(z.string(), z.object({ score: z.number(), reps: z.number() }))
+    .describe("The exercises that have sets")
+    .default({}),
+  setsAfterEnd: z
+    .number()
+    .describe("Counted sets that arrived after endAt")
+    .default(0),
+  synced: z.boolean().describe("All their devices have reported"),
 });
 export type Participant = z.infer<typeof participantSchema>;
 
@@ -73,6 +107,14 @@ export const setEntrySchema = z.object({
   reps: z.number(),
   loggedAt: time,
   receivedAt: time,
+  replaces: z
+    .string()
+    .nullable()
+    .describe("The set that this one corrects")
+    .default(null),
+  placedAt: time
+    .describe("Its place in lists: the loggedAt of the set as first logged")
+    .default(""),
   deleted: z.boolean(),
 });
 export type SetEntry = z.infer<typeof setEntrySchema>;
@@ -99,7 +141,10 @@ export const battleSummarySchema = battleSchema.extend({
     score: true,
     reps: true,
     synced: true,
+    finishedAt: true,
   }).shape,
+  winnerName: z.string().nullable().default(null),
+  hasSets: z.boolean().describe("Anyone has logged a set").default(false),
   participantCount: z.number(),
   version: z.number(),
 });
@@ -119,7 +164,10 @@ export const progressSchema = z.object({
     z.object({
       battleId: z.string(),
       name: z.string(),
+      state: z.enum(STATES),
       startAt: time,
+      endAt: time.describe("When it ends, ended or was cancelled"),
+      totalReps: z.number(),
       bestWeightKg: z.number(),
       bestReps: z.number().describe("The most reps at the best weight"),
       volumeKg: z.number(),

@@ -1,26 +1,27 @@
 import { z } from "zod";
 import { CODE_LENGTH, CODE_PATTERN, tidyCode } from "../battle/codes";
+import {
+  DELETED_NAME,
+  isDeletedName,
+  tidyName,
+  visibleLength,
+} from "../battle/names";
 import { LIMITS, type Range } from "../limits";
 import { wholeNumberRule } from "../typedNumber";
 import { UNITS, weightRule } from "../weight";
 
 // Control characters and lone surrogates, which no database or screen takes whole.
 const UNPRINTABLE = /[\p{Cc}\p{Cs}]/u;
-const VISIBLE = /[^\s\p{Cf}]/u;
-
-export function tidyName(typed: string): string {
-  return typed.normalize("NFC").replace(/\s+/g, " ").trim();
-}
 
 function nameSchema(subject: string, { min, max }: Range) {
   const lengthRule = `${subject} must be ${min} to ${max} characters.`;
   return z
     .string(lengthRule)
     .overwrite(tidyName)
-    .refine((name) => {
-      const { length } = [...name];
-      return length >= min && length <= max && VISIBLE.test(name);
-    }, lengthRule)
+    .refine(
+      (name) => visibleLength(name) >= min && visibleLength(name) <= max,
+      lengthRule,
+    )
     .refine(
       (name) => !UNPRINTABLE.test(name),
       `${subject} has a character that can't be shown.`,
@@ -33,7 +34,10 @@ function wholeNumberSchema(subject: string, range: Range) {
 }
 
 export const battleNameSchema = nameSchema("Battle name", LIMITS.battleName);
-export const displayNameSchema = nameSchema("Name", LIMITS.displayName);
+export const displayNameSchema = nameSchema("Name", LIMITS.displayName).refine(
+  (name) => !isDeletedName(name),
+  `Pick a name other than "${DELETED_NAME}".`,
+);
 export const unitSchema = z.enum(UNITS, "Unit must be kg or lb.");
 export const idSchema = z.guid("An id must be a UUID.").toLowerCase();
 export const repsSchema = wholeNumberSchema("Reps", LIMITS.reps);
@@ -68,4 +72,7 @@ export const codeSchema = z
 export const targetSchema = z.object({
   sets: wholeNumberSchema("Sets", LIMITS.targetSets),
   minReps: wholeNumberSchema("Minimum reps", LIMITS.targetReps),
+  minWeightKg: weightKgSchema
+    .optional()
+    .describe("A lighter set does not count"),
 });

@@ -1,3 +1,4 @@
+import { withDistinctNames } from "../battle/names";
 import type { BattleSummary, Standings } from "./answers";
 
 /** A battle's row in one user's list. Undefined if they are not in it. */
@@ -7,7 +8,20 @@ export function summaryFor(
 ): BattleSummary | undefined {
   const own = leaderboard.find((row) => row.userId === userId);
   if (!own) return undefined;
-  const { rank, score, reps, synced } = own;
-  const participantCount = leaderboard.length;
-  return { ...battle, rank, score, reps, synced, participantCount, version };
+  const { rank, score, reps, synced, finishedAt } = own;
+  const winner = withDistinctNames(leaderboard).find(
+    (row) => row.userId === battle.winnerId,
+  );
+  return {
+    ...battle,
+    rank,
+    score,
+    reps,
+    synced,
+    finishedAt,
+    winnerName: winner?.displayName ?? null,
+    hasSets: leaderboard.some((row) => row.reps > 0),
+    participantCount: leaderboard.length,
+    version,
+  };
 }

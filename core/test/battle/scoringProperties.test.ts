@@ -73,10 +73,12 @@ function standings(rules: ScoringRules, lifters: Lifter[]): Standing[] {
     ...lifter,
     tally: tallySets(rules, lifter.sets.map(scored)),
   }));
-  return rank(contenders).map(({ userId, tally: { marks, ...tally } }) => ({
-    userId,
-    ...tally,
-  }));
+  return rank(contenders).map(
+    ({ userId, tally: { marks, byExercise, ...tally } }) => ({
+      userId,
+      ...tally,
+    }),
+  );
 }
 
 describe.each(MODES)("%s", (mode) => {

@@ -6,8 +6,7 @@ import {
   isFinal,
   nextDeadline,
   planTimeline,
-  REASONS,
-  refuse,
+  deny,
   startNow,
   stateAt,
   syncUntil,
@@ -60,12 +59,8 @@ describe("the host", () => {
   });
 
   test("cannot start a battle that has ended", () => {
-    expect(startNow(FINISHED, at("19:00"))).toEqual(
-      refuse(REASONS.battleFinished),
-    );
-    expect(startNow(CANCELLED, at("18:10"))).toEqual(
-      refuse(REASONS.battleCancelled),
-    );
+    expect(startNow(FINISHED, at("19:00"))).toEqual(deny("battle_finished"));
+    expect(startNow(CANCELLED, at("18:10"))).toEqual(deny("battle_cancelled"));
   });
 
   test.each([LOBBY, LIVE, CANCELLED])(
@@ -79,7 +74,7 @@ describe("the host", () => {
   );
 
   test("cannot cancel a finished battle", () => {
-    expect(cancel(FINISHED)).toEqual(refuse(REASONS.battleFinished));
+    expect(cancel(FINISHED)).toEqual(deny("battle_finished"));
   });
 });
 

@@ -5,17 +5,23 @@ import {
   isSyncedLate,
   judgeDelete,
   judgeSet,
-  REASONS,
-  refuse,
-  type Timeline,
+  deny,
+  type Occasion,
   type Writer,
 } from "../../src/rules";
 import { at } from "../support";
 
 const BO: Writer = { joinedAt: at("17:55"), synced: false };
 
-function battle(state: BattleState): Timeline {
-  return { state, startAt: at("18:00"), endAt: at("18:45") };
+function battle(state: BattleState, now: number): Occasion {
+  return {
+    state,
+    startAt: at("18:00"),
+    endAt: at("18:45"),
+    final: false,
+    now,
+    clock: now,
+  };
 }
 
 describe("a set", () => {
@@ -24,7 +30,7 @@ describe("a set", () => {
     ["from the future gets the server's time", "18:44", "18:40", "18:40"],
     ["5 s early is raised to the start", "17:59:55", "18:00:01", "18:00"],
   ])("%s", (_, stamp, now, stored) => {
-    expect(judgeSet(battle("live"), BO, at(stamp), at(now))).toEqual({
+    expect(judgeSet(battle("live", at(now)), BO, at(stamp))).toEqual({
       ok: true,
       loggedAt: at(stored),
     });
@@ -32,32 +38,32 @@ describe("a set", () => {
 
   test("over 5 s early is refused", () => {
     expect(
-      judgeSet(battle("live"), BO, at("17:59:54.999"), at("18:01")),
-    ).toEqual(refuse(REASONS.loggedTooEarly));
+      judgeSet(battle("live", at("18:01")), BO, at("17:59:54.999")),
+    ).toEqual(deny("logged_too_early"));
   });
 
   test("of a late joiner is measured from their joining", () => {
     const late = { ...BO, joinedAt: at("18:30") };
-    expect(judgeSet(battle("live"), late, at("18:29:56"), at("18:31"))).toEqual(
+    expect(judgeSet(battle("live", at("18:31")), late, at("18:29:56"))).toEqual(
       { ok: true, loggedAt: at("18:30") },
     );
-    expect(judgeSet(battle("live"), late, at("18:20"), at("18:31"))).toEqual(
-      refuse(REASONS.loggedTooEarly),
+    expect(judgeSet(battle("live", at("18:31")), late, at("18:20"))).toEqual(
+      deny("logged_too_early"),
     );
   });
 
   test("stamped after the end is refused, not lowered", () => {
-    expect(judgeSet(battle("live"), BO, at("18:47"), at("18:40"))).toEqual(
-      refuse(REASONS.loggedAfterEnd),
+    expect(judgeSet(battle("live", at("18:40")), BO, at("18:47"))).toEqual(
+      deny("logged_after_end"),
     );
   });
 
   test.each([
-    ["lobby", REASONS.notStarted],
-    ["cancelled", REASONS.battleCancelled],
-  ] as const)("is refused by a %s battle", (state, reason) => {
-    expect(judgeSet(battle(state), BO, at("18:00"), at("18:00"))).toEqual(
-      refuse(reason),
+    ["lobby", "not_started"],
+    ["cancelled", "battle_cancelled"],
+  ] as const)("is refused by a %s battle", (state, code) => {
+    expect(judgeSet(battle(state, at("18:00")), BO, at("18:00"))).toEqual(
+      deny(code),
     );
   });
 
@@ -68,12 +74,10 @@ describe("a set", () => {
 });
 
 describe("a set that arrives after the finish", () => {
-  const FINISHED = battle("finished");
-
   test.each(["18:20", "18:44:59", "18:45:00.000"])(
     "counts if logged at %s",
     (stamp) => {
-      expect(judgeSet(FINISHED, BO, at(stamp), at("22:00"))).toEqual({
+      expect(judgeSet(battle("finished", at("22:00")), BO, at(stamp))).toEqual({
         ok: true,
         loggedAt: at(stamp),
       });
@@ -83,36 +87,38 @@ describe("a set that arrives after the finish", () => {
   test.each(["18:45:00.001", "18:45:01"])(
     "is refused if logged at %s",
     (stamp) => {
-      expect(judgeSet(FINISHED, BO, at(stamp), at("22:00"))).toEqual(
-        refuse(REASONS.loggedAfterEnd),
+      expect(judgeSet(battle("finished", at("22:00")), BO, at(stamp))).toEqual(
+        deny("logged_after_end"),
       );
     },
   );
 
   test("is refused the next evening", () => {
-    expect(judgeSet(FINISHED, BO, at("18:20"), at("18:44") + DAY_MS).ok).toBe(
-      true,
-    );
-    expect(judgeSet(FINISHED, BO, at("18:20"), at("18:46") + DAY_MS)).toEqual(
-      refuse(REASONS.syncWindowClosed),
-    );
+    expect(
+      judgeSet(battle("finished", at("18:44") + DAY_MS), BO, at("18:20")).ok,
+    ).toBe(true);
+    expect(
+      judgeSet(battle("finished", at("18:46") + DAY_MS), BO, at("18:20")),
+    ).toEqual(deny("sync_window_closed"));
   });
 
   test("is refused once its phone has reported an empty queue", () => {
     expect(
-      judgeSet(FINISHED, { ...BO, synced: true }, at("18:20"), at("18:50")),
-    ).toEqual(refuse(REASONS.alreadyReported));
+      judgeSet(
+        battle("finished", at("18:50")),
+        { ...BO, synced: true },
+        at("18:20"),
+      ),
+    ).toEqual(deny("already_reported"));
   });
 });
 
 describe("a delete of a set logged at 18:20", () => {
   function judge(state: BattleState, stamp: string, now: string): unknown {
-    return judgeDelete(
-      battle(state),
-      BO,
-      { loggedAt: at("18:20"), deletedAt: at(stamp) },
-      at(now),
-    );
+    return judgeDelete(battle(state, at(now)), BO, {
+      loggedAt: at("18:20"),
+      deletedAt: at(stamp),
+    });
   }
 
   test("is held between the set and now", () => {
@@ -135,10 +141,10 @@ describe("a delete of a set logged at 18:20", () => {
 
   test("is refused if swiped after the end, or in a cancelled battle", () => {
     expect(judge("finished", "18:45:01", "18:45:06")).toEqual(
-      refuse(REASONS.deletedAfterEnd),
+      deny("deleted_after_end"),
     );
     expect(judge("cancelled", "18:25", "18:30")).toEqual(
-      refuse(REASONS.battleCancelled),
+      deny("battle_cancelled"),
     );
   });
 });

@@ -112,7 +112,7 @@ export function malformedRequests(
     };
   }
 
-  const { id, query = { unknown: "" }, body } = sound();
+  const { id, userId, query = { unknown: "" }, body } = sound();
   const ways: (fc.Arbitrary<RawRequest> | fc.WeightedArbitrary<RawRequest>)[] =
     [
       fc
@@ -130,6 +130,8 @@ export function malformedRequests(
         }),
     ];
   if (id) ways.push(urlText.map((value) => request({ ...sound(), id: value })));
+  if (userId)
+    ways.push(urlText.map((value) => request({ ...sound(), userId: value })));
   if (!route.startsWith("GET")) {
     const wholeBody = fc.oneof(
       json,

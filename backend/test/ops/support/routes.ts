@@ -21,7 +21,9 @@ export async function setScene(server?: TestServer): Promise<Scene> {
 }
 
 export interface RequestParts {
+  /** What fills the path's first parameter, and its second. */
   id?: string;
+  userId?: string;
   query?: Record<string, string>;
   body?: Record<string, unknown>;
 }
@@ -32,9 +34,17 @@ export const REQUESTS = {
   "GET /config": () => ({}),
   "POST /auth/google": () => ({ body: { idToken: "a.b.c", nonce: "once" } }),
   "POST /auth/local": () => ({
-    body: { deviceKey: randomUUID(), displayName: "Ann" },
+    body: {
+      deviceKey: randomUUID(),
+      displayName: "Ann",
+      deviceId: randomUUID(),
+    },
   }),
-  "POST /auth/sign-out": () => ({}),
+  "POST /auth/local/remembered": () => ({ body: { deviceKey: randomUUID() } }),
+  "GET /invites/{code}": ({ code }) => ({ id: code }),
+  "POST /auth/sign-out": () => ({
+    body: { idle: true, deviceId: randomUUID() },
+  }),
   "GET /me": () => ({}),
   "PATCH /me": () => ({ body: { displayName: "Renamed", unit: "lb" } }),
   "DELETE /me": () => ({}),
@@ -44,18 +54,32 @@ export const REQUESTS = {
   "POST /battles": () => ({
     body: newBattle({
       mode: "first_to_finish",
-      targets: { bench_press: { sets: 3, minReps: 5 } },
+      targets: { bench_press: { sets: 3, minReps: 5, minWeightKg: 40 } },
+      repsOnly: false,
     }),
   }),
   "POST /battles/join": () => ({ body: { code: "000000" } }),
   "GET /battles": () => ({ query: { cursor: "" } }),
   "GET /battles/{id}": ({ id }) => ({ id }),
+  "PATCH /battles/{id}": ({ id }) => {
+    const { id: _, ...plan } = newBattle({ repsOnly: false });
+    return { id, body: plan };
+  },
+  "DELETE /battles/{id}/participants/{userId}": ({ id, ann }) => ({
+    id,
+    userId: ann.id,
+  }),
   "POST /battles/{id}/start": ({ id }) => ({ id }),
   "POST /battles/{id}/cancel": ({ id }) => ({ id }),
   "POST /battles/{id}/synced": ({ id }) => ({ id }),
   "POST /battles/{id}/sets": ({ id }) => ({
     id,
-    body: newSet(50, 5, { loggedAt: at("18:00"), deletedAt: undefined }),
+    body: newSet(50, 5, {
+      loggedAt: at("18:00"),
+      deletedAt: undefined,
+      replaces: undefined,
+      replacesLoggedAt: at("18:00"),
+    }),
   }),
   "GET /battles/{id}/sets": ({ id, ann }) => ({
     id,
@@ -73,10 +97,12 @@ export const ROUTES = Object.keys(REQUESTS) as Route[];
 
 export function addressOf(
   route: Route,
-  { id = "", query = {} }: RequestParts,
+  { id = "", userId = "", query = {} }: RequestParts,
 ): { method: string; path: string } {
   const [method = "", pattern = ""] = route.split(" ");
-  const path = pattern.replace("{id}", () => id);
+  const path = pattern
+    .replace("{userId}", () => userId)
+    .replace(/\{(id|code)\}/, () => id);
   return { method, path: `${path}?${new URLSearchParams(query)}` };
 }
 
