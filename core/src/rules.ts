@@ -7,6 +7,7 @@ export * from "./battle/tally";
 export * from "./battle/timeline";
 export * from "./battle/weights";
 export * from "./battle/writes";
+export * from "./coaching";
 export * from "./contract/answers";
 export * from "./contract/events";
 export * from "./contract/fields";

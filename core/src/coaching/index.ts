@@ -1,0 +1,4 @@
+export * from "./advice";
+export * from "./counting";
+export * from "./place";
+export * from "./slip";
