@@ -8,6 +8,7 @@ import type { Session } from "@workout-battle/core/rules";
 import { Account } from "./Account";
 import { type Backend, type Settings, startBackend } from "./backend";
 import { Link } from "./Link";
+import { tapDeliberately } from "./pace";
 
 const PHONE: BrowserContextOptions = {
   viewport: { width: 390, height: 844 },
@@ -62,7 +63,9 @@ export class Gym {
     phone.on("page", (page) =>
       page.on("websocket", (socket) => this.checkAddress(socket.url())),
     );
-    return phone.newPage();
+    const page = await phone.newPage();
+    tapDeliberately(page);
+    return page;
   }
 
   /** A new user on a new phone, signed in through the app and left on Home. */

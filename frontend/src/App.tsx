@@ -12,7 +12,8 @@ import { Navigation } from "./navigation";
 import { preloadLibraryScreens } from "./navigation/onDemand";
 import { Crashed } from "./navigation/screens/Crashed";
 import { KeyboardProvider } from "./platform/keyboard";
-import { restartAtHome } from "./platform/reloadApp";
+import { restartAtHome } from "@/platform/reloadApp";
+import { touchWatch } from "@/platform/touchWatch";
 import { startApp } from "@/state";
 import { DARK } from "./theme/colors";
 import { ThemeProvider, useTheme } from "./theme/ThemeProvider";
@@ -64,7 +65,7 @@ function Screens(): ReactElement | null {
 function Page(): ReactElement {
   const { ground } = useTheme();
   return (
-    <View style={[styles.page, ground.page]}>
+    <View {...touchWatch} style={[styles.page, ground.page]}>
       <View role="main" style={styles.column}>
         <SafeAreaProvider>
           <KeyboardProvider>

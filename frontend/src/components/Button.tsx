@@ -50,7 +50,7 @@ export function Button({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         ground && theme.ground[ground],

@@ -14,7 +14,7 @@ export function Chip({ label, selected, onPress }: Props): ReactElement {
       role="radio"
       aria-label={label}
       aria-checked={selected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.target}
     >
       <View

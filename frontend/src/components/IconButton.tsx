@@ -9,11 +9,18 @@ type Props = {
   icon: IconName;
   label: string;
   onPress: () => void;
+  /** For a stepper, where every tap counts. */
+  repeats?: boolean;
 };
 
-export function IconButton({ icon, label, onPress }: Props): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  repeats,
+}: Props): ReactElement {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()}>
+    <Touchable aria-label={label} repeats={repeats} onPress={onPress}>
       <FloatingSurface style={styles.disc}>
         <Icon name={icon} />
       </FloatingSurface>

@@ -27,7 +27,7 @@ export function OptionCard({
     <Touchable
       role="radio"
       aria-checked={selected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.card,
         selected ? ground.text : ground.card,

@@ -29,7 +29,7 @@ export function Pill({
   return (
     <Touchable
       aria-label={actionLabel}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.target, { maxWidth }]}
     >
       <View style={[styles.pill, solid ? ground.text : ground.fill]}>

@@ -1,13 +1,23 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { type ReactElement, type ReactNode, useContext, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useState,
+} from "react";
+import {
+  type ScrollViewProps,
+  StyleSheet,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type Scroller,
 } from "@/platform/keyboard";
-import { LayoutBoundary } from "@/platform/LayoutBoundary";
 import { useTheme } from "@/theme/ThemeProvider";
 import { SPACE, TARGET } from "@/theme/metrics";
 import { IconButton } from "./IconButton";
@@ -22,6 +32,7 @@ type Props = {
   footer?: ReactNode;
   /** False for a body that scrolls by itself; it then fills the screen, without margins. */
   scroll?: boolean;
+  scrollProps?: ScrollViewProps & { ref?: Ref<Scroller> };
 };
 
 export function Screen({
@@ -30,6 +41,7 @@ export function Screen({
   headerAccessory,
   footer,
   scroll = true,
+  scrollProps,
 }: Props): ReactElement {
   const { ground, border } = useTheme();
   const insets = useSafeAreaInsets();
@@ -67,24 +79,25 @@ export function Screen({
       )}
       {scroll ? (
         <>
-          <LayoutBoundary>
-            <KeyboardAwareScrollView
-              tabIndex={0}
-              bottomOffset={FIELD_CLEARANCE + (footer ? footerHeight : 0)}
-              onScroll={(event) =>
-                setScrolled(event.nativeEvent.contentOffset.y > 0)
-              }
-              scrollEventThrottle={16}
-              keyboardShouldPersistTaps="handled"
-              style={styles.fill}
-              contentContainerStyle={[
-                styles.body,
-                !hasHeader && styles.bodyWithoutHeader,
-              ]}
-            >
-              {children}
-            </KeyboardAwareScrollView>
-          </LayoutBoundary>
+          <KeyboardAwareScrollView
+            tabIndex={0}
+            bottomOffset={FIELD_CLEARANCE + (footer ? footerHeight : 0)}
+            scrollEventThrottle={16}
+            keyboardShouldPersistTaps="handled"
+            style={styles.fill}
+            {...scrollProps}
+            onScroll={(event) => {
+              setScrolled(event.nativeEvent.contentOffset.y > 0);
+              scrollProps?.onScroll?.(event);
+            }}
+            contentContainerStyle={[
+              styles.body,
+              !hasHeader && styles.bodyWithoutHeader,
+              scrollProps?.contentContainerStyle,
+            ]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
           <KeyboardStickyView
             offset={{ opened: tabBarHeight ?? insets.bottom }}
           >

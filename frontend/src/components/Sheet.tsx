@@ -1,11 +1,21 @@
-import { type ReactElement, type ReactNode } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+} from "react";
+import { Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useCloseOnBack } from "@/hooks/useCloseOnBack";
 import { KeyboardAvoidingView } from "@/platform/keyboard";
 import { useTheme } from "@/theme/ThemeProvider";
 import { COLUMN_WIDTH, RADIUS, SPACE } from "@/theme/metrics";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+/** Elsewhere a sheet is gone as soon as it is not drawn. */
+const LEAVES_LATE = Platform.OS === "ios";
 
 type Props = {
   visible: boolean;
@@ -14,6 +24,10 @@ type Props = {
   /** Content under a new key starts from the top. */
   contentKey?: string;
   children: ReactNode;
+  /** Stays under the thumb while the rest scrolls. */
+  footer?: ReactNode;
+  /** Given as `visible` turns false, and called once the sheet has left the screen. */
+  onGone?: () => void;
 };
 
 export function Sheet({
@@ -22,18 +36,30 @@ export function Sheet({
   title,
   contentKey,
   children,
+  footer,
+  onGone,
 }: Props): ReactElement | null {
-  const { ground } = useTheme();
+  const { ground, border } = useTheme();
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
+  useCloseOnBack(visible, onClose);
+
+  const isLeaving = !visible && onGone !== undefined;
+  const reportGone = useEffectEvent(() => onGone?.());
+  useEffect(() => {
+    if (isLeaving && !LEAVES_LATE) reportGone();
+  }, [isLeaving]);
+
+  if (!visible && !(isLeaving && LEAVES_LATE)) return null;
   return (
     <Modal
+      visible={visible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
       onRequestClose={onClose}
+      onDismiss={onGone}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -43,7 +69,8 @@ export function Sheet({
           { paddingTop: insets.top + SPACE.xl },
         ]}
       >
-        <Pressable
+        <Touchable
+          role="none"
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
@@ -67,6 +94,9 @@ export function Sheet({
           >
             {children}
           </ScrollView>
+          {Boolean(footer) && (
+            <View style={[styles.footer, border.separator]}>{footer}</View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -97,5 +127,11 @@ const styles = StyleSheet.create({
     gap: SPACE.lg,
     paddingHorizontal: SPACE.side,
     paddingBottom: SPACE.side,
+  },
+  footer: {
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.side,
+    paddingVertical: SPACE.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
   },
 });

@@ -5,6 +5,8 @@ interface Action<Args extends unknown[]> {
   run: (...args: Args) => void;
   busy: boolean;
   error: string | null;
+  /** Drops the error, for when the user has changed what caused it. */
+  clear: () => void;
 }
 
 /** Runs one request at a time, and keeps its failure as a sentence to show. */
@@ -28,5 +30,5 @@ export function useAction<Args extends unknown[]>(
       });
   }
 
-  return { run, busy, error };
+  return { run, busy, error, clear: () => setError(null) };
 }

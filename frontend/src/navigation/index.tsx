@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { createStaticNavigation } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { withOverlayHistory } from "@/hooks/overlayHistory";
 import { useSession } from "@/state";
+import { withHomeUnderneath } from "./homeUnderneath";
 import { onDemand } from "./onDemand";
 import "./routes";
 import { Battles } from "./screens/Battles";
@@ -16,6 +18,7 @@ const useIsSignedOut = (): boolean => !useIsSignedIn();
 
 const Home = createBottomTabNavigator({
   screenOptions: { headerShown: false },
+  UNSTABLE_router: withOverlayHistory,
   tabBar: (props) => <TabBar {...props} />,
   screens: {
     Battles: { screen: Battles, linking: "" },
@@ -29,6 +32,7 @@ const Home = createBottomTabNavigator({
 
 const Root = createNativeStackNavigator({
   screenOptions: { headerShown: false },
+  UNSTABLE_router: (router) => withOverlayHistory(withHomeUnderneath(router)),
   // An invite opened while signed out is followed after signing in.
   UNSTABLE_routeNamesChangeBehavior: "lastUnhandled",
   groups: {

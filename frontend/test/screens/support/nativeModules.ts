@@ -22,6 +22,10 @@ jest.mock("react", () => {
   };
 });
 
+jest.mock("react-native/Libraries/Modal/Modal", () =>
+  jest.requireActual("./FakeModal"),
+);
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual(
     "@react-native-async-storage/async-storage/jest/async-storage-mock",

@@ -16,9 +16,8 @@ export function AccountActions(): ReactElement {
   const unsentCount = useUnsentCount();
   const [question, setQuestion] = useState<"signOut" | "delete" | null>(null);
   const close = (): void => setQuestion(null);
-  // The sheet closes on a failure too, or it would cover the toast.
-  const leave = useToastAction(() => signOut().finally(close));
-  const erase = useToastAction(() => deleteAccount().finally(close));
+  const leave = useToastAction(signOut);
+  const erase = useToastAction(deleteAccount);
 
   return (
     <Section label="Account">
@@ -28,9 +27,14 @@ export function AccountActions(): ReactElement {
         busy={leave.busy}
         onPress={unsentCount > 0 ? () => setQuestion("signOut") : leave.run}
       />
-      <Touchable onPress={() => setQuestion("delete")} style={styles.centred}>
+      <Touchable
+        aria-busy={erase.busy}
+        disabled={erase.busy}
+        onPress={() => setQuestion("delete")}
+        style={styles.centred}
+      >
         <Text variant="compact" tone="danger">
-          Delete account
+          {erase.busy ? "Deleting your account…" : "Delete account"}
         </Text>
       </Touchable>
       <ConfirmSheet
@@ -38,7 +42,7 @@ export function AccountActions(): ReactElement {
         title={`${count(unsentCount, "set")} not sent yet`}
         message="Unsent sets stay on this device and are sent when you sign in here again. They count only if they arrive within 24 hours of the battle's end."
         confirmLabel="Sign out anyway"
-        busy={leave.busy}
+        leavesScreen
         onConfirm={leave.run}
         onClose={close}
       />
@@ -48,7 +52,7 @@ export function AccountActions(): ReactElement {
         message={DELETION_WARNING}
         confirmLabel="Delete my account"
         cancelLabel="Keep my account"
-        busy={erase.busy}
+        leavesScreen
         onConfirm={erase.run}
         onClose={close}
       />

@@ -1,0 +1,8 @@
+/** Calls back once the browser's address is `path`, unless called off. A phone has none to wait for. */
+export function onceAddressIs(
+  _path: string | undefined,
+  callback: () => void,
+): () => void {
+  callback();
+  return () => undefined;
+}
