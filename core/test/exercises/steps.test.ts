@@ -10,7 +10,17 @@ const ONE_SENTENCE = /^[A-Z][^\s.]*( [^\s.]+){3,}\.$/;
 
 /** Gym words that would send a beginner off to look them up. */
 const JARGON =
-  /\b(kip|lockout|lock out|hinge|supinat\w+|pronat\w+|scapula\w*|eccentric|concentric|glutes?|lats?|delts?|traps|quads|core|hip crease|rack position|landmine|smith|ez)\b/i;
+  /\b(kip|lockout|lock out|hinge|supinat\w+|pronat\w+|scapula\w*|eccentric|concentric|glutes?|lats?|delts?|traps|quads|core|hip crease|rack position|landmine|smith|ez|soft (knees?|elbows)|knees soft|long arms|arms long|ribs down|brace)\b/i;
+
+/** With a barbell, a failed rep of these leaves the lifter under the bar. */
+const FAMILIES_UNDER_THE_BAR = [
+  "bench_press",
+  "incline_press",
+  "decline_press",
+  "squat",
+  "front_squat",
+  "sumo_squat",
+];
 
 function withAStepThat(isWrong: (step: string) => boolean): string[] {
   return offenders(({ id }) => stepsOf(id).some(isWrong));
@@ -48,6 +58,17 @@ describe("the steps", () => {
 
   it("use no gym jargon", () => {
     expect(withAStepThat((step) => JARGON.test(step))).toEqual([]);
+  });
+
+  it("name safety bars or a partner where a failed rep could pin the lifter", () => {
+    expect(
+      offenders(
+        ({ id, equipment, family }) =>
+          equipment === "barbell" &&
+          FAMILIES_UNDER_THE_BAR.includes(family) &&
+          !/safety bars|partner/.test(stepsOf(id).join(" ")),
+      ),
+    ).toEqual([]);
   });
 
   it("tell every exercise from every other", () => {
