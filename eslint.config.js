@@ -60,7 +60,7 @@ const NODE = { regex: "^node:", message: "This code runs on phones too." };
 const CLIMBING = { regex: "^\\.\\./", message: "Import it as @/…" };
 const REACT = {
   // zustand/vanilla is the store without React.
-  regex: "^(?!zustand/vanilla$)(react|expo|zustand)($|[-/])",
+  regex: "^(?!zustand/vanilla)(react|expo|zustand)($|[-/])",
   message: "This layer is plain TypeScript; pass in what it needs.",
 };
 

@@ -3,6 +3,9 @@ import {
   battleDetailSchema,
   type BattlePage,
   battlePageSchema,
+  type BattlePlan,
+  type Invite,
+  inviteSchema,
   type NewBattle,
   type NewSet,
   type SavedSet,
@@ -12,7 +15,7 @@ import {
   type Standings,
   standingsSchema,
 } from "@workout-battle/core/rules";
-import { type Send } from "./http";
+import { noContent, type Send } from "./http";
 
 export interface BattlesApi {
   list(cursor?: string): Promise<BattlePage>;
@@ -21,7 +24,10 @@ export interface BattlesApi {
   join(code: string): Promise<Standings>;
   start(battleId: string): Promise<Standings>;
   cancel(battleId: string): Promise<Standings>;
-  reportSynced(battleId: string, isIdle: boolean): Promise<Standings>;
+  edit(battleId: string, plan: BattlePlan): Promise<Standings>;
+  removeParticipant(battleId: string, userId: string): Promise<unknown>;
+  invite(code: string): Promise<Invite>;
+  reportSynced(battleId: string): Promise<Standings>;
   setsOf(battleId: string, userId: string): Promise<SetEntry[]>;
   saveSet(battleId: string, set: NewSet): Promise<SavedSet>;
   deleteSet(setId: string, deletedAt: string): Promise<Standings>;
@@ -33,12 +39,8 @@ function pathOf(battleId: string): string {
 
 export function battlesApi(send: Send): BattlesApi {
   // Always JSON: a phone may label an empty body as a form, which the server refuses.
-  const post = (
-    url: string,
-    data: object = {},
-    params?: object,
-  ): Promise<Standings> =>
-    send(standingsSchema, { method: "POST", url, data, params });
+  const post = (url: string, data: object = {}): Promise<Standings> =>
+    send(standingsSchema, { method: "POST", url, data });
   return {
     list: (cursor) =>
       send(battlePageSchema, { url: "/battles", params: { cursor } }),
@@ -47,7 +49,16 @@ export function battlesApi(send: Send): BattlesApi {
     join: (code) => post("/battles/join", { code }),
     start: (id) => post(`${pathOf(id)}/start`),
     cancel: (id) => post(`${pathOf(id)}/cancel`),
-    reportSynced: (id, idle) => post(`${pathOf(id)}/synced`, {}, { idle }),
+    edit: (id, data) =>
+      send(standingsSchema, { method: "PATCH", url: pathOf(id), data }),
+    removeParticipant: (id, userId) =>
+      send(noContent, {
+        method: "DELETE",
+        url: `${pathOf(id)}/participants/${encodeURIComponent(userId)}`,
+      }),
+    invite: (code) =>
+      send(inviteSchema, { url: `/invites/${encodeURIComponent(code)}` }),
+    reportSynced: (id) => post(`${pathOf(id)}/synced`),
     setsOf: async (id, userId) =>
       (
         await send(setListSchema, {

@@ -1,3 +1,5 @@
+import { type ErrorCode } from "@workout-battle/core/rules";
+
 const UNREACHABLE = "Can't reach server";
 const UNAUTHORIZED = 401;
 const PASSING_STATUSES = [UNAUTHORIZED, 408, 429];
@@ -9,6 +11,7 @@ export class ExplainedError extends Error {}
 export class ApiError extends ExplainedError {
   constructor(
     readonly status: number,
+    readonly code: string,
     readonly reason: string,
   ) {
     super(reason);
@@ -26,6 +29,10 @@ export function isRefusal(error: unknown): error is ApiError {
     error.status < 500 &&
     !PASSING_STATUSES.includes(error.status)
   );
+}
+
+export function hasCode(error: unknown, ...codes: ErrorCode[]): boolean {
+  return error instanceof ApiError && codes.some((code) => code === error.code);
 }
 
 export function messageOf(error: unknown): string {

@@ -12,7 +12,9 @@ export interface HttpOptions {
   onSessionEnded(token: string): void;
   /** Called as a request leaves; what it returns is told the server's time in the answer. */
   measureClock(): (serverTime: number) => void;
-  signal?: AbortSignal;
+  /** Told after each request whether a working server answered it. */
+  onOutcome(isReachable: boolean): void;
+  signal: AbortSignal;
 }
 
 export type Send = <Answer>(
@@ -32,7 +34,7 @@ export function createHttp(options: HttpOptions): Send {
     validateStatus: () => true,
   });
 
-  return async (schema, request) => {
+  const send: Send = async (schema, request) => {
     const token = options.token();
     const onServerTime = options.measureClock();
     const { status, data } = await client.request<unknown>({
@@ -45,8 +47,8 @@ export function createHttp(options: HttpOptions): Send {
     });
 
     if (status >= 400) {
-      const { reason } = errorSchema.parse(data);
-      const error = new ApiError(status, reason);
+      const { code, reason } = errorSchema.parse(data);
+      const error = new ApiError(status, code, reason);
       if (error.endsSession && token) options.onSessionEnded(token);
       throw error;
     }
@@ -55,6 +57,18 @@ export function createHttp(options: HttpOptions): Send {
       healthSchema.safeParse(answer).data?.now ?? "",
     );
     if (!Number.isNaN(serverTime)) onServerTime(serverTime);
+    return answer;
+  };
+
+  return (schema, request) => {
+    const answer = send(schema, request);
+    answer.then(
+      () => options.onOutcome(true),
+      (error: unknown) => {
+        if (!options.signal.aborted)
+          options.onOutcome(error instanceof ApiError && error.status < 500);
+      },
+    );
     return answer;
   };
 }

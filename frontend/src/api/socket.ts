@@ -15,7 +15,10 @@ export interface Socket {
     type: "message",
     listener: (event: { data: unknown }) => void,
   ): void;
-  addEventListener(type: "close" | "error", listener: () => void): void;
+  addEventListener(
+    type: "open" | "close" | "error",
+    listener: () => void,
+  ): void;
   close(): void;
 }
 
@@ -89,8 +92,14 @@ export function openFeed(options: FeedOptions): Feed {
     const opened = options.open();
     socket = opened;
     after(TIMEOUT_MS, drop);
+    // Android ignores a close while the socket is still connecting, so one that
+    // was given up is closed again when it opens or speaks.
+    opened.addEventListener("open", () => {
+      if (socket !== opened) opened.close();
+    });
     opened.addEventListener("message", ({ data }) => {
       if (socket === opened) receive(data);
+      else opened.close();
     });
     for (const ending of ["close", "error"] as const) {
       opened.addEventListener(ending, () => {

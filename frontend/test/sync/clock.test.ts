@@ -1,6 +1,6 @@
 import { MINUTE_MS, REASONS } from "@workout-battle/core";
 import { expect, test } from "vitest";
-import { createClock } from "@/sync/clock";
+import { createClock } from "@/state/clock";
 import { Disk } from "./support/Disk";
 import { at, liveGym, lobbyGym } from "./support/gym";
 import { SAVE } from "./support/Link";
@@ -27,14 +27,15 @@ test.each([7, -7])(
 test("a change of the device's time is corrected by the next answer", async () => {
   const { phone, id, now } = await liveGym();
   phone.clockErrorMs = 60 * MINUTE_MS;
-  await phone.account.watcher.refresh(id);
-  expect(phone.client.clock.now()).toBe(now());
+  await phone.refresh(id);
+  expect(phone.session.clock.now()).toBe(now());
 });
 
 test("a slow answer does not spoil a good measurement", () => {
   let deviceTime = 0;
   const clock = createClock({
     now: () => deviceTime,
+    uptime: () => deviceTime,
     storage: new Disk().open(new AbortController().signal),
   });
   const quick = clock.measure();
@@ -50,6 +51,7 @@ test("an answer read minutes late moves the clock only as far as it proves", () 
   let deviceTime = 0;
   const clock = createClock({
     now: () => deviceTime,
+    uptime: () => deviceTime,
     storage: new Disk().open(new AbortController().signal),
   });
   const lopsided = clock.measure();
@@ -84,7 +86,63 @@ test("a set stamped over 5 s before the start is refused, and the next one is st
   await phone.log(id, 100, 5);
   await phone.regainSignal();
   expect(phone.sets(id)).toMatchObject([
-    { status: "refused", reason: REASONS.loggedTooEarly },
+    { status: "refused", reason: REASONS.logged_too_early },
     { status: "saved" },
   ]);
 });
+
+test.each([7, -7])(
+  "a phone %i minutes off that corrects itself without signal stamps the true time",
+  async (minutes) => {
+    const { phone, id, bo, setTime } = await liveGym(
+      {},
+      { clockErrorMs: minutes * MINUTE_MS },
+    );
+    phone.link.cut();
+    setTime("18:02");
+    phone.clockErrorMs = 0;
+    setTime("18:03");
+    await phone.log(id, 100, 5);
+    setTime("18:20");
+    await phone.regainSignal();
+    expect((await bo.read(id)).sets).toMatchObject([{ loggedAt: at("18:03") }]);
+  },
+);
+
+test("a fast phone that corrects itself while the app is closed loses no set", async () => {
+  const { phone, id, setTime } = await liveGym(
+    {},
+    { clockErrorMs: 7 * MINUTE_MS },
+  );
+  phone.link.cut();
+  phone.kill();
+  setTime("18:03");
+  phone.clockErrorMs = 0;
+  await phone.restart();
+  await phone.log(id, 100, 5);
+  await phone.regainSignal();
+  expect(phone.rows(id)).toEqual(["100x5 saved"]);
+});
+
+test.each([false, true])(
+  "a phone that has seen the finish can't be set back to log more (restarted: %s)",
+  async (isRestarted) => {
+    const { phone, id, ann, setTime } = await liveGym();
+    await ann.log(id, 100, 5);
+    phone.link.cut();
+    for (const time of ["18:44:58", "18:45:00.300"]) {
+      setTime(time);
+      phone.session.clock.now();
+    }
+    await phone.trySending();
+    if (isRestarted) phone.kill();
+    phone.clockErrorMs = -20 * MINUTE_MS;
+    if (isRestarted) await phone.restart();
+    expect(phone.session.clock.now()).toBeGreaterThan(Date.parse(at("18:45")));
+
+    await phone.log(id, 200, 10);
+    await phone.regainSignal();
+    expect(phone.rows(id)).toEqual(["200x10 refused"]);
+    expect(phone.battle(id).battle.winnerId).toBe(ann.id);
+  },
+);

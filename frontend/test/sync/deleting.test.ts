@@ -1,8 +1,15 @@
 import { REASONS } from "@workout-battle/core";
 import { expect, test } from "vitest";
-import { UNDO_MS } from "@/sync/queueEntries";
+import { dismissRefusal } from "@/state/queue/actions";
+import { UNDO_MS } from "@/state/queue/entries";
 import { gate } from "./support/gate";
-import { type Gym, liveGym, scores, SPRINT } from "./support/gym";
+import {
+  type Gym,
+  liveGym,
+  scores,
+  SPRINT,
+  THREE_BY_FIVE,
+} from "./support/gym";
 import { LOSES_ANSWERS, only, SAVE } from "./support/Link";
 
 async function withSavedSet(): Promise<Gym & { setId: string }> {
@@ -35,13 +42,11 @@ test("two swipes have two undo windows", async () => {
   advance(3000);
   await phone.swipe(id, second);
   advance(3000);
-  await phone.account.sets.undoDelete(first);
+  await phone.undo(first);
   await phone.trySending();
-  expect(phone.account.queue.store.getState().undoable).toMatchObject([
-    { setId: second },
-  ]);
+  expect(phone.account.state.undoable).toMatchObject([{ setId: second }]);
 
-  await phone.account.sets.undoDelete(second);
+  await phone.undo(second);
   advance(UNDO_MS);
   await phone.sendAll();
   expect(phone.rows(id)).toEqual(["60x10 saved"]);
@@ -77,7 +82,7 @@ test("a delete swiped after the end is refused, and the set comes back with a me
   await phone.sendAll();
   expect(phone.rows(id)).toEqual(["100x5 saved"]);
   expect(phone.messages).toEqual([
-    `Set not deleted. ${REASONS.deletedAfterEnd}`,
+    `Set not deleted. ${REASONS.deleted_after_end}`,
   ]);
 });
 
@@ -101,7 +106,7 @@ test("undoing the swipe of a queued set sends it after all", async () => {
   phone.link.cut();
   const setId = await phone.log(id, 100, 5);
   await phone.swipe(id, setId);
-  await phone.account.sets.undoDelete(setId);
+  await phone.undo(setId);
   await phone.regainSignal();
   expect(phone.rows(id)).toEqual(["100x5 saved"]);
 });
@@ -152,7 +157,7 @@ test("a set swiped while its answer is on the way is deleted", async () => {
 test("the last set of an exercise falls back to the one before a deleted set", async () => {
   const { phone, id, advance } = await withSavedSet();
   const lastSet = (): unknown =>
-    phone.account.habits.store.getState().lastSets.bench_press;
+    phone.account.state.preferences.lastSets.bench_press;
   advance(1000);
   const slip = await phone.log(id, 375, 5);
   await phone.sendAll();
@@ -162,4 +167,50 @@ test("the last set of an exercise falls back to the one before a deleted set", a
   advance(UNDO_MS);
   await phone.sendAll();
   await expect.poll(lastSet).toMatchObject({ weightKg: 100 });
+});
+
+test("a third set and a delete of the second, both made offline, leave the race going", async () => {
+  const { phone, id, bo, advance } = await liveGym(THREE_BY_FIVE);
+  await phone.log(id, 100, 5);
+  const second = await phone.log(id, 100, 5);
+  await phone.sendAll();
+  phone.link.cut();
+  await phone.log(id, 100, 5);
+  expect(phone.expectedScore(id)).toBe(3);
+  await phone.swipe(id, second);
+  phone.link.mend();
+  await phone.trySending();
+  advance(UNDO_MS);
+  await phone.regainSignal();
+  const standings = await bo.read(id);
+  expect([standings.battle.state, scores(standings)[0]]).toEqual([
+    "live",
+    "Bo 2",
+  ]);
+});
+
+test("offline, the expected score leaves out a deleted set and takes in a new one", async () => {
+  const { phone, id } = await liveGym();
+  const slip = await phone.log(id, 100, 50);
+  await phone.sendAll();
+  phone.link.cut();
+  await phone.swipe(id, slip);
+  await phone.log(id, 100, 5);
+  expect(phone.expectedScore(id)).toBe(500);
+});
+
+test("a refused delete stays listed with its reason until it is dismissed", async () => {
+  const { phone, id, setId, setTime } = await withSavedSet();
+  setTime("18:45:00.500");
+  await phone.swipe(id, setId);
+  setTime("18:46");
+  await phone.sendAll();
+  await phone.restart();
+  expect(phone.sets(id)).toMatchObject([
+    { status: "saved", reason: REASONS.deleted_after_end },
+  ]);
+  await dismissRefusal(phone.account, setId);
+  expect(phone.sets(id).map(({ status, reason }) => [status, reason])).toEqual([
+    ["saved", undefined],
+  ]);
 });

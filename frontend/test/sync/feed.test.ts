@@ -99,3 +99,14 @@ test("a closed feed stays closed", () => {
   vi.runAllTimers();
   expect([sockets.length, heard]).toEqual([1, []]);
 });
+
+test.each(["open", "message"])(
+  "a socket that was given up while connecting is closed at its %s event, as Android ignores the first close",
+  (type) => {
+    const [socket] = sockets;
+    feed.close();
+    socket!.isClosed = false;
+    socket!.emit(type, HEARTBEAT);
+    expect([socket!.isClosed, heard]).toEqual([true, []]);
+  },
+);

@@ -1,11 +1,18 @@
 import { REASONS } from "@workout-battle/core";
 import { describe, expect, test } from "vitest";
-import { LAST_TAP_GRACE_MS } from "@/sync/finishReporter";
+import {
+  dismissRefusal,
+  holdFinishReport,
+  logSet,
+} from "@/state/queue/actions";
+import { LAST_TAP_GRACE_MS } from "@/state/queue/reportFinish";
 import { gate } from "./support/gate";
 import { type Gym, liveGym, scores, SPRINT } from "./support/gym";
 import { NO_SIGNAL, only, REPORT, SAVE } from "./support/Link";
 
 async function hasBoReported({ ann, bo, id }: Gym): Promise<boolean> {
+  // The test's own session is one of his devices too.
+  await bo.post(`/battles/${id}/synced`);
   const { leaderboard } = await ann.read(id);
   return leaderboard.some(({ userId, synced }) => userId === bo.id && synced);
 }
@@ -13,7 +20,7 @@ async function hasBoReported({ ann, bo, id }: Gym): Promise<boolean> {
 /** Bo is signed in on his phone and nowhere else. */
 async function onePhoneGym(): Promise<Gym> {
   const gym = await liveGym();
-  await gym.bo.post("/auth/sign-out");
+  await gym.bo.post("/auth/sign-out", { idle: true });
   return gym;
 }
 
@@ -51,7 +58,7 @@ describe("sets that arrive after the finish", () => {
       "100x5 refused",
     ]);
     expect(phone.messages).toEqual([
-      `Set not counted. ${REASONS.loggedAfterEnd}`,
+      `Set not counted. ${REASONS.logged_after_end}`,
     ]);
     await expect.poll(() => hasBoReported(gym)).toBe(true);
   });
@@ -81,12 +88,12 @@ describe("sets that arrive after the finish", () => {
 
     expect(scores(await ann.read(id))).toEqual(["Ann 1300", "Bo 0"]);
     expect(phone.sets(id).map(({ reason }) => reason)).toEqual([
-      REASONS.syncWindowClosed,
-      REASONS.syncWindowClosed,
-      REASONS.loggedAfterEnd,
+      REASONS.sync_window_closed,
+      REASONS.sync_window_closed,
+      REASONS.logged_after_end,
     ]);
     for (const set of phone.sets(id))
-      await phone.account.sets.dismissRefused(set.id);
+      await dismissRefusal(phone.account, set.id);
     expect(phone.disk.queueKeys).toEqual([]);
   });
 
@@ -152,7 +159,7 @@ describe("the report that nothing more is coming", () => {
     await otherTab.log(id, 100, 5);
     otherTab.kill();
     gym.setTime("18:50");
-    await phone.account.watcher.refresh(id);
+    await phone.refresh(id);
     await phone.trySending();
     expect(phone.link.callsTo(REPORT)).toEqual([]);
 
@@ -166,7 +173,7 @@ describe("the report that nothing more is coming", () => {
     const { phone, id, ann } = gym;
     gym.setTime("18:20");
     await ann.log(id, 100, 5);
-    await phone.account.watcher.refresh(id);
+    await phone.refresh(id);
     await phone.trySending();
     expect(phone.link.callsTo(REPORT)).toEqual([]);
 
@@ -189,7 +196,7 @@ describe("the report that nothing more is coming", () => {
     const logged = phone.log(id, 100, 5);
     await write.reached;
     gym.setTime("18:46");
-    await phone.account.watcher.refresh(id);
+    await phone.refresh(id);
     write.open();
     await logged;
 
@@ -197,11 +204,33 @@ describe("the report that nothing more is coming", () => {
     expect(phone.rows(id)).toEqual(["100x5 saved"]);
   });
 
+  test("waits for a set behind an open question, which then counts from its tap", async () => {
+    const { phone, id, now, setTime } = await liveGym();
+    setTime("18:44:59");
+    const set = {
+      battleId: id,
+      exerciseId: "bench_press",
+      weightKg: 400,
+      reps: 1,
+      loggedAt: now(),
+    };
+    const release = holdFinishReport(phone.account, id);
+    setTime("18:46");
+    await phone.refresh(id);
+    await phone.trySending();
+    expect(phone.link.callsTo(REPORT)).toEqual([]);
+
+    void logSet(phone.account, set);
+    release();
+    await expect.poll(() => phone.account.state.reported[id]).toBe(true);
+    expect(phone.rows(id)).toEqual(["400x1 saved"]);
+  });
+
   test("is not made because the device's time jumped ahead", async () => {
     const { phone, now } = await liveGym();
     phone.clockErrorMs = 3_600_000;
     await phone.trySending();
     expect(phone.link.callsTo(REPORT)).toEqual([]);
-    expect(phone.client.clock.now()).toBe(now());
+    expect(phone.session.clock.now()).toBe(now());
   });
 });

@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { startBattle } from "@/state/battles/actions";
 import { Client } from "../../../backend/test/support/client";
 import { messageOf } from "@/api/errors";
 import { liveGym, scores } from "./support/gym";
@@ -47,8 +48,20 @@ describe("bad signal", () => {
     ["a login page answering 403", { status: 403, ...LOGIN_PAGE }],
     ["someone else's JSON", { status: 200, body: '{"ok":true}' }],
     ["an empty answer", { status: 204, body: "" }],
-    ["a 429", { status: 429, body: '{"reason":"Slow down."}' }],
-    ["a 503", { status: 503, body: '{"reason":"Try again."}' }],
+    [
+      "a 429",
+      {
+        status: 429,
+        body: '{"code":"too_many_requests","reason":"Slow down."}',
+      },
+    ],
+    [
+      "a 503",
+      {
+        status: 503,
+        body: '{"code":"database_unavailable","reason":"Try again."}',
+      },
+    ],
   ])(
     "%s keeps the set and the session, and it is retried unprompted",
     async (_name, reply) => {
@@ -78,7 +91,7 @@ describe("bad signal", () => {
   test("trouble in one battle does not hold up another's sets", async () => {
     const { phone, id, bo } = await liveGym();
     const other = (await bo.create()).battle.id;
-    await phone.account.startBattle(other);
+    await startBattle(phone.account, other);
     phone.link.weather = only(new RegExp(id), NO_SIGNAL);
     await phone.log(id, 100, 5);
     await phone.log(other, 60, 10);
@@ -134,14 +147,12 @@ describe("the queue belongs to its user", () => {
     phone.link.cut();
     await phone.log(id, 100, 5);
     await phone.log(id, 100, 6);
-    await new Client(server.url, phone.account.session.token).post(
-      "/auth/sign-out",
-    );
+    await new Client(server.url, phone.account.token).post("/auth/sign-out");
     phone.link.mend();
-    phone.client.wake();
-    await expect.poll(() => phone.client.store.getState().user).toBeNull();
+    phone.session.wake();
+    await expect.poll(() => phone.session.state.user).toBeNull();
 
-    await phone.client.signInLocally("Ignored");
+    await phone.session.signInLocally("Ignored");
     await phone.sendAll();
     expect(scores(await bo.read(id))[0]).toBe("Bo 1100");
   });
@@ -150,7 +161,7 @@ describe("the queue belongs to its user", () => {
     const { phone, id, ann, newPhone } = await liveGym();
     phone.link.cut();
     await phone.log(id, 100, 5);
-    await phone.client.signOut();
+    await phone.session.signOut();
     phone.disk.values.delete("deviceKey");
 
     const annsTurn = await newPhone(ann, { disk: phone.disk });
@@ -164,13 +175,13 @@ describe("the queue belongs to its user", () => {
     const { phone, id } = await liveGym();
     phone.link.weather = only(SAVE, NO_SIGNAL);
     await phone.log(id, 100, 5);
-    await phone.client.deleteAccount();
+    await phone.session.deleteAccount();
     expect(
       [...phone.disk.values.keys()].filter((key) =>
         /^(user|session)/.test(key),
       ),
     ).toEqual([]);
-    expect(phone.client.store.getState()).toMatchObject({
+    expect(phone.session.state).toMatchObject({
       user: null,
       rememberedName: null,
     });

@@ -1,9 +1,10 @@
-import { type ListableStore } from "@/sync/device";
+import { type ListableStore } from "@/state/device";
 
 /** A device's storage, which outlives the apps and tabs that open it. */
 export class Disk {
   readonly values: Map<string, string>;
   isFull = false;
+  private readonly watchers = new Map<(key: string) => void, AbortSignal>();
   /** Awaited before each operation, to slow it down. */
   pause: (operation: string, key: string) => Promise<unknown> | void = () =>
     undefined;
@@ -14,6 +15,20 @@ export class Disk {
 
   get queueKeys(): string[] {
     return [...this.values.keys()].filter((key) => key.includes("/queue/"));
+  }
+
+  /** As a browser's storage event: a tab hears of every change but its own. */
+  watch(
+    tab: AbortSignal,
+    listener: (key: string) => void,
+    until: AbortSignal,
+  ): void {
+    this.watchers.set(listener, tab);
+    until.addEventListener("abort", () => this.watchers.delete(listener));
+  }
+
+  private announce(key: string, writer: AbortSignal): void {
+    this.watchers.forEach((tab, listener) => tab !== writer && listener(key));
   }
 
   /** After `killed`, operations neither happen nor return, as in a process that is gone. */
@@ -30,11 +45,15 @@ export class Disk {
       getItem: (key) => run("read", key, () => this.values.get(key) ?? null),
       getAllKeys: () => run("list", "", () => [...this.values.keys()].sort()),
       removeItem: (key) =>
-        run("remove", key, () => void this.values.delete(key)),
+        run("remove", key, () => {
+          this.values.delete(key);
+          this.announce(key, killed);
+        }),
       setItem: (key, value) =>
         run("write", key, () => {
           if (this.isFull) throw new Error("The disk is full.");
           this.values.set(key, value);
+          this.announce(key, killed);
         }),
     };
   }

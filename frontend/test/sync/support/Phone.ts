@@ -1,11 +1,25 @@
-import { type Standings } from "@workout-battle/core";
+import { scoreOf, type Standings } from "@workout-battle/core";
 import { randomUUID } from "node:crypto";
 import { expect, onTestFinished } from "vitest";
-import { type Account } from "@/sync/account";
-import { type CachedBattle } from "@/sync/battleCache";
-import { Client } from "@/sync/client";
-import { type OwnSet, selectOwnSets } from "@/sync/ownSets";
-import { countUnsent } from "@/sync/queueEntries";
+import { type Account } from "@/state/account";
+import { refreshBattle } from "@/state/battles/fetch";
+import {
+  listBattles,
+  type ListedBattle,
+  refreshBattleList,
+} from "@/state/battles/list";
+import { watchBattle } from "@/state/battles/live";
+import { type OwnSet, ownSets, ownStanding } from "@/state/battles/sets";
+import { type HeldBattle } from "@/state/battles/store";
+import {
+  correctSet,
+  deleteSet,
+  logSet,
+  undoDelete,
+} from "@/state/queue/actions";
+import { countUnsent } from "@/state/queue/entries";
+import { sendQueue } from "@/state/queue/send";
+import { Session } from "@/state/session";
 import { Disk } from "./Disk";
 import { type Link } from "./Link";
 
@@ -24,27 +38,27 @@ export class Phone {
   readonly disk: Disk;
   readonly messages: string[] = [];
   clockErrorMs: number;
-  client: Client;
+  session: Session;
   private process = new AbortController();
 
   constructor(private readonly options: PhoneOptions) {
     this.link = options.link;
     this.disk = options.disk ?? new Disk();
     this.clockErrorMs = options.clockErrorMs ?? 0;
-    this.client = this.launch();
+    this.session = this.launch();
     onTestFinished(() => this.kill());
   }
 
   get account(): Account {
-    return this.client.account;
+    return this.session.account;
   }
 
   get unsent(): number {
-    return countUnsent(this.account.queue.entries);
+    return countUnsent(this.account.state.entries);
   }
 
-  battle(battleId: string): CachedBattle {
-    const cached = this.account.cache.get(battleId);
+  battle(battleId: string): HeldBattle {
+    const cached = this.account.state.battles[battleId];
     if (!cached) throw new Error("The phone does not know that battle.");
     return cached;
   }
@@ -54,8 +68,15 @@ export class Phone {
   }
 
   sets(battleId: string): OwnSet[] {
-    const { cache, queue } = this.account;
-    return selectOwnSets(battleId)(cache.get(battleId)?.sets, queue.entries);
+    return ownSets(this.account.state, battleId);
+  }
+
+  /** The score once everything waiting is sent. */
+  expectedScore(battleId: string): number {
+    return scoreOf(
+      this.battle(battleId).battle.mode,
+      ownStanding(this.account.state, battleId).tally.points,
+    );
   }
 
   /** Its sets as lines like "100x5 pending". */
@@ -72,21 +93,56 @@ export class Phone {
     reps: number,
     exerciseId = "bench_press",
   ): Promise<string> {
-    const { sets, queue } = this.account;
-    const written = sets.log({ battleId, exerciseId, weightKg, reps });
-    const shown = queue.entries.at(-1);
+    return this.idOf(
+      logSet(this.account, { battleId, exerciseId, weightKg, reps }),
+    );
+  }
+
+  correct(
+    battleId: string,
+    setId: string,
+    weightKg: number,
+    reps: number,
+  ): Promise<string> {
+    return this.idOf(
+      correctSet(this.account, battleId, setId, { weightKg, reps }),
+    );
+  }
+
+  private async idOf(written: Promise<void>): Promise<string> {
+    const shown = this.account.state.entries.at(-1);
     await written;
     if (!shown) throw new Error("The set did not show at once.");
     return shown.setId;
   }
 
   swipe(battleId: string, setId: string): Promise<void> {
-    return this.account.sets.delete(battleId, setId);
+    return deleteSet(this.account, battleId, setId);
+  }
+
+  undo(setId: string): Promise<void> {
+    return undoDelete(this.account, setId);
+  }
+
+  watch(battleId: string): () => void {
+    return watchBattle(this.account, battleId);
+  }
+
+  refresh(battleId: string): Promise<void> {
+    return refreshBattle(this.account, battleId);
+  }
+
+  refreshList(): Promise<void> {
+    return refreshBattleList(this.account);
+  }
+
+  get list(): ListedBattle[] {
+    return listBattles(this.account.state, this.account.userId);
   }
 
   /** One whole attempt at sending, begun after this call. */
   trySending(): Promise<void> {
-    return this.account.sender.flush();
+    return sendQueue(this.account);
   }
 
   async sendAll(): Promise<void> {
@@ -96,30 +152,38 @@ export class Phone {
 
   async regainSignal(): Promise<void> {
     this.link.mend();
-    this.client.wake();
+    this.session.wake();
     await this.sendAll();
+  }
+
+  async signInAgain(): Promise<void> {
+    await this.session.signInLocally("Ignored");
   }
 
   kill(): void {
     this.process.abort();
-    this.client.close();
+    this.session.close();
   }
 
   async restart(): Promise<void> {
     this.kill();
     this.process = new AbortController();
-    this.client = this.launch();
-    await this.client.start();
+    this.session = this.launch();
+    await this.session.start();
   }
 
-  private launch(): Client {
+  private launch(): Session {
     const { link, trueTime, deviceKey = randomUUID() } = this.options;
-    const storage = this.disk.open(this.process.signal);
-    return new Client({
+    const tab = this.process.signal;
+    const storage = this.disk.open(tab);
+    return new Session({
       serverUrl: link.url,
       storage,
       secureStorage: storage,
       now: () => trueTime() + this.clockErrorMs,
+      uptime: trueTime,
+      watchOtherTabs: (listener, until) =>
+        this.disk.watch(tab, listener, until),
       newId: randomUUID,
       newSecret: () => deviceKey,
       openSocket: (url, token) => link.openSocket(url, token),

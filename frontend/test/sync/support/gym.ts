@@ -1,4 +1,7 @@
 import { type NewBattle } from "@workout-battle/core";
+import { cp, rm } from "node:fs/promises";
+import { expect } from "vitest";
+import { temporaryFolder } from "../../../../backend/test/support/database";
 import { type Player } from "../../../../backend/test/support/client";
 import {
   at,
@@ -11,7 +14,10 @@ import { Phone, type PhoneOptions } from "./Phone";
 
 export { at, scores } from "../../../../backend/test/support/server";
 
-type PhoneChoices = Pick<PhoneOptions, "disk" | "clockErrorMs">;
+type PhoneChoices = Pick<PhoneOptions, "disk" | "clockErrorMs"> & {
+  /** Keeps the database in a file, which is slower. */
+  isRestorable?: boolean;
+};
 
 export interface Gym extends Duel {
   /** Bo's, with the battle cached. */
@@ -20,6 +26,8 @@ export interface Gym extends Duel {
   /** Moves the server's and every phone's clock, which otherwise stand still. */
   setTime(time: string, daysLater?: number): void;
   advance(ms: number): void;
+  /** Gives the function that restores this backup. */
+  backUp(): Promise<() => Promise<void>>;
   /** A phone that is signed in as the player, or that opens whatever session its disk has. */
   newPhone(player: Player, choices?: PhoneChoices): Promise<Phone>;
 }
@@ -29,14 +37,51 @@ export async function lobbyGym(
   battle?: Partial<NewBattle>,
   choices?: PhoneChoices,
 ): Promise<Gym> {
-  const server = await testServer({ RATE_LIMITS: "off" });
+  const DATA_DIR = choices?.isRestorable ? await temporaryFolder() : undefined;
+  const env = { RATE_LIMITS: "off", ...(DATA_DIR && { DATA_DIR }) };
+  const server = await testServer(env);
+  let running = server;
   const duel = await lobbyDuel({ startAt: at("18:00"), ...battle }, server);
   let time = Date.parse(at("17:51"));
   const now = (): number => time;
 
   function advance(ms: number): void {
     time += ms;
-    server.setTime(new Date(time).toISOString());
+    running.setTime(new Date(time).toISOString());
+  }
+
+  /** Works on the data folder while the server is stopped. */
+  async function whileStopped(
+    work: (folder: string) => Promise<void>,
+  ): Promise<void> {
+    if (!DATA_DIR) throw new Error("This gym is not restorable.");
+    await running.close();
+    await work(DATA_DIR);
+    running = await testServer(
+      { ...env, PORT: new URL(server.url).port },
+      { now },
+    );
+    // The test's own client finds out that its kept connections are gone.
+    await expect
+      .poll(
+        async () =>
+          (
+            await Promise.all(
+              [1, 2, 3, 4].map(() => server.nobody.get("/health")),
+            )
+          ).length,
+      )
+      .toBe(4);
+  }
+
+  async function backUp(): Promise<() => Promise<void>> {
+    const backup = await temporaryFolder();
+    await whileStopped((folder) => cp(folder, backup, { recursive: true }));
+    return () =>
+      whileStopped(async (folder) => {
+        await rm(folder, { recursive: true });
+        await cp(backup, folder, { recursive: true });
+      });
   }
 
   async function newPhone(
@@ -49,22 +94,24 @@ export async function lobbyGym(
       deviceKey,
       ...given,
     });
-    await phone.client.start();
-    if (!phone.client.store.getState().user)
-      await phone.client.signInLocally(user.displayName);
-    await phone.account.list.refresh();
-    await phone.account.watcher.refresh(duel.id);
+    await phone.session.start();
+    if (!phone.session.state.user)
+      await phone.session.signInLocally(user.displayName);
+    await phone.refreshList();
+    await phone.refresh(duel.id);
     return phone;
   }
 
+  const phone = await newPhone(duel.bo, choices);
   return {
     ...duel,
     now,
     advance,
     newPhone,
+    backUp,
     setTime: (clock, daysLater) =>
       advance(Date.parse(at(clock, daysLater)) - time),
-    phone: await newPhone(duel.bo, choices),
+    phone,
   };
 }
 
@@ -75,10 +122,16 @@ export async function liveGym(
 ): Promise<Gym> {
   const gym = await lobbyGym(battle, choices);
   gym.setTime("18:00");
-  await gym.phone.account.watcher.refresh(gym.id);
+  await gym.phone.refresh(gym.id);
   await gym.phone.trySending();
   return gym;
 }
+
+/** A First to finish battle of three sets of five. */
+export const THREE_BY_FIVE: Partial<NewBattle> = {
+  mode: "first_to_finish",
+  targets: { bench_press: { sets: 3, minReps: 5 } },
+};
 
 /** A First to finish battle that one set of five wins. */
 export const SPRINT: Partial<NewBattle> = {

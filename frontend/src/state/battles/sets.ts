@@ -1,0 +1,136 @@
+import {
+  EMPTY_TALLY,
+  type SetEntry,
+  type Tally,
+  tallySets,
+} from "@workout-battle/core/rules";
+import { shallow } from "zustand/vanilla/shallow";
+import { type AccountState } from "@/state/account";
+import { type QueueEntry } from "@/state/queue/entries";
+
+export interface OwnSet {
+  id: string;
+  exerciseId: string;
+  weightKg: number;
+  reps: number;
+  loggedAt: number;
+  /** Its place in the list: a correction takes that of the set that it replaces. */
+  placedAt: number;
+  isEdited: boolean;
+  status: "saved" | "pending" | "deleting" | "refused";
+  /** Why the server refused it or, on a saved set, its delete. */
+  reason?: string;
+}
+
+const STATUS_OF_KIND = {
+  set: "pending",
+  correction: "pending",
+  delete: "deleting",
+  refused: "refused",
+  refusedDelete: "saved",
+} as const;
+
+// A row is made once for its source, so it keeps its identity and a tap parses no dates.
+const rows = new WeakMap<SetEntry | QueueEntry, OwnSet>();
+
+function rowOf(source: SetEntry | QueueEntry): OwnSet {
+  const row = rows.get(source) ?? makeRow(source);
+  rows.set(source, row);
+  return row;
+}
+
+function makeRow(source: SetEntry | QueueEntry): OwnSet {
+  const { exerciseId, weightKg, reps, replaces } = source;
+  const lift = { exerciseId, weightKg, reps, isEdited: Boolean(replaces) };
+  if (!("kind" in source)) {
+    const { id, loggedAt, placedAt } = source;
+    return {
+      ...lift,
+      id,
+      loggedAt: Date.parse(loggedAt),
+      placedAt: Date.parse(placedAt),
+      status: "saved",
+    };
+  }
+  const { setId: id, kind, loggedAt, placedAt = loggedAt } = source;
+  const reason = "reason" in source ? source.reason : undefined;
+  return {
+    ...lift,
+    id,
+    loggedAt,
+    placedAt,
+    status: STATUS_OF_KIND[kind],
+    reason,
+  };
+}
+
+/** The rows that a queue entry of each kind takes the place of; undefined is none. */
+const OVERRIDES: Record<QueueEntry["kind"], (OwnSet["status"] | undefined)[]> =
+  {
+    set: [undefined],
+    correction: [undefined],
+    delete: ["saved", "pending"],
+    refused: [undefined, "pending"],
+    refusedDelete: ["saved"],
+  };
+
+function merge(
+  saved: SetEntry[],
+  queued: QueueEntry[],
+  removal: string | undefined,
+): OwnSet[] {
+  const byId = new Map(saved.map((set) => [set.id, rowOf(set)]));
+  for (const entry of queued) {
+    if (OVERRIDES[entry.kind].includes(byId.get(entry.setId)?.status))
+      byId.set(entry.setId, rowOf(entry));
+  }
+  for (const entry of queued)
+    if (entry.kind === "correction") byId.delete(entry.replaces);
+  return [...byId.values()]
+    .map((row): OwnSet =>
+      removal && row.status === "pending"
+        ? { ...row, status: "refused", reason: removal }
+        : row,
+    )
+    .sort((a, b) => a.placedAt - b.placedAt);
+}
+
+/** The sets that will count once everything waiting is sent. */
+export function willCount({ status }: OwnSet): boolean {
+  return status === "saved" || status === "pending";
+}
+
+type OwnStanding = { inputs: unknown[]; sets: OwnSet[]; tally: Tally };
+const standings = new Map<string, OwnStanding>();
+
+/** The user's confirmed and queued sets as one list, each set once, and their tally. Every card asks, so it is worked out once. */
+export function ownStanding(
+  { battles, entries }: AccountState,
+  battleId: string,
+): OwnStanding {
+  const { battle, sets: saved, removal } = battles[battleId] ?? {};
+  const inputs = [battle, saved, removal, entries];
+  const known = standings.get(battleId);
+  if (known && shallow(known.inputs, inputs)) return known;
+  const sets = merge(
+    saved ?? [],
+    entries.filter((entry) => entry.battleId === battleId),
+    removal,
+  );
+  const tally = battle
+    ? tallySets(battle, sets.filter(willCount))
+    : EMPTY_TALLY;
+  standings.set(battleId, { inputs, sets, tally });
+  return { inputs, sets, tally };
+}
+
+export function ownSets(
+  state: AccountState,
+  battleId: string,
+  exerciseId?: string,
+): OwnSet[] {
+  const { sets } = ownStanding(state, battleId);
+  return exerciseId
+    ? sets.filter((set) => set.exerciseId === exerciseId)
+    : sets;
+}

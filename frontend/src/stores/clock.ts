@@ -1,5 +1,0 @@
-import { client } from "./client";
-
-export function serverNow(): number {
-  return client.clock.now();
-}
