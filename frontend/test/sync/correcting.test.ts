@@ -1,7 +1,15 @@
 import { REASONS } from "@workout-battle/core";
 import { expect, test } from "vitest";
 import { UNDO_MS } from "@/state/queue/entries";
-import { at, liveGym, scores, SPRINT, THREE_BY_FIVE } from "./support/gym";
+import { gate } from "./support/gate";
+import {
+  at,
+  liveGym,
+  lobbyGym,
+  scores,
+  SPRINT,
+  THREE_BY_FIVE,
+} from "./support/gym";
 import { LOSES_ANSWERS, only, SAVE } from "./support/Link";
 
 test("a correction made offline keeps its place, survives a restart and counts once", async () => {
@@ -91,6 +99,19 @@ test("a correction that misses the target goes before a third set", async () => 
   await phone.correct(id, second, 100, 4);
   await phone.regainSignal();
   expect((await bo.read(id)).battle.state).toBe("live");
+});
+
+test("a correction of a set that is then refused is judged by its own time", async () => {
+  const { phone, id, setTime } = await lobbyGym();
+  const answer = gate();
+  phone.link.weather = only(SAVE, (call) => answer.pass().then(call.forward));
+  const tooEarly = await phone.log(id, 100, 50);
+  await answer.reached;
+  setTime("18:01");
+  await phone.correct(id, tooEarly, 100, 5);
+  answer.open();
+  await phone.sendAll();
+  expect(phone.rows(id)).toEqual(["100x5 saved"]);
 });
 
 test("a correction made after an unseen finish is refused, and the queued set counts as first logged", async () => {

@@ -1,10 +1,6 @@
 // An entry leaves the queue only after its outcome is on the device. On any
 // other trouble these throw, and the entry stays.
-import {
-  EARLY_GRACE_MS,
-  type NewSet,
-  type SavedSet,
-} from "@workout-battle/core/rules";
+import { EARLY_GRACE_MS, type SavedSet } from "@workout-battle/core/rules";
 import { hasCode, isRefusal } from "@/api/errors";
 import { type Account } from "@/state/account";
 import { askAbout, meansRemoval, refreshBattle } from "@/state/battles/fetch";
@@ -21,13 +17,13 @@ const START_MOVED = "The host moved the start, so the battle hadn't begun.";
 
 const toIso = (time: number): string => new Date(time).toISOString();
 
-/** The queued set with this id, then the queued sets that it corrects, back to the first. */
-function queuedChain(
-  entries: QueueEntry[],
-  setId: string | undefined,
-): QueuedSet[] {
-  const set = entries.filter(isSet).find((entry) => entry.setId === setId);
-  return set ? [set, ...queuedChain(entries, set.replaces)] : [];
+/** The unconfirmed set with this id, then the unconfirmed sets that it corrects, back to the first. */
+function chainOf(entries: QueueEntry[], setId?: string): QueueEntry[] {
+  const set = entries.find(
+    (entry) =>
+      entry.setId === setId && (isSet(entry) || entry.kind === "refused"),
+  );
+  return set ? [set, ...chainOf(entries, set.replaces)] : [];
 }
 
 /**
@@ -37,10 +33,21 @@ function queuedChain(
  */
 async function postSet(
   account: Account,
-  [set, ...earlier]: [QueuedSet, ...QueuedSet[]],
+  set: QueueEntry,
+  earlier: QueueEntry[],
   deletedAt?: string,
 ): Promise<SavedSet> {
-  const { setId: id, battleId, exerciseId, weightKg, reps, loggedAt } = set;
+  const {
+    setId: id,
+    battleId,
+    exerciseId,
+    weightKg,
+    reps,
+    loggedAt,
+    replaces,
+  } = set;
+  const [replaced, ...rest] = earlier;
+  const isFirst = replaced !== undefined && !replaced.replaces;
   const request = {
     id,
     exerciseId,
@@ -48,37 +55,28 @@ async function postSet(
     reps,
     loggedAt: toIso(loggedAt),
     deletedAt,
+    replaces,
+    replacesLoggedAt: isFirst ? toIso(replaced.loggedAt) : undefined,
   };
-  const post = (link: Partial<NewSet>): Promise<SavedSet> =>
+  const post = (): Promise<SavedSet> =>
     askAbout(account, battleId, () =>
-      account.api.battles.saveSet(battleId, { ...request, ...link }),
+      account.api.battles.saveSet(battleId, request),
     );
-
-  const [replaced] = earlier;
-  if (replaced?.kind !== "correction")
-    return post({
-      replaces: set.replaces,
-      replacesLoggedAt: replaced && toIso(replaced.loggedAt),
-    });
-  try {
-    return await post({ replaces: replaced.setId });
-  } catch (error) {
-    if (!hasCode(error, "set_not_found")) throw error;
-  }
-  return postSet(
-    account,
-    [
-      { ...set, kind: "correction", replaces: replaced.replaces },
-      ...earlier.slice(1),
-    ],
-    deletedAt,
-  ).catch((error: unknown) => {
-    // A delayed attempt at the skipped correction arrived between the two requests.
-    if (hasCode(error, "set_gone"))
-      return post({ replaces: replaced.setId }).catch((again: unknown) => {
-        throw hasCode(again, "set_not_found") ? error : again;
-      });
-    throw error;
+  return post().catch((error: unknown) => {
+    if (!replaced?.replaces || !hasCode(error, "set_not_found")) throw error;
+    // If that one is gone, a delayed attempt at the skipped one may just have replaced it.
+    return postSet(
+      account,
+      { ...set, replaces: replaced.replaces },
+      rest,
+      deletedAt,
+    ).catch((next: unknown) =>
+      hasCode(next, "set_gone")
+        ? post().catch((last: unknown) =>
+            Promise.reject(hasCode(last, "set_not_found") ? next : last),
+          )
+        : Promise.reject(next),
+    );
   });
 }
 
@@ -103,7 +101,7 @@ async function reasonFor(
 async function takeAnswer(
   account: Account,
   { version, set }: SavedSet,
-  chain: QueuedSet[],
+  chain: QueueEntry[],
 ): Promise<void> {
   const replaced = set.deleted
     ? chain.flatMap(({ replaces }) => replaces ?? [])
@@ -122,9 +120,9 @@ export async function deliverSet(
   account: Account,
   entry: QueuedSet,
 ): Promise<void> {
-  const earlier = queuedChain(account.state.entries, entry.replaces);
+  const earlier = chainOf(account.state.entries, entry.replaces);
   try {
-    await takeAnswer(account, await postSet(account, [entry, ...earlier]), [
+    await takeAnswer(account, await postSet(account, entry, earlier), [
       entry,
       ...earlier,
     ]);
@@ -148,12 +146,12 @@ export async function deliverDelete(
   const { api, queue, device } = account;
   const { setId, battleId } = entry;
   const deletedAt = toIso(entry.deletedAt);
-  const [unconfirmed, ...earlier] = queuedChain(account.state.entries, setId);
+  const [unconfirmed, ...earlier] = chainOf(account.state.entries, setId);
   try {
     if (unconfirmed) {
       await takeAnswer(
         account,
-        await postSet(account, [unconfirmed, ...earlier], deletedAt),
+        await postSet(account, unconfirmed, earlier, deletedAt),
         [unconfirmed, ...earlier],
       );
     } else {

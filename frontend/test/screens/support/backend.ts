@@ -22,6 +22,7 @@ export interface Answer {
 const { port1: port, port2 } = new MessageChannel();
 const answered = new Int32Array(new SharedArrayBuffer(4));
 let thread: Worker | undefined;
+let disguise: [real: string, shown: string] = ["", ""];
 
 afterAll(async () => {
   await thread?.terminate();
@@ -35,18 +36,29 @@ function ask(request?: Request): Answer {
     transferList: [port2],
   });
   Atomics.store(answered, 0, 0);
-  port.postMessage({ now: Date.now(), request });
+  const [real, shown] = disguise;
+  const body = request?.body?.replaceAll(shown, real);
+  port.postMessage({
+    now: Date.now(),
+    request: request && { ...request, body },
+  });
   Atomics.wait(answered, 0, 0, WAIT_MS);
   const { failure, ...answer } = receiveMessageOnPort(port)?.message ?? {
     failure: "The server did not answer.",
   };
   if (failure) throw new Error(failure);
-  return answer;
+  return { ...answer, text: answer.text?.replaceAll(real, shown) };
 }
 
 /** Starts the server again with an empty database. */
 export function resetBackend(): void {
+  disguise = ["", ""];
   ask();
+}
+
+/** Makes the server seem to have an exercise that the app lacks. */
+export function disguiseExercise(realId: string, shownId: string): void {
+  disguise = [realId, shownId];
 }
 
 export function askBackend(request: Request): Answer {
