@@ -1,5 +1,6 @@
 import { type Session, sessionSchema } from "@workout-battle/core";
 import { UnsecuredJWT } from "jose";
+import { createHash } from "node:crypto";
 import { OAuth2Issuer, OAuth2Server } from "oauth2-mock-server";
 import { expect, onTestFinished, test } from "vitest";
 import { type Answer, bodyOf, Client, refusalOf } from "./support/client";
@@ -34,7 +35,7 @@ async function googleServer(): Promise<GoogleSetUp> {
   provider.issuer.url = `http://127.0.0.1:${provider.address().port}`;
   onTestFinished(() => (provider.listening ? provider.stop() : undefined));
   const env = {
-    GOOGLE_CLIENT_IDS: "web-client, ios-client",
+    GOOGLE_CLIENT_IDS: "web-client, other-client",
     GOOGLE_ISSUER: provider.issuer.url,
   };
   const { nobody } = await testServer(env, { now: Date.now });
@@ -78,7 +79,7 @@ test("the subject identifies the account, from any listed client", async () => {
     id: user.id,
     displayName: "Ann Lee",
   });
-  expect((await signIn({ aud: "ios-client", name: "Renamed" })).user).toEqual(
+  expect((await signIn({ aud: "other-client", name: "Renamed" })).user).toEqual(
     user,
   );
   expect((await signIn({ sub: "1002" })).user.id).not.toBe(user.id);
@@ -125,6 +126,19 @@ test("an unsigned token, one from an unknown key, a forged one and plain text ar
     "not a token",
   ];
   for (const token of tokens) expect((await present(token)).status).toBe(401);
+});
+
+test("a token with a hashed nonce is useless without the secret", async () => {
+  const { provider, nobody } = await googleServer();
+  const secret = "kept-in-the-app";
+  const hash = createHash("sha256").update(secret).digest("hex");
+  const token = await idToken(provider.issuer, { nonce: `sha256.${hash}` });
+  const statusWith = async (nonce: string): Promise<number> =>
+    (await nobody.post("/auth/google", { idToken: token, nonce })).status;
+
+  expect(await statusWith(`sha256.${hash}`)).toBe(401);
+  expect(await statusWith(hash)).toBe(401);
+  expect(await statusWith(secret)).toBe(200);
 });
 
 test("a rotated key works at once", async () => {

@@ -101,8 +101,9 @@ describe("the web build", () => {
   const SCRIPT = "console.log('app')";
   const SCRIPT_NAME = `index-${"0123456789abcdef".repeat(2)}.js`;
 
-  async function webServer(): Promise<TestServer> {
+  async function webServer(worker = "release one"): Promise<TestServer> {
     const webDir = await temporaryFolder();
+    await writeFile(join(webDir, "sw.js"), worker);
     await writeFile(join(webDir, "index.html"), PAGE);
     await writeFile(join(webDir, SCRIPT_NAME), SCRIPT);
     await writeFile(
@@ -112,16 +113,22 @@ describe("the web build", () => {
     return testServer({}, { webDir });
   }
 
-  test.each(["/", "/join/K7M2QX", "/join/K7M2QX/", "/app/battle/1?tab=sets"])(
-    "%s is the app's page, never from a cache",
-    async (path) => {
-      const response = await fetch((await webServer()).url + path);
-      expect(await response.text()).toBe(PAGE);
-      expect(response.headers.get("content-type")).toContain("text/html");
-      expect(response.headers.get("cache-control")).toBe("no-cache");
-      expect(response.headers.get("etag")).toBeNull();
-    },
-  );
+  test.each([
+    "/",
+    "/join",
+    "/join/",
+    "/join/a/b",
+    `/join/${"A".repeat(200)}`,
+    "/join/K7M2QX",
+    "/join/K7M2QX/",
+    "/app/battle/1?tab=sets",
+  ])("%s is the app's page, never from a cache", async (path) => {
+    const response = await fetch((await webServer()).url + path);
+    expect(await response.text()).toBe(PAGE);
+    expect(response.headers.get("content-type")).toContain("text/html");
+    expect(response.headers.get("cache-control")).toBe("no-cache");
+    expect(response.headers.get("etag")).toBeNull();
+  });
 
   test.each([
     ["br", "br"],
@@ -140,10 +147,24 @@ describe("the web build", () => {
     },
   );
 
+  test("the service worker is sent again only when a release has changed it", async () => {
+    const { url } = await webServer();
+    const first = await fetch(`${url}/sw.js`);
+    expect(await first.text()).toBe("release one");
+    expect(first.headers.get("cache-control")).toBe("no-cache");
+    const headers = { "if-none-match": first.headers.get("etag") ?? "" };
+    expect((await fetch(`${url}/sw.js`, { headers })).status).toBe(304);
+
+    const upgraded = await webServer("release two");
+    const second = await fetch(`${upgraded.url}/sw.js`, { headers });
+    expect(await second.text()).toBe("release two");
+  });
+
   test("any other path is the API's 404", async () => {
     const { nobody } = await webServer();
     expect(refusalOf(await nobody.get("/missing.js"))).toEqual({
       status: 404,
+      code: "not_found",
       reason: "Not found",
     });
   });

@@ -1,4 +1,5 @@
 // Everything but the exercise library, which the app loads after its first screen.
+export * from "./addresses";
 export * from "./battle/codes";
 export * from "./battle/kinds";
 export * from "./battle/names";

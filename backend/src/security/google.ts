@@ -1,6 +1,7 @@
 import {
   displayNameSchema,
   type GoogleSignInRequest,
+  HASHED_NONCE_PREFIX,
   LIMITS,
   tidyName,
 } from "@workout-battle/core";
@@ -10,6 +11,7 @@ import {
   jwtVerify,
   type JWTVerifyGetKey,
 } from "jose";
+import { createHash } from "node:crypto";
 import { z } from "zod";
 import { ApiError } from "../errors";
 import { GOOGLE_ISSUER, type Settings } from "../settings";
@@ -52,6 +54,14 @@ function usableName(name: unknown): string {
   return displayNameSchema.safeParse(shortened).data ?? FALLBACK_NAME;
 }
 
+/** Whoever catches a token can read its nonce, so a hashed one is answered only by its secret. */
+function provesNonce(inToken: unknown, sent: string): boolean {
+  if (typeof inToken !== "string") return false;
+  if (!inToken.startsWith(HASHED_NONCE_PREFIX)) return inToken === sent;
+  const hash = createHash("sha256").update(sent).digest("hex");
+  return inToken === HASHED_NONCE_PREFIX + hash;
+}
+
 export function createGoogleVerifier(
   settings: Settings,
   clock: () => number,
@@ -89,7 +99,7 @@ export function createGoogleVerifier(
     }).catch((error: unknown) => {
       throw error instanceof ApiError ? error : refused();
     });
-    if (!payload.sub || payload.nonce !== nonce) throw refused();
+    if (!payload.sub || !provesNonce(payload.nonce, nonce)) throw refused();
     return { subject: payload.sub, displayName: usableName(payload.name) };
   };
 }

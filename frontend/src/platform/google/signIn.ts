@@ -1,37 +1,26 @@
 import {
   type GoogleSignInRequest,
+  HASHED_NONCE_PREFIX,
   type ServerConfig,
 } from "@workout-battle/core/rules";
 import {
   AuthRequest,
   type DiscoveryDocument,
-  exchangeCodeAsync,
   fetchDiscoveryAsync,
   Prompt,
-  TokenError,
+  ResponseType,
 } from "expo-auth-session";
-import { googleClient } from "./client";
+import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
+import { openAuthSessionAsync } from "expo-web-browser";
+import { newSecret } from "@/platform/ids";
+import { wayBack } from "./wayBack";
 
 export { maybeCompleteAuthSession } from "expo-web-browser";
 
 export type GoogleSettings = NonNullable<ServerConfig["google"]>;
 export type GoogleAnswer =
   | { type: "token"; proof: GoogleSignInRequest }
-  | { type: "cancelled" }
-  | { type: "failed"; message: string };
-
-const REFUSED: GoogleAnswer = {
-  type: "failed",
-  message: "Google didn't sign you in. Try again.",
-};
-const NOT_SET_UP: GoogleAnswer = {
-  type: "failed",
-  message: "This build of the app isn't set up for Google sign-in.",
-};
-const BLOCKED: GoogleAnswer = {
-  type: "failed",
-  message: "Allow pop-ups for this site, then try again.",
-};
+  | { type: "cancelled" | "refused" | "blocked" };
 
 const TIMEOUT_MS = 8000;
 
@@ -48,7 +37,7 @@ function inTime<Answer>(request: Promise<Answer>): Promise<Answer> {
 
 const discovered = new Map<string, DiscoveryDocument>();
 
-/** Kept, because a browser opens a popup only straight after the tap. */
+/** Kept, because a browser opens a popup only soon after the tap. */
 export async function discover(issuer: string): Promise<DiscoveryDocument> {
   const known = discovered.get(issuer);
   if (known) return known;
@@ -61,24 +50,6 @@ export async function discover(issuer: string): Promise<DiscoveryDocument> {
   return discovery;
 }
 
-async function redeem(
-  request: AuthRequest,
-  code: string,
-  discovery: DiscoveryDocument,
-): Promise<string | undefined> {
-  const { clientId, redirectUri, codeVerifier = "" } = request;
-  const { idToken } = await exchangeCodeAsync(
-    {
-      clientId,
-      redirectUri,
-      code,
-      extraParams: { code_verifier: codeVerifier },
-    },
-    discovery,
-  );
-  return idToken;
-}
-
 function isPopupBlocked(failure: unknown): boolean {
   return (
     failure instanceof Error &&
@@ -87,33 +58,42 @@ function isPopupBlocked(failure: unknown): boolean {
   );
 }
 
-/** Shows Google's account chooser. Throws if the network fails. */
-export async function askGoogle(
-  { issuer, webClientId }: GoogleSettings,
-  nonce: string,
-): Promise<GoogleAnswer> {
-  const client = googleClient(webClientId);
-  if (!client) return NOT_SET_UP;
+/**
+ * Shows Google's account chooser. Throws if the network fails.
+ *
+ * Any app can claim our scheme and so catch the ID token on its way back. Google is therefore
+ * given only the hash of a secret, and our server takes the token only with the secret itself.
+ */
+export async function askGoogle({
+  issuer,
+  webClientId,
+}: GoogleSettings): Promise<GoogleAnswer> {
   const discovery = await discover(issuer);
+  const secret = newSecret();
+  const hash = await digestStringAsync(CryptoDigestAlgorithm.SHA256, secret);
+  const { redirectUri, returnUrl } = wayBack();
   const request = new AuthRequest({
-    ...client,
+    clientId: webClientId,
+    redirectUri,
+    // An app can keep no client secret to redeem a code with.
+    responseType: ResponseType.IdToken,
+    usePKCE: false,
     scopes: ["openid", "profile"],
     prompt: Prompt.SelectAccount,
-    extraParams: { nonce },
+    extraParams: { nonce: HASHED_NONCE_PREFIX + hash },
   });
   try {
-    const result = await request.promptAsync(discovery);
-    if (result.type === "error" && result.params.error !== "access_denied")
-      return REFUSED;
-    if (result.type !== "success") return { type: "cancelled" };
-    const { code, id_token: given } = result.params;
-    const idToken = code
-      ? await inTime(redeem(request, code, discovery))
-      : given;
-    return idToken ? { type: "token", proof: { idToken, nonce } } : REFUSED;
+    const url = await request.makeAuthUrlAsync(discovery);
+    const visit = await openAuthSessionAsync(url, returnUrl);
+    if (visit.type !== "success") return { type: "cancelled" };
+    const result = request.parseReturnUrl(visit.url);
+    if (result.type === "error" && result.params.error === "access_denied")
+      return { type: "cancelled" };
+    const idToken = result.type === "success" && result.params.id_token;
+    if (!idToken) return { type: "refused" };
+    return { type: "token", proof: { idToken, nonce: secret } };
   } catch (failure) {
-    if (failure instanceof TokenError) return REFUSED;
-    if (isPopupBlocked(failure)) return BLOCKED;
+    if (isPopupBlocked(failure)) return { type: "blocked" };
     throw failure;
   }
 }
