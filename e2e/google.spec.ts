@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { type MutableRedirectUri, OAuth2Server } from "oauth2-mock-server";
+import { offlineCopyReady } from "./support/firstVisit";
 import type { Gym } from "./support/Gym";
 import { button, heading, shownText } from "./support/screens";
 import { expect, test as base } from "./support/test";
@@ -145,6 +146,47 @@ test("a network failure shows Can't reach server", async ({
   await expectSignedOut(page);
 });
 
+for (const signal of ["cut", "stalled"] as const) {
+  test(`with the link ${signal} after Sign-in has opened, no window opens and the button recovers`, async ({
+    gym,
+    provider,
+  }) => {
+    const link = await gym.openLink();
+    const page = await openSignIn(gym, provider, link.url);
+    await expectSignedOut(page);
+    link.set(signal, "everything");
+    await button(page, "Sign in with Google").click();
+
+    await expect(shownText(page, "Can't reach server")).toBeVisible();
+    await expectSignedOut(page);
+    expect(page.context().pages()).toEqual([page]);
+
+    link.set("up");
+    await chooseAnn(provider, page);
+    await expect(button(page, "New battle")).toBeVisible();
+  });
+}
+
+test("when the browser blocks the window, the next tap opens it without waiting for the server", async ({
+  gym,
+  provider,
+}) => {
+  const page = await openSignIn(gym, provider);
+  await page.evaluate(() => {
+    const { open } = window;
+    window.open = () => {
+      window.open = open;
+      return null;
+    };
+  });
+  await button(page, "Sign in with Google").click();
+  await expect(shownText(page, /Tap again/)).toBeVisible();
+
+  await page.route("**/config", () => undefined);
+  await chooseAnn(provider, page);
+  await expect(button(page, "New battle")).toBeVisible();
+});
+
 const BAD_CLAIMS = {
   "for another app": { aud: "other-client" },
   "from another issuer": { iss: "https://issuer.example" },
@@ -176,4 +218,31 @@ test("the popup's return address, opened by itself, leads to Sign-in", async ({
 }) => {
   const page = await openSignIn(gym, provider, "/app/google");
   await expectSignedOut(page);
+});
+
+test.describe("with the app stored on the device", () => {
+  test.use({ serviceWorkers: "allow" });
+
+  test("the popup's return page still signs in", async ({ gym, provider }) => {
+    const page = await openSignIn(gym, provider);
+    await offlineCopyReady(page);
+    await chooseAnn(provider, page);
+    await expect(button(page, "New battle")).toBeVisible();
+  });
+
+  test("a phone's return page offers Google's answer to the app, and keeps it out of the history", async ({
+    gym,
+    provider,
+  }) => {
+    const page = await openSignIn(gym, provider);
+    await offlineCopyReady(page);
+    await page.goto("/auth/google/return#state=one&id_token=a.b.c");
+    await expect(
+      page.getByRole("link", { name: "Open Workout Battle" }),
+    ).toHaveAttribute(
+      "href",
+      "workoutbattle://google#state=one&id_token=a.b.c",
+    );
+    expect(new URL(page.url()).hash).toBe("");
+  });
 });

@@ -12,6 +12,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     actionTimeout: 20_000,
+    // It would answer the requests that tests intercept; its own tests let it in.
+    serviceWorkers: "block",
     screenshot: "only-on-failure",
     launchOptions: launchOptions(),
   },

@@ -6,6 +6,7 @@ const TYPESCRIPT_PROJECTS = [
   "backend",
   "frontend",
   "frontend/test/screens",
+  "frontend/worker",
   ".",
 ];
 

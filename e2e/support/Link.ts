@@ -5,7 +5,7 @@ import {
   request,
   type ServerResponse,
 } from "node:http";
-import { type AddressInfo, connect } from "node:net";
+import { type AddressInfo, connect, type Socket } from "node:net";
 import type { Duplex } from "node:stream";
 
 /**
@@ -17,19 +17,28 @@ import type { Duplex } from "node:stream";
  */
 export type Signal = "up" | "cut" | "stalled" | "answersLost" | "loginPage";
 
-const PAGE_FILES = /^\/($|\?|app\/|join\/|_expo\/|assets\/|favicon)/;
+/** `api` lets the page's own files through, as if the app were installed. */
+export type Spoiling = "api" | "everything";
 
-/** A proxy that spoils the API and the socket, while the page itself still loads, as an installed app would. */
+const PAGE_FILES = /^\/($|\?|app\/|join\b|_expo\/|assets\/|[\w-]+\.\w+$)/;
+
+/** A proxy between a phone and the server, which can spoil the signal. */
 export class Link {
-  /** The API calls that met a bad signal, as "POST /battles". */
+  /** The requests that met a bad signal, as "POST /battles". */
   readonly spoiled: string[] = [];
+  /** The paths of the page's files that the server sent. */
+  readonly filesSent: string[] = [];
   private signal: Signal = "up";
+  private spoiling: Spoiling = "api";
+  private readonly connections: Socket[] = [];
   private readonly target: URL;
   private readonly held = new Set<Duplex>();
   private readonly tunnels = new Set<Duplex>();
   private readonly server = createServer((incoming, outgoing) =>
     this.relayRequest(incoming, outgoing),
-  ).on("upgrade", (incoming, socket) => this.relaySocket(incoming, socket));
+  )
+    .on("upgrade", (incoming, socket) => this.relaySocket(incoming, socket))
+    .on("connection", (socket) => this.connections.push(socket));
 
   private constructor(targetUrl: string) {
     this.target = new URL(targetUrl);
@@ -45,8 +54,17 @@ export class Link {
     return `http://127.0.0.1:${(this.server.address() as AddressInfo).port}`;
   }
 
-  set(signal: Signal): void {
+  /** All that phones have been sent, headers and sockets included. */
+  get bytesReceived(): number {
+    return this.connections.reduce(
+      (sum, { bytesWritten }) => sum + bytesWritten,
+      0,
+    );
+  }
+
+  set(signal: Signal, spoiling: Spoiling = "api"): void {
     this.signal = signal;
+    this.spoiling = spoiling;
     for (const socket of this.held) socket.destroy();
     this.held.clear();
     if (signal === "up") return;
@@ -68,7 +86,8 @@ export class Link {
     outgoing: ServerResponse,
   ): void {
     const { method, headers, socket, url: path = "/" } = incoming;
-    const signal = PAGE_FILES.test(path) ? "up" : this.signal;
+    const isFile = PAGE_FILES.test(path);
+    const signal = isFile && this.spoiling === "api" ? "up" : this.signal;
     if (signal !== "up") this.spoiled.push(`${method} ${path}`);
 
     if (signal === "cut") socket.destroy();
@@ -84,6 +103,7 @@ export class Link {
           answer.resume();
           socket.destroy();
         } else {
+          if (isFile && answer.statusCode === 200) this.filesSent.push(path);
           outgoing.writeHead(answer.statusCode ?? 502, answer.headers);
           answer.pipe(outgoing);
         }

@@ -2,13 +2,13 @@ import { copyFile, readFile, rename, rm, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { join } from "node:path";
 import { promisify } from "node:util";
-import { brotliCompress, constants, gzip } from "node:zlib";
+import { brotliCompress, gzip } from "node:zlib";
+import { buildWorker } from "./buildWorker";
 import { exportApp } from "./expo";
 import { filesAt } from "./files";
 import { FRONTEND, WEB_DIR } from "./paths";
 
 const COMPRESSIBLE = /\.(html|js|css|json|svg|ico|ttf|wasm)$/;
-const BROTLI_QUALITY = 9;
 
 /** The decoder must be the very release that barcode-detector was built against. */
 function qrDecoderFile(): string {
@@ -20,12 +20,8 @@ function qrDecoderFile(): string {
 
 async function compressBeside(file: string): Promise<void> {
   const content = await readFile(file);
-  const params = { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY };
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
-  await writeFile(
-    `${file}.br`,
-    await promisify(brotliCompress)(content, { params }),
-  );
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
 }
 
 /** Builds beside the last build, which stays whole until the new one is. */
@@ -37,6 +33,7 @@ export async function buildWeb(): Promise<void> {
     EXPO_NO_DOTENV: "1",
   });
   await copyFile(qrDecoderFile(), join(staging, "zxing_reader.wasm"));
+  await buildWorker(staging);
   const files = await filesAt(staging);
   await Promise.all(
     files.filter((file) => COMPRESSIBLE.test(file)).map(compressBeside),

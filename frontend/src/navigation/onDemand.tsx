@@ -3,10 +3,12 @@ import {
   lazy,
   type ReactElement,
   Suspense,
+  useEffect,
   useState,
 } from "react";
 import { Screen } from "@/components/Screen";
 import { Waiting } from "@/components/Waiting";
+import { completeOfflineCopy, keepOfflineCopy } from "@/platform/offlineCopy";
 import { reloadApp } from "@/platform/reloadApp";
 import type * as LibraryScreens from "./libraryScreens";
 
@@ -22,7 +24,9 @@ async function load(): Promise<Screens> {
 /** Called once the first screen is up, so that the others open at once and without a signal. */
 export function preloadLibraryScreens(): void {
   // Opening one of them tries again.
-  load().catch(() => undefined);
+  load()
+    .catch(() => undefined)
+    .finally(keepOfflineCopy);
 }
 
 /** A screen that needs the exercise library, which the first screen does not wait for. */
@@ -33,6 +37,10 @@ export function onDemand<Props extends object>(
 
   return function OnDemand(props) {
     const [Component] = useState(() => (loaded ? pick(loaded) : Pending));
+    useEffect(() => {
+      // What these screens load on demand is fetched behind them, never ahead.
+      load().then(completeOfflineCopy, () => undefined);
+    }, []);
     return (
       <Suspense
         fallback={
