@@ -1,20 +1,13 @@
-import { existsSync } from "node:fs";
-import { delimiter, join } from "node:path";
 import type { LaunchOptions } from "@playwright/test";
+import { findProgram } from "./programs";
 
-const NAMES = ["chromium", "chromium-browser", "google-chrome"];
-
-/** The browser to drive: `CHROMIUM_PATH`, or else the first one on `PATH`. */
 function findChromium(): string {
-  const chosen = process.env.CHROMIUM_PATH;
-  const folders = (process.env.PATH ?? "").split(delimiter);
-  const candidates = chosen
-    ? [chosen]
-    : NAMES.flatMap((name) => folders.map((folder) => join(folder, name)));
-  const found = candidates.find((path) => existsSync(path));
-  if (found) return found;
-  throw new Error(
-    "Chromium is needed. Install it (on Debian: apt-get install chromium) or set CHROMIUM_PATH to its executable.",
+  return (
+    process.env.CHROMIUM_PATH ||
+    findProgram(
+      ["chromium", "chromium-browser", "google-chrome"],
+      "Install it (on Debian: apt-get install chromium) or set CHROMIUM_PATH to its executable.",
+    )
   );
 }
 
