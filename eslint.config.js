@@ -43,6 +43,8 @@ const packageZones = [
 const NOT_IN_HERMES = "Hermes, the phones' JavaScript engine, lacks this.";
 const missingInHermes = [
   { property: "toSorted" },
+  { property: "formatToParts" },
+  { property: "formatRange" },
   { object: "Object", property: "groupBy" },
   { object: "Map", property: "groupBy" },
   { object: "Array", property: "fromAsync" },
@@ -55,6 +57,16 @@ const missingInHermes = [
 
 const ITERATOR_HELPER =
   "CallExpression > MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object'][property.name=/^(map|filter|flatMap|reduce|some|every|find|forEach|take|drop|toArray)$/]";
+
+const BROWSER_GLOBALS = [
+  "window",
+  "document",
+  "navigator",
+  "location",
+  "history",
+  "localStorage",
+  "crypto",
+];
 
 const NODE = { regex: "^node:", message: "This code runs on phones too." };
 const CLIMBING = { regex: "^\\.\\./", message: "Import it as @/…" };
@@ -129,6 +141,20 @@ export default defineConfig(
       "no-restricted-syntax": [
         "error",
         { selector: ITERATOR_HELPER, message: NOT_IN_HERMES },
+      ],
+    },
+  },
+  {
+    // tsc knows these everywhere, since one project holds the web's files too.
+    files: ["frontend/src/**"],
+    ignores: ["frontend/src/platform/**/{*.web,web*}.*"],
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        ...BROWSER_GLOBALS.map((name) => ({
+          name,
+          message: "Phones lack this. Use it in a .web file under platform/.",
+        })),
       ],
     },
   },

@@ -3,6 +3,18 @@ import { FRONTEND } from "./paths";
 
 export type Platform = "web" | "ios" | "android";
 
+export function runExpo(
+  args: readonly string[],
+  env: NodeJS.ProcessEnv,
+  cwd = FRONTEND,
+): Promise<void> {
+  return runTool("expo", args, {
+    cwd,
+    // Offline turns off Expo's version checks and telemetry.
+    env: { ...process.env, NODE_ENV: "production", EXPO_OFFLINE: "1", ...env },
+  });
+}
+
 export function exportApp(
   platform: Platform,
   outputDir: string,
@@ -10,23 +22,13 @@ export function exportApp(
 ): Promise<void> {
   // Hermes ships its compiler for x64 Linux only.
   const lacksCompiler = process.platform === "linux" && process.arch !== "x64";
-  return runTool(
-    "expo",
+  return runExpo(
     [
       "export",
       `--platform=${platform}`,
       `--output-dir=${outputDir}`,
       ...(lacksCompiler ? ["--no-bytecode"] : []),
     ],
-    {
-      cwd: FRONTEND,
-      // Offline turns off Expo's version checks and telemetry.
-      env: {
-        ...process.env,
-        NODE_ENV: "production",
-        EXPO_OFFLINE: "1",
-        ...env,
-      },
-    },
+    env,
   );
 }

@@ -1,5 +1,7 @@
-const DEVELOPMENT_SERVER = "http://localhost:8080";
+import Constants from "expo-constants";
 
-export const serverUrl: string = (
-  process.env.EXPO_PUBLIC_API_URL || DEVELOPMENT_SERVER
-).replace(/\/+$/, "");
+const built: string | undefined = Constants.expoConfig?.extra?.serverUrl;
+
+/** Empty in a release that was built without an address. */
+export const serverUrl: string =
+  built || (__DEV__ ? "http://localhost:8080" : "");
