@@ -261,7 +261,7 @@ test("a set that arrives over a day late stays visible with its reason", async (
   await page.reload();
 
   await expect(heading(page, "Bo wins")).toBeVisible();
-  await expect(page.getByText(REASONS.syncWindowClosed)).toBeVisible();
+  await expect(page.getByText(REASONS.sync_window_closed)).toBeVisible();
 });
 
 test("a lobby goes live at its start without a signal", async ({ gym }) => {

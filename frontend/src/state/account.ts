@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { type Api } from "@/api/client";
 import { type Feed } from "@/api/socket";
-import { refreshBattleList } from "./battles/list";
+import { listBattles, refreshBattleList } from "./battles/list";
 import { reconnectFeeds } from "./battles/live";
 import { type BattlesState, NO_BATTLES, restoreBattles } from "./battles/store";
 import { type Clock } from "./clock";
@@ -118,11 +118,7 @@ export class Account {
   private poll(): void {
     this.tasks.after("poll", LIST_POLL_MS, () => {
       this.poll();
-      const { battles, summaries } = this.state;
-      const listed = [
-        ...Object.values(battles).map(({ battle }) => battle),
-        ...Object.values(summaries),
-      ];
+      const listed = listBattles(this.state, this.userId);
       if (listed.some(({ final }) => !final)) void refreshBattleList(this);
     });
   }

@@ -1,7 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
-import { createBattle, startBattle } from "@/state/battles/actions";
-import { EARLIER_PLAN_STANDS } from "@/state/battles/actions";
+import {
+  createBattle,
+  startBattle,
+  EARLIER_PLAN_STANDS,
+} from "@/state/battles/actions";
 import { at, liveGym } from "./support/gym";
 import { LOSES_ANSWERS } from "./support/Link";
 

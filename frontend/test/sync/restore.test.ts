@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { liveGym, scores } from "./support/gym";
+import { FETCH, NO_SIGNAL, only } from "./support/Link";
 
 test.each([1, 6])(
   "after a restore that loses five sets, the app follows the server through %i more",
@@ -51,4 +52,21 @@ test("a battle that ends after a restore is reported once and shown as the serve
   await expect.poll(() => phone.account.state.reported[id]).toBe(true);
   await expect.poll(() => phone.rows(id)).toEqual([]);
   expect(phone.battle(id).battle).toEqual((await bo.read(id)).battle);
+});
+
+test("an app that is closed just as it learns of a restore still ends on the server's sets", async () => {
+  const { phone, id, backUp } = await liveGym({}, { isRestorable: true });
+  const restore = await backUp();
+  for (let set = 0; set < 5; set++) await phone.log(id, 100, 5);
+  await phone.sendAll();
+  await phone.refresh(id);
+  await restore();
+  phone.link.weather = only(FETCH, NO_SIGNAL);
+  await phone.log(id, 60, 10);
+  await phone.sendAll();
+  await phone.restart();
+
+  phone.link.mend();
+  await phone.refresh(id);
+  expect(phone.rows(id)).toEqual(["60x10 saved"]);
 });

@@ -179,20 +179,14 @@ export async function readBattle(
   ]);
   if (!standings) return;
   const { state, ranking, updatedAt, removal } = standings;
-  takeStandings(
-    account,
-    { ...state, ...ranking, version: Math.max(state.version, ranking.version) },
-    updatedAt,
-  );
+  const version = Math.max(state.version, ranking.version);
+  takeStandings(account, { ...state, ...ranking, version }, updatedAt);
   if (removal) changeBattle(account, battleId, { removal });
-  const { version = -1, sets = [] } = snapshot ?? {};
-  const later = (changes ?? []).filter((change) => change.version > version);
-  takeSets(
-    account,
-    battleId,
-    Math.max(version, ...later.map((change) => change.version)),
-    later.reduce(withChange, sets),
-  );
+  const { version: since = -1, sets = [] } = snapshot ?? {};
+  const later = (changes ?? []).filter((change) => change.version > since);
+  // Sets ahead of their standings are left over from before a restore, and must give way.
+  const setsVersion = Math.min(version, later.at(-1)?.version ?? since);
+  takeSets(account, battleId, setsVersion, later.reduce(withChange, sets));
 }
 
 export async function restoreBattles(account: Account): Promise<void> {

@@ -1,6 +1,6 @@
 // An entry leaves the queue only after its outcome is on the device. On any
 // other trouble these throw, and the entry stays.
-import { EARLY_GRACE_MS, type SavedSet } from "@workout-battle/core/rules";
+import { EARLY_GRACE_MS } from "@workout-battle/core/rules";
 import { hasCode, isRefusal } from "@/api/errors";
 import { type Account } from "@/state/account";
 import { askAbout, meansRemoval, refreshBattle } from "@/state/battles/fetch";
@@ -16,6 +16,8 @@ import {
 const START_MOVED = "The host moved the start, so the battle hadn't begun.";
 
 const toIso = (time: number): string => new Date(time).toISOString();
+
+type Chain = [QueueEntry, ...QueueEntry[]];
 
 /** The unconfirmed set with this id, then the unconfirmed sets that it corrects, back to the first. */
 function chainOf(entries: QueueEntry[], setId?: string): QueueEntry[] {
@@ -33,51 +35,43 @@ function chainOf(entries: QueueEntry[], setId?: string): QueueEntry[] {
  */
 async function postSet(
   account: Account,
-  set: QueueEntry,
-  earlier: QueueEntry[],
+  chain: Chain,
   deletedAt?: string,
-): Promise<SavedSet> {
-  const {
-    setId: id,
-    battleId,
-    exerciseId,
-    weightKg,
-    reps,
-    loggedAt,
-    replaces,
-  } = set;
-  const [replaced, ...rest] = earlier;
-  const isFirst = replaced !== undefined && !replaced.replaces;
-  const request = {
-    id,
-    exerciseId,
-    weightKg,
-    reps,
-    loggedAt: toIso(loggedAt),
-    deletedAt,
-    replaces,
-    replacesLoggedAt: isFirst ? toIso(replaced.loggedAt) : undefined,
-  };
-  const post = (): Promise<SavedSet> =>
-    askAbout(account, battleId, () =>
-      account.api.battles.saveSet(battleId, request),
-    );
-  return post().catch((error: unknown) => {
-    if (!replaced?.replaces || !hasCode(error, "set_not_found")) throw error;
-    // If that one is gone, a delayed attempt at the skipped one may just have replaced it.
-    return postSet(
-      account,
-      { ...set, replaces: replaced.replaces },
-      rest,
-      deletedAt,
-    ).catch((next: unknown) =>
-      hasCode(next, "set_gone")
-        ? post().catch((last: unknown) =>
-            Promise.reject(hasCode(last, "set_not_found") ? next : last),
-          )
-        : Promise.reject(next),
-    );
-  });
+): Promise<void> {
+  const { setId: id, battleId, exerciseId, weightKg, reps } = chain[0];
+  const lift = { id, exerciseId, weightKg, reps, deletedAt };
+  const offers = chain
+    .filter((set) => set.replaces || set.setId === id)
+    .map(({ replaces }) => {
+      const first = chain.find(
+        (set) => set.setId === replaces && !set.replaces,
+      );
+      return { replaces, replacesLoggedAt: first && toIso(first.loggedAt) };
+    });
+  let refusal: unknown;
+  // Twice, since a delayed attempt at one of them may arrive between two offers.
+  for (const offer of offers.length > 1 ? [...offers, ...offers] : offers) {
+    const request = { ...lift, ...offer, loggedAt: toIso(chain[0].loggedAt) };
+    try {
+      const { version, set } = await askAbout(account, battleId, () =>
+        account.api.battles.saveSet(battleId, request),
+      );
+      for (const { replaces: setId } of offers) {
+        if (setId)
+          await takeSetChange(account, battleId, { version, setId, set: null });
+      }
+      await takeSetChange(account, battleId, {
+        version,
+        setId: id,
+        set: set.deleted ? null : set,
+      });
+      return set.deleted ? undefined : noteLastSet(account, set);
+    } catch (error) {
+      if (!hasCode(error, "set_not_found", "set_gone")) throw error;
+      refusal = error;
+    }
+  }
+  throw refusal;
 }
 
 /** The server's reason if trying again is pointless. Otherwise this throws the error on. */
@@ -98,34 +92,13 @@ async function reasonFor(
   throw error;
 }
 
-async function takeAnswer(
-  account: Account,
-  { version, set }: SavedSet,
-  chain: QueueEntry[],
-): Promise<void> {
-  const replaced = set.deleted
-    ? chain.flatMap(({ replaces }) => replaces ?? [])
-    : [];
-  for (const setId of replaced)
-    await takeSetChange(account, set.battleId, { version, setId, set: null });
-  await takeSetChange(account, set.battleId, {
-    version,
-    setId: set.id,
-    set: set.deleted ? null : set,
-  });
-  if (!set.deleted) noteLastSet(account, set);
-}
-
 export async function deliverSet(
   account: Account,
   entry: QueuedSet,
 ): Promise<void> {
   const earlier = chainOf(account.state.entries, entry.replaces);
   try {
-    await takeAnswer(account, await postSet(account, entry, earlier), [
-      entry,
-      ...earlier,
-    ]);
+    await postSet(account, [entry, ...earlier]);
   } catch (error) {
     const reason = await reasonFor(account, entry, error);
     await account.queue.add({ ...entry, kind: "refused", reason });
@@ -149,11 +122,7 @@ export async function deliverDelete(
   const [unconfirmed, ...earlier] = chainOf(account.state.entries, setId);
   try {
     if (unconfirmed) {
-      await takeAnswer(
-        account,
-        await postSet(account, unconfirmed, earlier, deletedAt),
-        [unconfirmed, ...earlier],
-      );
+      await postSet(account, [unconfirmed, ...earlier], deletedAt);
     } else {
       const { version } = await askAbout(account, battleId, () =>
         api.battles.deleteSet(setId, deletedAt),
