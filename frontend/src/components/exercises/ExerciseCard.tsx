@@ -1,31 +1,17 @@
 import { type Exercise } from "@workout-battle/core";
-import {
-  createContext,
-  memo,
-  type ReactElement,
-  useContext,
-  useDeferredValue,
-} from "react";
+import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import useLatestCallback from "use-latest-callback";
-import { useTheme } from "@/theme/ThemeProvider";
-import { RADIUS, SPACE, TARGET } from "@/theme/metrics";
-import { useTextScale } from "@/theme/useTextScale";
-import { Badge } from "@/components/Badge";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { RADIUS, SPACE, TARGET } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeProvider";
+import { useTextScale } from "@/theme/useTextScale";
+import { CategoryBadge } from "./CategoryBadge";
 import { labelOf } from "./labels";
 import { TutorialLink } from "./TutorialLink";
 
 const TUTORIAL_WIDTH = 76;
-
-const NO_WORDS = { name: "", category: "", equipment: "" };
-const WordsContext = createContext(NO_WORDS);
-
-function Words({ of }: { of: keyof typeof NO_WORDS }): string {
-  return useContext(WordsContext)[of];
-}
 
 type Props = {
   exercise: Exercise;
@@ -35,7 +21,7 @@ type Props = {
 };
 
 /** The links lie over the card rather than in it, so that a screen reader reaches all three. */
-const Controls = memo(function Controls({
+export function ExerciseCard({
   exercise,
   selected,
   onPick,
@@ -52,8 +38,11 @@ const Controls = memo(function Controls({
         onPress={() => onPick(exercise)}
         style={[styles.card, ground.card, selected ? border.text : border.edge]}
       >
-        <Text variant="rowTitle" style={styles.name}>
-          <Words of="name" />
+        <Text variant="rowTitle" style={styles.besideMark}>
+          {exercise.name}
+        </Text>
+        <Text variant="caption" tone="muted" style={styles.besideMark}>
+          {labelOf(exercise.primaryMuscles.join(", "))}
         </Text>
         <Icon
           name={selected ? "checkmark-circle" : "add-circle-outline"}
@@ -62,9 +51,9 @@ const Controls = memo(function Controls({
           style={styles.mark}
         />
         <View style={[styles.facts, { paddingRight: linksWidth }]}>
-          <Badge label={<Words of="category" />} />
+          <CategoryBadge category={exercise.category} />
           <Text variant="caption" tone="muted">
-            <Words of="equipment" />
+            {labelOf(exercise.equipment)}
           </Text>
         </View>
       </Touchable>
@@ -78,48 +67,27 @@ const Controls = memo(function Controls({
       </Touchable>
     </>
   );
-});
-
-/** The controls look alike for every exercise, so a reused card repaints its words first. */
-export const ExerciseCard = memo(function ExerciseCard({
-  exercise,
-  onPick,
-  ...props
-}: Props): ReactElement {
-  const settled = useDeferredValue(exercise);
-  // A tap picks what the card says, even before its controls have caught up.
-  const pickShown = useLatestCallback(() => onPick(exercise));
-  const words = {
-    name: exercise.name,
-    category: labelOf(exercise.category),
-    equipment: labelOf(exercise.equipment),
-  };
-  return (
-    <WordsContext value={words}>
-      <Controls exercise={settled} onPick={pickShown} {...props} />
-    </WordsContext>
-  );
-});
+}
 
 const styles = StyleSheet.create({
   card: {
     marginHorizontal: SPACE.side,
     marginBottom: SPACE.sm,
-    gap: SPACE.sm,
+    gap: 2,
     paddingLeft: 14,
-    paddingTop: SPACE.sm,
-    paddingBottom: 10,
+    paddingVertical: 10,
     borderRadius: RADIUS.row,
     borderWidth: 1.5,
   },
-  name: { paddingVertical: 6, paddingRight: TARGET },
-  mark: { position: "absolute", top: 11, right: SPACE.sm },
+  besideMark: { paddingRight: TARGET },
+  mark: { position: "absolute", top: SPACE.sm, right: SPACE.sm },
   facts: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: SPACE.sm,
     rowGap: SPACE.xs,
+    marginTop: 6,
   },
   tutorial: {
     position: "absolute",

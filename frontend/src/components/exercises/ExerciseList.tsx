@@ -1,94 +1,110 @@
 import {
-  type ReactElement,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-} from "react";
+  type Exercise,
+  type ExerciseFilter,
+  findExercises,
+} from "@workout-battle/core";
+import { type ReactElement, useEffect, useRef } from "react";
+import { FlatList, Keyboard, StyleSheet, View } from "react-native";
+import { Text } from "@/components/Text";
+import { SPACE } from "@/theme/metrics";
+import { ExerciseCard } from "./ExerciseCard";
 import {
-  FlatList,
-  Keyboard,
-  type ListRenderItem,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-} from "react-native";
-import useLatestCallback from "use-latest-callback";
-import { useVisibleHeight } from "@/hooks/useVisibleHeight";
-import { LayoutBoundary } from "@/platform/LayoutBoundary";
-import { type Listing, ListingContext, ListPlace } from "./ListPlace";
-import { isHeading } from "./pickerRows";
+  browsingRows,
+  type GroupHeading,
+  isHeading,
+  keyOf,
+  type PickerRow,
+} from "./pickerRows";
+import { SearchNotice } from "./SearchNotice";
 
-/** The least that the header, the search field and the filters take from the window. */
-const LEAST_CHROME = 200;
-const SHORTEST_CARD = 88;
-const FEWEST_ROWS = 3;
-/** Screenfuls kept drawn around the one in view. */
-const WINDOW = 11;
+const FIRST_ROWS = 7;
+/** The screenful in view and one on each side: a key may replace every card that is drawn. */
+const DRAWN_SCREENFULS = 3;
 
-const renderPlace: ListRenderItem<number> = ({ item }) => (
-  <ListPlace place={item} />
-);
+export type Listing = {
+  selectedIds: readonly string[];
+  /** Called for a selected exercise too. */
+  onPick: (exercise: Exercise) => void;
+  /** Listed ahead of the rest, under `firstLabel`, while nothing is typed. */
+  firstIds: readonly string[];
+  firstLabel: string;
+};
 
-function usePlaces(count: number): number[] {
-  return useMemo(
-    () => Array.from({ length: count }, (_, place) => place),
-    [count],
+type Props = Listing & {
+  query: string;
+  filter: ExerciseFilter;
+  onChangeFilter: (filter: ExerciseFilter) => void;
+  onInspect: (exercise: Exercise) => void;
+};
+
+function HeadingRow({ title, size }: GroupHeading): ReactElement {
+  return (
+    <View accessible role="heading" aria-level={2} style={styles.heading}>
+      <Text variant="label" tone="text">
+        {title}
+      </Text>
+      <Text variant="label">{size}</Text>
+    </View>
   );
 }
 
-type Props = Listing & { whenEmpty: ReactElement | null };
-
-export function ExerciseList({ whenEmpty, ...listing }: Props): ReactElement {
-  const { rows } = listing;
-  const list = useRef<FlatList<number>>(null);
-  const offset = useRef(0);
-  const [scrolledRows, setScrolledRows] = useState<Props["rows"]>();
-  const room = useVisibleHeight() - LEAST_CHROME;
-  const screenful = Math.max(FEWEST_ROWS, Math.ceil(room / SHORTEST_CARD));
-  // Each key redraws every row, so the list holds one screenful until it is scrolled.
-  const places = usePlaces(rows === scrolledRows ? rows.length : screenful);
-  const headings = rows.flatMap((row, place) => (isHeading(row) ? place : []));
-  // These two redraw the whole list, so they follow the cards by a frame.
-  const stickyPlaces = useDeferredValue(
-    headings.length > 0 ? headings : undefined,
-  );
-  const cardCount = useDeferredValue(rows.length - headings.length);
+export function ExerciseList({
+  query,
+  filter,
+  firstIds,
+  firstLabel,
+  selectedIds,
+  onPick,
+  onInspect,
+  onChangeFilter,
+}: Props): ReactElement {
+  const list = useRef<FlatList<PickerRow>>(null);
+  const matches = findExercises(query, filter);
+  const rows =
+    query.trim() === "" ? browsingRows(matches, firstIds, firstLabel) : matches;
 
   useEffect(() => {
-    if (offset.current > 0)
-      list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [rows]);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, filter]);
 
-  const onScroll = useLatestCallback(
-    ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
-      offset.current = nativeEvent.contentOffset.y;
-      if (offset.current > 0) setScrolledRows(rows);
-    },
-  );
-
-  // Every prop stays the same from one key to the next, or the whole list would redraw.
   return (
-    <ListingContext value={listing}>
-      <LayoutBoundary>
-        <FlatList
-          ref={list}
-          data={places}
-          renderItem={renderPlace}
-          keyExtractor={String}
-          stickyHeaderIndices={stickyPlaces}
-          initialNumToRender={screenful}
-          windowSize={WINDOW}
-          // Room for the rows not yet drawn, or a fling would stop at the last one that is.
-          contentContainerStyle={{ minHeight: cardCount * SHORTEST_CARD }}
-          // Android's clipping of rows does not mix with sticky headings.
-          removeClippedSubviews={false}
-          keyboardShouldPersistTaps="handled"
-          onScrollBeginDrag={Keyboard.dismiss}
-          onScroll={onScroll}
-          ListFooterComponent={whenEmpty}
+    <FlatList
+      ref={list}
+      data={rows}
+      keyExtractor={keyOf}
+      renderItem={({ item }) =>
+        isHeading(item) ? (
+          <HeadingRow {...item} />
+        ) : (
+          <ExerciseCard
+            exercise={item}
+            selected={selectedIds.includes(item.id)}
+            onPick={onPick}
+            onInspect={onInspect}
+          />
+        )
+      }
+      ListHeaderComponent={
+        <SearchNotice
+          query={query}
+          filter={filter}
+          hasMatches={matches.length > 0}
+          onChangeFilter={onChangeFilter}
         />
-      </LayoutBoundary>
-    </ListingContext>
+      }
+      initialNumToRender={FIRST_ROWS}
+      windowSize={DRAWN_SCREENFULS}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: "row",
+    justifyContent: "space-between",
+    paddingHorizontal: SPACE.side,
+    paddingVertical: SPACE.sm,
+  },
+});

@@ -1,65 +1,53 @@
-import {
-  type Exercise,
-  type ExerciseFilter,
-  findExercises,
-} from "@workout-battle/core";
-import {
-  type ReactElement,
-  type ReactNode,
-  useCallback,
-  useMemo,
-  useState,
-} from "react";
+import { type Exercise, type ExerciseFilter } from "@workout-battle/core";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { Button } from "@/components/Button";
 import { useVisibleHeight } from "@/hooks/useVisibleHeight";
 import { SPACE } from "@/theme/metrics";
-import { Button } from "@/components/Button";
-import { ExerciseList } from "./ExerciseList";
+import { ExerciseList, type Listing } from "./ExerciseList";
 import { ExerciseSheet } from "./ExerciseSheet";
 import { FilterBar } from "./FilterBar";
-import { NoMatch } from "./NoMatch";
-import { browsingRows } from "./pickerRows";
 import { SearchField } from "./SearchField";
 
 const MIN_HEIGHT_FOR_HEADER = 640;
 /** Below this, a small phone's keyboard leaves room for the filters or a result, not both. */
 const MIN_HEIGHT_FOR_FILTERS = 360;
 
-type Props = {
-  selectedIds: readonly string[];
-  /** Called for a selected exercise too. */
-  onPick: (exercise: Exercise) => void;
-  /** Listed ahead of the categories, under `firstLabel`. */
-  firstIds: readonly string[];
-  firstLabel: string;
+type Props = Listing & {
   /** Gives its room to the results on a small phone, and once the keyboard has opened. */
   header?: ReactNode;
 };
 
 export function ExercisePicker({
   selectedIds,
-  onPick,
   firstIds,
   firstLabel,
+  onPick,
   header,
 }: Props): ReactElement {
   const height = useVisibleHeight();
+  // A pick empties the field for the next search, but its results stay until
+  // the next key, so that the tick is seen and a second one can be picked.
+  const [typed, setTyped] = useState("");
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState<ExerciseFilter>({});
   const [hasSearched, setHasSearched] = useState(false);
   const [inspected, setInspected] = useState<Exercise | null>(null);
 
-  const rows = useMemo(() => {
-    const matches = findExercises(query, filter);
-    return query.trim() === ""
-      ? browsingRows(matches, firstIds, firstLabel)
-      : matches;
-  }, [query, filter, firstIds, firstLabel]);
+  function search(text: string): void {
+    setTyped(text);
+    setQuery(text);
+  }
 
-  const inspect = useCallback((exercise: Exercise) => {
+  function pick(exercise: Exercise): void {
+    setTyped("");
+    onPick(exercise);
+  }
+
+  function inspect(exercise: Exercise): void {
     Keyboard.dismiss();
     setInspected(exercise);
-  }, []);
+  }
 
   return (
     <View style={styles.fill}>
@@ -68,24 +56,30 @@ export function ExercisePicker({
       )}
       <View style={styles.controls}>
         <SearchField
+          typed={typed}
           query={query}
-          onChange={setQuery}
+          onChange={search}
           onFocus={() => setHasSearched(true)}
         />
         {height >= MIN_HEIGHT_FOR_FILTERS && (
-          <FilterBar filter={filter} onChange={setFilter} />
+          <FilterBar
+            filter={filter}
+            onChange={(changed) => {
+              setFilter(changed);
+              setQuery(typed);
+            }}
+          />
         )}
       </View>
       <ExerciseList
-        rows={rows}
+        query={query}
+        filter={filter}
+        firstIds={firstIds}
+        firstLabel={firstLabel}
         selectedIds={selectedIds}
-        onPick={onPick}
+        onPick={pick}
         onInspect={inspect}
-        whenEmpty={
-          rows.length === 0 ? (
-            <NoMatch query={query} filter={filter} onChangeFilter={setFilter} />
-          ) : null
-        }
+        onChangeFilter={setFilter}
       />
       <ExerciseSheet
         exercise={inspected}
@@ -96,7 +90,7 @@ export function ExercisePicker({
               label="Pick this exercise"
               onPress={() => {
                 setInspected(null);
-                onPick(shown);
+                pick(shown);
               }}
             />
           )

@@ -8,14 +8,22 @@ import { Section } from "@/components/Section";
 import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { useRemote } from "@/hooks/useRemote";
 import { CategoryBadge } from "./CategoryBadge";
-import { weightRuleOf } from "./counting";
+import { repRuleOf, weightRuleOf } from "./counting";
+import type * as Guide from "./guide";
 import { labelOf } from "./labels";
 import { MuscleMap } from "./MuscleMap";
+import { OwnBest } from "./OwnBest";
+import { Steps } from "./Steps";
 import { TutorialLink } from "./TutorialLink";
+
+const loadGuide = (): Promise<typeof Guide> => import("./guide");
 
 type Props = {
   exercise: Exercise | null;
+  /** True within a battle that is counted in reps, which takes no weight. */
+  repsOnly?: boolean;
   onClose: () => void;
   /** A button for the exercise on show, which may be a variation of the one opened. */
   renderAction?: (shown: Exercise) => ReactNode;
@@ -32,14 +40,22 @@ export function ExerciseSheet({
 
 function OpenSheet({
   exercise,
+  repsOnly,
   onClose,
   renderAction,
 }: Props & { exercise: Exercise }): ReactElement {
   const { border } = useTheme();
   const [shown, setShown] = useState(exercise);
+  const { data: guide, error, reload } = useRemote(loadGuide, "guide");
   const variations = variationsOf(shown);
   return (
-    <Sheet visible title={shown.name} contentKey={shown.id} onClose={onClose}>
+    <Sheet
+      visible
+      title={shown.name}
+      contentKey={shown.id}
+      onClose={onClose}
+      footer={renderAction?.(shown)}
+    >
       <View style={styles.facts}>
         <CategoryBadge category={shown.category} />
         <Text variant="caption" tone="muted" style={styles.grow}>
@@ -47,14 +63,25 @@ function OpenSheet({
         </Text>
         <TutorialLink exercise={shown} />
       </View>
-      {shown.primaryMuscles.length > 0 && <MuscleMap exercise={shown} />}
-      <Section label="How to enter the weight">
-        <Text>{weightRuleOf(shown)}</Text>
-      </Section>
+      <Steps
+        steps={guide?.stepsOf(shown.id)}
+        hasFailed={error !== null}
+        onRetry={reload}
+      />
       <Section label="What makes a rep count">
-        <Text>{shown.repRule}</Text>
+        <Text>{repRuleOf(shown)}</Text>
       </Section>
-      {renderAction?.(shown)}
+      <Section label="How to enter the weight">
+        <Text>{weightRuleOf(shown, repsOnly)}</Text>
+      </Section>
+      <OwnBest exercise={shown} />
+      {shown.primaryMuscles.length > 0 && (
+        <MuscleMap
+          exercise={shown}
+          Body={guide?.Body}
+          isLoading={!guide && !error}
+        />
+      )}
       {variations.length > 0 && (
         <Section label="Variations">
           <View>

@@ -3,8 +3,9 @@ import {
   EQUIPMENT,
   type Equipment,
   type ExerciseFilter,
+  musclesOf,
 } from "@workout-battle/core";
-import { memo, type ReactElement, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { Keyboard } from "react-native";
 import { Chip } from "@/components/Chip";
 import { ChipRow } from "@/components/ChipRow";
@@ -17,11 +18,9 @@ type Props = {
   onChange: (filter: ExerciseFilter) => void;
 };
 
-export const FilterBar = memo(function FilterBar({
-  filter,
-  onChange,
-}: Props): ReactElement {
+export function FilterBar({ filter, onChange }: Props): ReactElement {
   const [isChoosing, setChoosing] = useState(false);
+  const muscles = filter.category ? musclesOf(filter.category) : [];
 
   function chooseEquipment(equipment: Equipment | undefined): void {
     onChange({ ...filter, equipment });
@@ -48,13 +47,30 @@ export const FilterBar = memo(function FilterBar({
             selected={filter.category === category}
             onPress={() =>
               onChange({
-                ...filter,
+                equipment: filter.equipment,
                 category: filter.category === category ? undefined : category,
               })
             }
           />
         ))}
       </ChipRow>
+      {muscles.length > 0 && (
+        <ChipRow key={filter.category} scroll>
+          {muscles.map((muscle) => (
+            <Chip
+              key={muscle}
+              label={labelOf(muscle)}
+              selected={filter.muscle === muscle}
+              onPress={() =>
+                onChange({
+                  ...filter,
+                  muscle: filter.muscle === muscle ? undefined : muscle,
+                })
+              }
+            />
+          ))}
+        </ChipRow>
+      )}
       <Sheet
         visible={isChoosing}
         title="Equipment"
@@ -73,4 +89,4 @@ export const FilterBar = memo(function FilterBar({
       </Sheet>
     </>
   );
-});
+}

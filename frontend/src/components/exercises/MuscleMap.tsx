@@ -1,7 +1,10 @@
 import { type Exercise, type Muscle } from "@workout-battle/core";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Body, { type Slug } from "react-native-body-highlighter";
+import type {
+  default as BodyDrawing,
+  Slug,
+} from "react-native-body-highlighter";
 import { useTheme } from "@/theme/ThemeProvider";
 import { RADIUS, SPACE } from "@/theme/metrics";
 import { useTextScale } from "@/theme/useTextScale";
@@ -11,6 +14,8 @@ import { labelOf } from "./labels";
 const SIDES = ["front", "back"] as const;
 type Side = (typeof SIDES)[number];
 const SCALE = 0.5;
+/** The height of a figure, and the width of two, at that scale. */
+const FIGURES_SIZE = 200;
 const LEGEND_WIDTH = 110;
 
 /** The drawing is coarser than the library, so a deep muscle lights the region over it. */
@@ -58,9 +63,14 @@ function covers(muscles: readonly Muscle[], slug: Slug, side: Side): boolean {
   });
 }
 
-type Props = { exercise: Exercise };
+type Props = {
+  exercise: Exercise;
+  /** The drawings load with the sheet. Their room is kept while they are on the way. */
+  Body: typeof BodyDrawing | undefined;
+  isLoading: boolean;
+};
 
-export function MuscleMap({ exercise }: Props): ReactElement {
+export function MuscleMap({ exercise, Body, isLoading }: Props): ReactElement {
   const { colors, ground } = useTheme();
   const textScale = useTextScale();
   const groups = [
@@ -74,21 +84,26 @@ export function MuscleMap({ exercise }: Props): ReactElement {
 
   return (
     <View style={[styles.panel, ground.panel]}>
-      <View aria-hidden style={styles.figures}>
-        {SIDES.map((side) => (
-          <Body
-            key={side}
-            side={side}
-            scale={SCALE}
-            border="none"
-            data={ALL_SLUGS.map((slug) => ({
-              slug,
-              color:
-                groups.find(({ muscles }) => covers(muscles, slug, side))
-                  ?.color ?? colors.track,
-            }))}
-          />
-        ))}
+      <View
+        aria-hidden
+        testID="muscle-drawings"
+        style={[styles.figures, isLoading && styles.keptRoom]}
+      >
+        {Body &&
+          SIDES.map((side) => (
+            <Body
+              key={side}
+              side={side}
+              scale={SCALE}
+              border="none"
+              data={ALL_SLUGS.map((slug) => ({
+                slug,
+                color:
+                  groups.find(({ muscles }) => covers(muscles, slug, side))
+                    ?.color ?? colors.track,
+              }))}
+            />
+          ))}
       </View>
       <View style={[styles.legend, { flexBasis: LEGEND_WIDTH * textScale }]}>
         {groups.map(({ label, muscles, color }) => (
@@ -116,6 +131,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
   },
   figures: { flexDirection: "row", pointerEvents: "none" },
+  keptRoom: { width: FIGURES_SIZE, height: FIGURES_SIZE },
   legend: { flexGrow: 1, gap: SPACE.md },
   group: { gap: SPACE.xs },
   key: { flexDirection: "row", alignItems: "center", gap: 6 },

@@ -1,6 +1,5 @@
-import { type ReactElement, useDeferredValue, useRef } from "react";
+import { type ReactElement, useRef } from "react";
 import { StyleSheet, type TextInput, View } from "react-native";
-import { LayoutBoundary } from "@/platform/LayoutBoundary";
 import { useTheme } from "@/theme/ThemeProvider";
 import { RADIUS, SPACE, TARGET } from "@/theme/metrics";
 import { Icon } from "@/components/Icon";
@@ -8,38 +7,42 @@ import { Input } from "@/components/Input";
 import { Touchable } from "@/components/Touchable";
 
 type Props = {
+  typed: string;
+  /** What the results are for, which outlasts the typed text after a pick. */
   query: string;
-  onChange: (query: string) => void;
+  onChange: (typed: string) => void;
   onFocus: () => void;
 };
 
-export function SearchField({ query, onChange, onFocus }: Props): ReactElement {
+export function SearchField({
+  typed,
+  query,
+  onChange,
+  onFocus,
+}: Props): ReactElement {
   const { ground, border } = useTheme();
   const input = useRef<TextInput>(null);
-  // The results come first; the button follows a frame later.
-  const canClear = useDeferredValue(query !== "");
+  const canClear = query !== "";
   return (
     <View style={styles.field}>
-      <LayoutBoundary>
-        <Input
-          ref={input}
-          aria-label="Search exercises"
-          placeholder="Search exercises"
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="search"
-          value={query}
-          onChangeText={onChange}
-          onFocus={onFocus}
-          style={[
-            styles.input,
-            canClear && styles.besideClear,
-            ground.card,
-            border.outline,
-          ]}
-        />
-      </LayoutBoundary>
+      <Input
+        ref={input}
+        aria-label="Search exercises"
+        placeholder={canClear ? "Search for the next one" : "Search exercises"}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="search"
+        value={typed}
+        onChangeText={onChange}
+        onFocus={onFocus}
+        style={[
+          styles.input,
+          canClear && styles.besideClear,
+          ground.card,
+          border.outline,
+        ]}
+      />
       <View style={[styles.end, styles.magnifier]}>
         <Icon name="search" tone="muted" />
       </View>
