@@ -26,3 +26,8 @@ export async function openReview(server?: FakeServer): Promise<FakeServer> {
   await tap("Next");
   return opened;
 }
+
+export async function finishFromPicker(): Promise<void> {
+  await pick("Bench press");
+  for (const button of ["Next", "Next", "Create"]) await tap(button);
+}

@@ -33,7 +33,9 @@ export function DurationField({
   error,
   onChange,
 }: Props): ReactElement {
-  const isCustom = typeof duration !== "number";
+  // A filled plan's duration is a number, and may be none of the presets.
+  const isCustom = typeof duration !== "number" || !PRESETS.includes(duration);
+  const typed = typeof duration === "number" ? asTyped(duration) : duration;
   return (
     <Section label="Duration">
       <ChipRow>
@@ -48,7 +50,7 @@ export function DurationField({
         <Chip
           label="Custom"
           selected={isCustom}
-          onPress={() => onChange(isCustom ? duration : asTyped(duration))}
+          onPress={() => onChange(typed)}
         />
       </ChipRow>
       {isCustom && (
@@ -61,10 +63,8 @@ export function DurationField({
                 returnKeyType="done"
                 selectTextOnFocus
                 maxLength={5}
-                value={duration[part]}
-                onChangeText={(typed) =>
-                  onChange({ ...duration, [part]: typed })
-                }
+                value={typed[part]}
+                onChangeText={(text) => onChange({ ...typed, [part]: text })}
               />
             </View>
           ))}

@@ -2,7 +2,6 @@ import { type Exercise, LIMITS } from "@workout-battle/core";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
-import { describeExercise } from "@/components/exercises/describeExercise";
 import { ExercisePicker } from "@/components/exercises/ExercisePicker";
 import { FieldError } from "@/components/FieldError";
 import { Heading } from "@/components/Heading";
@@ -12,12 +11,15 @@ import { lightHaptic } from "@/platform/haptics";
 import { usePreferences } from "@/state";
 import { SPACE, TARGET } from "@/theme/metrics";
 import { useTextScale } from "@/theme/useTextScale";
+import { picksOf } from "./draft";
 import { PickTray } from "./PickTray";
+import { ScoringNotice } from "./ScoringNotice";
 import { StepFrame, type StepProps } from "./StepFrame";
-import { ZeroScoreNotice } from "./ZeroScoreNotice";
 
 /** With less height, as above a keyboard, the footer is one row so that results stay in view. */
 const ROOMY_HEIGHT = 540;
+/** With less, the notice on scoring waits for the next step. */
+const NOTICE_HEIGHT = 640;
 const MAX_PICKS = LIMITS.exercises.max;
 const TOO_MANY = `A battle holds ${MAX_PICKS} exercises. Remove one to add another.`;
 
@@ -26,11 +28,13 @@ export function ExercisesStep({
   errors,
   onChange,
   onBack,
-  onNext,
+  next,
+  failure,
 }: StepProps): ReactElement {
   const recentPicks = usePreferences((preferences) => preferences.recentPicks);
   const [isOverLimit, setOverLimit] = useState(false);
-  const isCramped = useVisibleHeight() < ROOMY_HEIGHT * useTextScale();
+  const height = useVisibleHeight() / useTextScale();
+  const isCramped = height < ROOMY_HEIGHT;
   const { exerciseIds } = draft;
 
   function toggle({ id }: Exercise): void {
@@ -44,11 +48,7 @@ export function ExercisesStep({
   }
 
   const tray = exerciseIds.length > 0 && (
-    <PickTray
-      inline={isCramped}
-      picks={exerciseIds.map(describeExercise)}
-      onRemove={toggle}
-    />
+    <PickTray inline={isCramped} picks={picksOf(draft)} onRemove={toggle} />
   );
 
   return (
@@ -56,9 +56,12 @@ export function ExercisesStep({
       step="Exercises"
       scroll={false}
       onBack={onBack}
+      failure={failure}
       footer={
         <>
-          {!isCramped && <ZeroScoreNotice draft={draft} onChange={onChange} />}
+          {height >= NOTICE_HEIGHT && exerciseIds.length > 0 && (
+            <ScoringNotice draft={draft} onChange={onChange} />
+          )}
           <FieldError message={isOverLimit ? TOO_MANY : errors.exercises} />
           {!isCramped && tray}
           <View style={styles.bar}>
@@ -68,8 +71,7 @@ export function ExercisesStep({
             >{`${exerciseIds.length} of ${MAX_PICKS}`}</Text>
             {isCramped && tray}
             <Button
-              label="Next"
-              onPress={onNext}
+              {...next}
               style={isCramped ? styles.narrowNext : styles.next}
             />
           </View>

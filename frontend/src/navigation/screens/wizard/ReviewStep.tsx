@@ -1,124 +1,115 @@
 import {
+  type BattlePlan,
   LOBBY_MINUTES,
-  type NewBattle,
   planOf,
   PREMIUM_PLAN,
+  totalTargetSets,
 } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { CategoryBadge } from "@/components/exercises/CategoryBadge";
-import { entryRuleOf } from "@/components/exercises/counting";
-import { describeExercise } from "@/components/exercises/describeExercise";
-import { FieldError } from "@/components/FieldError";
-import { Heading } from "@/components/Heading";
+import { PlanExercises } from "@/components/exercises/PlanExercises";
 import { Icon } from "@/components/Icon";
+import { IconButton } from "@/components/IconButton";
+import { RowCard } from "@/components/RowCard";
 import { Section } from "@/components/Section";
-import { Stats } from "@/components/Stats";
+import { SerifTitle } from "@/components/SerifTitle";
 import { Text } from "@/components/Text";
-import { MODE_INFO } from "@/format/modes";
+import { howToWin, MODE_INFO } from "@/format/modes";
 import { count } from "@/format/plural";
-import { showTarget } from "@/format/score";
 import { showDuration, showMoment } from "@/format/time";
 import { useToday } from "@/hooks/useClockValue";
 import { useUser } from "@/state";
 import { SPACE } from "@/theme/metrics";
-import { StepFrame } from "./StepFrame";
+import { PlanRow } from "./PlanRow";
+import { ScoringNotice } from "./ScoringNotice";
+import { StepFrame, type StepProps } from "./StepFrame";
+import { type Step } from "./steps";
 
-type Props = {
-  battle: NewBattle;
-  busy: boolean;
-  error: string | null;
-  onBack: () => void;
-  onCreate: () => void;
-};
+type Props = StepProps & { plan: BattlePlan; onOpen: (step: Step) => void };
 
 export function ReviewStep({
-  battle,
-  busy,
-  error,
+  plan,
+  draft,
+  onChange,
+  onOpen,
   onBack,
-  onCreate,
+  next,
+  failure,
 }: Props): ReactElement {
   const { isPremium } = useUser();
   const today = useToday();
-  const mode = MODE_INFO[battle.mode];
+  const { mode, targets, repsOnly = false } = plan;
   const seats = `This battle holds you and ${planOf(isPremium).participants - 1} others.`;
+  const start =
+    plan.startAt === null
+      ? {
+          value: `In ${LOBBY_MINUTES} min`,
+          hint: "The lobby opens now, and you can start sooner.",
+        }
+      : { value: showMoment(plan.startAt, today) };
+  const openBasics = (): void => onOpen("Basics");
 
   return (
     <StepFrame
       step="Review"
       onBack={onBack}
-      footer={
-        <>
-          <FieldError message={error} />
-          <Button label="Create" busy={busy} onPress={onCreate} />
-        </>
-      }
+      failure={failure}
+      footer={<Button {...next} />}
     >
-      <Heading
-        serif
-        label={mode.name}
-        title={battle.name}
-        hint={mode.howToWin}
-      />
-      <Stats
-        items={[
-          {
-            label: "Starts",
-            value:
-              battle.startAt === null
-                ? "Now"
-                : showMoment(battle.startAt, today),
-          },
-          { label: "Duration", value: showDuration(battle.durationMinutes) },
-        ]}
-      />
-      <View style={styles.notes}>
-        <View style={styles.row}>
-          <Icon name="people-outline" tone="muted" />
-          <Text tone="muted" style={styles.grow}>
-            {isPremium
-              ? seats
-              : `${seats} Premium makes room for ${PREMIUM_PLAN.participants}.`}
-          </Text>
+      <View style={styles.row}>
+        <View style={styles.grow}>
+          <SerifTitle title={plan.name} />
         </View>
-        {battle.startAt === null && (
-          <View style={styles.row}>
-            <Icon name="time-outline" tone="muted" />
-            <Text tone="muted" style={styles.grow}>
-              {`The lobby waits up to ${LOBBY_MINUTES} minutes for them.`}
-            </Text>
-          </View>
-        )}
+        <IconButton icon="pencil" label="Change name" onPress={openBasics} />
       </View>
-      <Section label={count(battle.exerciseIds.length, "exercise")}>
-        {battle.exerciseIds.map(describeExercise).map((exercise) => {
-          const target = battle.targets?.[exercise.id];
-          return (
-            <Card key={exercise.id} style={styles.exercise}>
-              <View style={styles.row}>
-                <Text variant="rowTitle" style={styles.grow}>
-                  {exercise.name}
-                </Text>
-                <CategoryBadge category={exercise.category} />
-              </View>
-              {target && <Text>{showTarget(target)}</Text>}
-              <Text variant="caption" tone="muted">
-                {entryRuleOf(exercise)}
-              </Text>
-            </Card>
-          );
-        })}
+      <RowCard>
+        <PlanRow
+          label="Mode"
+          value={MODE_INFO[mode].name}
+          hint={
+            targets
+              ? "The first to finish ends the battle for everyone."
+              : howToWin({ mode, repsOnly })
+          }
+          onPress={openBasics}
+        />
+        <PlanRow label="Start" {...start} onPress={openBasics} />
+        <PlanRow
+          label="Duration"
+          value={showDuration(plan.durationMinutes)}
+          onPress={openBasics}
+        />
+        <PlanRow
+          label="Exercises"
+          value={`${plan.exerciseIds.length} picked`}
+          onPress={() => onOpen("Exercises")}
+        />
+        {targets && (
+          <PlanRow
+            label="Targets"
+            value={count(totalTargetSets({ mode, targets }), "set")}
+            onPress={() => onOpen("Targets")}
+          />
+        )}
+      </RowCard>
+      <Section label={count(plan.exerciseIds.length, "exercise")}>
+        <PlanExercises plan={plan} />
+        <ScoringNotice draft={draft} onChange={onChange} />
       </Section>
+      <View style={styles.row}>
+        <Icon name="people-outline" tone="muted" />
+        <Text tone="muted" style={styles.grow}>
+          {isPremium
+            ? seats
+            : `${seats} Premium makes room for ${PREMIUM_PLAN.participants}.`}
+        </Text>
+      </View>
     </StepFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  notes: { gap: SPACE.sm },
   row: { flexDirection: "row", alignItems: "flex-start", gap: SPACE.md },
   grow: { flex: 1 },
-  exercise: { gap: SPACE.xs },
 });

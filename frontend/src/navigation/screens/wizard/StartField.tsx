@@ -65,7 +65,7 @@ export function StartField({ startAt, error, onChange }: Props): ReactElement {
       </ChipRow>
       {startAt === null && (
         <Text variant="caption" tone="muted">
-          {`A lobby opens for your friends. The battle begins when you say, or after ${LOBBY_MINUTES} minutes.`}
+          {`The lobby opens now. The battle starts in ${LOBBY_MINUTES} minutes, or sooner if you say.`}
         </Text>
       )}
       <FieldError message={error} />

@@ -1,53 +1,43 @@
-import { LIMITS } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
-import { describeExercise } from "@/components/exercises/describeExercise";
 import { FieldError } from "@/components/FieldError";
 import { Heading } from "@/components/Heading";
-import { Text } from "@/components/Text";
-import { MODE_INFO } from "@/format/modes";
+import { howToWin, MODE_INFO } from "@/format/modes";
 import { SPACE } from "@/theme/metrics";
-import { type TypedTarget, typedTargetOf } from "./draft";
+import { isRepsOnly, picksOf } from "./draft";
+import { ScoringNotice } from "./ScoringNotice";
 import { StepFrame, type StepProps } from "./StepFrame";
-import { Stepper } from "./Stepper";
-import { ZeroScoreNotice } from "./ZeroScoreNotice";
+import { TargetCard } from "./TargetCard";
 
 export function TargetsStep({
   draft,
   errors,
   onChange,
   onBack,
-  onNext,
+  next,
+  failure,
 }: StepProps): ReactElement {
-  const { icon, howToWin } = MODE_INFO[draft.mode];
-  const [firstInvalidId] = Object.keys(errors.targets ?? {});
-
-  function changeTarget(id: string, change: Partial<TypedTarget>): void {
-    onChange({
-      targets: {
-        ...draft.targets,
-        [id]: { ...typedTargetOf(draft, id), ...change },
-      },
-    });
-  }
+  const picks = picksOf(draft);
+  const firstInvalid = picks.find(({ id }) => errors.targets?.[id]);
 
   return (
     <StepFrame
       step="Targets"
       onBack={onBack}
+      failure={failure}
       footer={
         <>
-          <ZeroScoreNotice draft={draft} onChange={onChange} />
+          <ScoringNotice draft={draft} onChange={onChange} />
           <FieldError
             message={
-              firstInvalidId &&
-              `Check the target for ${describeExercise(firstInvalidId).name} to go on.`
+              firstInvalid
+                ? `Check the target for ${firstInvalid.name} to go on.`
+                : errors.mode
             }
           />
-          <Button label="Next" onPress={onNext} />
+          <Button {...next} />
         </>
       }
     >
@@ -55,47 +45,32 @@ export function TargetsStep({
         <>
           <Heading
             title="Set the targets"
-            hint="A set counts when it reaches the minimum reps."
+            hint="A set counts when it reaches the minimums. The first to finish ends the battle for everyone."
           />
           <View style={styles.cards}>
-            {draft.exerciseIds
-              .map(describeExercise)
-              .map(({ id, name, repRule }) => (
-                <Card key={id}>
-                  <View style={styles.words}>
-                    <Text variant="heading">{name}</Text>
-                    <Text variant="caption" tone="muted">
-                      {repRule}
-                    </Text>
-                  </View>
-                  <Stepper
-                    label="Sets"
-                    subject={name}
-                    range={LIMITS.targetSets}
-                    value={typedTargetOf(draft, id).sets}
-                    error={errors.targets?.[id]?.sets}
-                    onChange={(sets) => changeTarget(id, { sets })}
-                  />
-                  <Stepper
-                    label="Minimum reps"
-                    subject={name}
-                    range={LIMITS.targetReps}
-                    value={typedTargetOf(draft, id).minReps}
-                    error={errors.targets?.[id]?.minReps}
-                    onChange={(minReps) => changeTarget(id, { minReps })}
-                  />
-                </Card>
-              ))}
+            {picks.length > 1 && (
+              <TargetCard draft={draft} exercises={picks} onChange={onChange} />
+            )}
+            {picks.map((exercise) => (
+              <TargetCard
+                key={exercise.id}
+                draft={draft}
+                exercises={[exercise]}
+                errors={errors.targets?.[exercise.id]}
+                onChange={onChange}
+              />
+            ))}
           </View>
         </>
       ) : (
-        <EmptyState icon={icon} title="No targets needed" hint={howToWin} />
+        <EmptyState
+          icon={MODE_INFO[draft.mode].icon}
+          title="No targets needed"
+          hint={howToWin({ mode: draft.mode, repsOnly: isRepsOnly(draft) })}
+        />
       )}
     </StepFrame>
   );
 }
 
-const styles = StyleSheet.create({
-  cards: { gap: SPACE.md },
-  words: { gap: SPACE.xs },
-});
+const styles = StyleSheet.create({ cards: { gap: SPACE.md } });

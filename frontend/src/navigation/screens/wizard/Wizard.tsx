@@ -1,135 +1,113 @@
-import {
-  type NavigationAction,
-  StackActions,
-  useNavigation,
-  usePreventRemove,
-} from "@react-navigation/native";
-import { type NewBattle, REASONS } from "@workout-battle/core/rules";
-import { Activity, type ReactElement, useRef, useState } from "react";
-import { Keyboard } from "react-native";
-import { ApiError } from "@/api/errors";
-import { ConfirmSheet } from "@/components/ConfirmSheet";
-import { AT_PREMIUM_LIMIT } from "@/format/limits";
-import { useAction } from "@/hooks/useAction";
+import { type StaticScreenProps } from "@react-navigation/native";
+import { type Battle } from "@workout-battle/core/rules";
+import { type ReactElement, useEffect, useState } from "react";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { Screen } from "@/components/Screen";
+import { Waiting } from "@/components/Waiting";
+import { useBattleState } from "@/hooks/useBattleState";
 import { useGoBack } from "@/hooks/useGoBack";
+import { type Routes } from "@/navigation/routes";
 import { newId } from "@/platform/ids";
-import { createBattle, rememberPicks, serverNow, useUser } from "@/state";
-import { BasicsStep } from "./BasicsStep";
-import { type Draft, hasInput, newDraft } from "./draft";
-import { ExercisesStep } from "./ExercisesStep";
-import { readDraft, type Step, STEPS } from "./readDraft";
-import { ReviewStep } from "./ReviewStep";
-import { type StepProps } from "./StepFrame";
-import { TargetsStep } from "./TargetsStep";
+import {
+  createBattle,
+  editBattle,
+  refreshBattle,
+  showToast,
+  useBattle,
+  useBattleError,
+  useUser,
+  watchBattle,
+} from "@/state";
+import { draftOf, newDraft } from "./draft";
+import { useShowBattle } from "./useShowBattle";
+import { WizardSteps } from "./WizardSteps";
 
-export function Wizard(): ReactElement {
-  const navigation = useNavigation();
-  const leave = useGoBack();
-  const { isPremium } = useUser();
-  const [draft, setDraft] = useState(() => newDraft(newId()));
-  const [step, setStep] = useState<Step>("Basics");
-  const [showsErrors, setShowsErrors] = useState(false);
-  // The start time is judged at each tap on Next, since it can pass while the host picks exercises.
-  const [checkedAt, setCheckedAt] = useState(serverNow);
-  const [askedExit, setAskedExit] = useState<NavigationAction | null>(null);
-  const isCreated = useRef(false);
+const NO_EDITING = {
+  lobby: "Only the host can change this battle",
+  live: "The battle has started",
+  finished: "The battle is over",
+  cancelled: "The battle was cancelled",
+};
 
-  const create = useAction(async (battle: NewBattle) => {
-    try {
-      const battleId = await createBattle(battle);
-      rememberPicks(battle.exerciseIds);
-      isCreated.current = true;
-      navigation.dispatch(StackActions.replace("Battle", { battleId }));
-    } catch (failure) {
-      const isAtLimit =
-        failure instanceof ApiError &&
-        failure.reason === REASONS.battleLimitReached;
-      if (!isAtLimit || isPremium) throw failure;
-      navigation.navigate("Paywall");
-    }
-  });
-
-  function show(target: Step, withErrors = false): void {
-    if (target !== step) Keyboard.dismiss();
-    setStep(target);
-    setShowsErrors(withErrors);
-  }
-
-  function goForward(): void {
-    const now = serverNow();
-    const { battle, firstInvalidStep } = readDraft(draft, now);
-    const position = STEPS.indexOf(step);
-    const next = STEPS[position + 1];
-    setCheckedAt(now);
-    if (firstInvalidStep && STEPS.indexOf(firstInvalidStep) <= position)
-      show(firstInvalidStep, true);
-    else if (next) show(next);
-    else if (battle) create.run(battle);
-  }
-
-  function goBack(exit: () => void): void {
-    if (create.busy) return;
-    const previous = STEPS[STEPS.indexOf(step) - 1];
-    if (previous) show(previous);
-    else exit();
-  }
-
-  // Android's back button, the iOS edge swipe and the browser's back all arrive here.
-  usePreventRemove(
-    step !== "Basics" || hasInput(draft),
-    ({ data: { action } }) => {
-      if (isCreated.current) navigation.dispatch(action);
-      else
-        goBack(() => {
-          Keyboard.dismiss();
-          setAskedExit(action);
-        });
-    },
-  );
-
-  const { battle, errors } = readDraft(draft, checkedAt);
-  const stepProps: StepProps = {
-    draft,
-    errors: showsErrors ? errors : {},
-    onChange: (change: Partial<Draft>) =>
-      setDraft((current) => ({ ...current, ...change })),
-    onBack: () => goBack(leave),
-    onNext: goForward,
-  };
-
+/** A new battle, from a blank draft or from the plan of `model`. */
+function CreateBattle({ model }: { model?: Battle }): ReactElement {
+  const { unit } = useUser();
+  // Made once, so that a retried Create cannot make a second battle.
+  const [id] = useState(newId);
   return (
-    <>
-      {step === "Basics" && <BasicsStep {...stepProps} />}
-      {/* Drawn in idle time while the host is on the first step, so that it opens at once. */}
-      <Activity mode={step === "Exercises" ? "visible" : "hidden"}>
-        <ExercisesStep {...stepProps} />
-      </Activity>
-      {step === "Targets" && <TargetsStep {...stepProps} />}
-      {step === "Review" && battle && (
-        <ReviewStep
-          battle={battle}
-          busy={create.busy}
-          error={
-            create.error === REASONS.battleLimitReached
-              ? AT_PREMIUM_LIMIT
-              : create.error
-          }
-          onBack={stepProps.onBack}
-          onCreate={goForward}
-        />
-      )}
-      <ConfirmSheet
-        visible={askedExit !== null}
-        title="Discard this battle?"
-        message="What you have entered will be lost."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={() => {
-          setAskedExit(null);
-          if (askedExit) navigation.dispatch(askedExit);
-        }}
-        onClose={() => setAskedExit(null)}
-      />
-    </>
+    <WizardSteps
+      purpose={model ? "again" : "new"}
+      initial={model ? draftOf(model, unit) : newDraft(unit)}
+      submit={(plan) => createBattle({ ...plan, id })}
+    />
   );
+}
+
+function EditBattle({ battle }: { battle: Battle }): ReactElement {
+  const user = useUser();
+  const state = useBattleState(battle);
+  const showBattle = useShowBattle();
+
+  if (state !== "lobby" || battle.hostId !== user.id)
+    return (
+      <Screen>
+        <EmptyState
+          title={NO_EDITING[state]}
+          hint={
+            state === "lobby" ? undefined : "Its plan can no longer be changed."
+          }
+        >
+          <Button
+            label="Open the battle"
+            onPress={() => showBattle(battle.id)}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  return (
+    <WizardSteps
+      purpose="edit"
+      initial={{
+        ...draftOf(battle, user.unit),
+        startAt: Date.parse(battle.startAt),
+      }}
+      submit={async (plan) => {
+        await editBattle(battle.id, plan);
+        showToast("Changes saved");
+        return battle.id;
+      }}
+    />
+  );
+}
+
+type FilledProps = { battleId: string; isEdit: boolean };
+
+/** Loads the battle itself, since a reloaded page opens the wizard with no screen under it. */
+function FilledWizard({ battleId, isEdit }: FilledProps): ReactElement {
+  const battle = useBattle(battleId);
+  const error = useBattleError(battleId);
+  const goBack = useGoBack();
+  useEffect(() => watchBattle(battleId), [battleId]);
+
+  if (!battle)
+    return (
+      <Screen onBack={goBack}>
+        <Waiting error={error} onRetry={() => void refreshBattle(battleId)} />
+      </Screen>
+    );
+  return isEdit ? (
+    <EditBattle battle={battle} />
+  ) : (
+    <CreateBattle model={battle} />
+  );
+}
+
+export function Wizard({
+  route,
+}: StaticScreenProps<Routes["Wizard"]>): ReactElement {
+  const { edit, again } = route.params ?? {};
+  const battleId = edit ?? again;
+  if (!battleId) return <CreateBattle />;
+  return <FilledWizard battleId={battleId} isEdit={edit !== undefined} />;
 }

@@ -1,35 +1,46 @@
 import {
   battleNameSchema,
+  type BattlePlan,
   type Checked,
   durationSchema,
+  type Exercise,
   exerciseIdsSchema,
   LIMITS,
-  type NewBattle,
   planTimeline,
+  readWeight,
   readWholeNumber,
   refuse,
   type Target,
-} from "@workout-battle/core/rules";
-import { type Draft, type TypedTarget, typedTargetOf } from "./draft";
-
-export const STEPS = ["Basics", "Exercises", "Targets", "Review"] as const;
-export type Step = (typeof STEPS)[number];
+  type Unit,
+} from "@workout-battle/core";
+import {
+  type Draft,
+  hasNothingToLift,
+  isRepsOnly,
+  picksOf,
+  type TypedTarget,
+  typedTargetOf,
+} from "./draft";
+import { type Step } from "./steps";
 
 export const MINUTES_IN = { days: 24 * 60, hours: 60, minutes: 1 } as const;
 export const DURATION_PARTS = ["days", "hours", "minutes"] as const;
 export const ANY_AMOUNT = { min: 0, max: Infinity };
+
+export type TargetErrors = Partial<Record<keyof TypedTarget, string>>;
 
 export interface DraftErrors {
   name?: string;
   start?: string;
   duration?: string;
   exercises?: string;
-  targets?: Record<string, Partial<TypedTarget>>;
+  mode?: string;
+  targets?: Record<string, TargetErrors>;
 }
 
 export type DraftReading =
-  | { battle: NewBattle; errors: DraftErrors; firstInvalidStep: null }
-  | { battle: null; errors: DraftErrors; firstInvalidStep: Step };
+  | { plan: BattlePlan; errors: DraftErrors; firstInvalidStep: null }
+  | { plan: null; errors: DraftErrors; firstInvalidStep: Step };
 
 function messageOf(checked: Checked<object>): string | undefined {
   return checked.ok ? undefined : checked.message;
@@ -54,6 +65,44 @@ function readDuration(
   return problem ? refuse(problem.message) : { ok: true, minutes };
 }
 
+/** A blank minimum weight, like 0, asks for none. */
+function readMinWeight(
+  typed: TypedTarget["minWeight"],
+  unit: Unit,
+): Checked<{ weightKg: number }> {
+  if (typeof typed === "number") return { ok: true, weightKg: typed };
+  return readWeight(typed.trim() || "0", unit);
+}
+
+export function readTarget(
+  draft: Draft,
+  exercise: Exercise,
+): { target?: Target; errors?: TargetErrors } {
+  const typed = typedTargetOf(draft, exercise);
+  const sets = readWholeNumber(typed.sets, "Sets", LIMITS.targetSets);
+  const minReps = readWholeNumber(
+    typed.minReps,
+    "Minimum reps",
+    LIMITS.targetReps,
+  );
+  const minWeight = readMinWeight(typed.minWeight, draft.unit);
+  if (!sets.ok || !minReps.ok || !minWeight.ok)
+    return {
+      errors: {
+        sets: messageOf(sets),
+        minReps: messageOf(minReps),
+        minWeight: messageOf(minWeight),
+      },
+    };
+  return {
+    target: {
+      sets: sets.value,
+      minReps: minReps.value,
+      ...(minWeight.weightKg > 0 && { minWeightKg: minWeight.weightKg }),
+    },
+  };
+}
+
 /** Only the targets that count: those of the current picks, in First to finish. */
 function readTargets(draft: Draft): {
   targets?: Record<string, Target>;
@@ -62,28 +111,17 @@ function readTargets(draft: Draft): {
   if (draft.mode !== "first_to_finish") return {};
   const targets: Record<string, Target> = {};
   let errors: DraftErrors["targets"];
-  for (const id of draft.exerciseIds) {
-    const typed = typedTargetOf(draft, id);
-    const sets = readWholeNumber(typed.sets, "Sets", LIMITS.targetSets);
-    const minReps = readWholeNumber(
-      typed.minReps,
-      "Minimum reps",
-      LIMITS.targetReps,
-    );
-    if (sets.ok && minReps.ok)
-      targets[id] = { sets: sets.value, minReps: minReps.value };
-    else
-      errors = {
-        ...errors,
-        [id]: { sets: messageOf(sets), minReps: messageOf(minReps) },
-      };
+  for (const exercise of picksOf(draft)) {
+    const read = readTarget(draft, exercise);
+    if (read.target) targets[exercise.id] = read.target;
+    if (read.errors) errors = { ...errors, [exercise.id]: read.errors };
   }
   return { targets, errors };
 }
 
 /** Checks a draft by the server's own rules, and gives the request or what is wrong with it. */
 export function readDraft(draft: Draft, now: number): DraftReading {
-  const { id, mode, startAt, exerciseIds } = draft;
+  const { mode, startAt, exerciseIds } = draft;
   const name = battleNameSchema.safeParse(draft.name);
   const start = planTimeline(startAt, LIMITS.durationMinutes.min, now);
   const duration = readDuration(draft.duration);
@@ -94,27 +132,30 @@ export function readDraft(draft: Draft, now: number): DraftReading {
     duration: messageOf(duration),
     exercises:
       exerciseIdsSchema.safeParse(exerciseIds).error?.issues[0]?.message,
+    mode: hasNothingToLift(draft)
+      ? "Switch the mode, or pick an exercise with a weight, to go on."
+      : undefined,
     targets: targetErrors,
   };
   const invalid = (firstInvalidStep: Step): DraftReading => ({
-    battle: null,
+    plan: null,
     errors,
     firstInvalidStep,
   });
 
   if (!name.success || !start.ok || !duration.ok) return invalid("Basics");
   if (errors.exercises) return invalid("Exercises");
-  if (errors.targets) return invalid("Targets");
+  if (errors.mode || errors.targets) return invalid("Targets");
   return {
     errors,
     firstInvalidStep: null,
-    battle: {
-      id,
+    plan: {
       name: name.data,
       mode,
       startAt: startAt === null ? null : new Date(startAt).toISOString(),
       durationMinutes: duration.minutes,
       exerciseIds,
+      ...(isRepsOnly(draft) && { repsOnly: true }),
       ...(targets && { targets }),
     },
   };
