@@ -1,18 +1,22 @@
 import { type Battle, inviteLink } from "@workout-battle/core/rules";
-import { type ReactElement } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { Button } from "@/components/Button";
 import { FieldError } from "@/components/FieldError";
 import { Text } from "@/components/Text";
+import { isolate } from "@/format/names";
 import { useAction } from "@/hooks/useAction";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { serverUrl } from "@/platform/serverUrl";
 import { shareText } from "@/platform/shareText";
-import { showToast, useSession } from "@/state";
+import { useSession } from "@/state";
 import { LIGHT } from "@/theme/colors";
 import { RADIUS, SPACE } from "@/theme/metrics";
 
 const QR_SIZE = 148;
+const COPIED = "Invite copied";
+const COPIED_MS = 4000;
 const LOOPBACK = /^https?:\/\/(localhost|127\.\d+\.\d+\.\d+|\[::1\])(:|\/)/;
 
 type Props = { battle: Battle };
@@ -20,12 +24,20 @@ type Props = { battle: Battle };
 export function Invite({ battle }: Props): ReactElement {
   const publicUrl = useSession(({ config }) => config?.publicUrl);
   const link = inviteLink(publicUrl ?? serverUrl, battle.code);
+  // Said on the button, since a toast would lie behind the sheet that Live shows this in.
+  const [isCopied, setCopied] = useState(false);
   const share = useAction(async () => {
     const outcome = await shareText(
-      `Join "${battle.name}" on Workout Battle with the code ${battle.code}: ${link}`,
+      `Join "${isolate(battle.name)}" on Workout Battle with the code ${battle.code}: ${link}`,
     );
-    if (outcome === "copied") showToast("Invite copied");
+    setCopied(outcome === "copied");
   });
+  useAnnouncement(isCopied ? COPIED : null);
+  useEffect(() => {
+    if (!isCopied) return;
+    const timer = setTimeout(() => setCopied(false), COPIED_MS);
+    return () => clearTimeout(timer);
+  }, [isCopied]);
 
   return (
     <View style={styles.invite}>
@@ -56,15 +68,18 @@ export function Invite({ battle }: Props): ReactElement {
       </View>
       <Button
         kind="secondary"
-        icon="share-outline"
-        label="Share invite"
+        icon={isCopied ? "checkmark" : "share-outline"}
+        label={isCopied ? COPIED : "Share invite"}
         onPress={share.run}
       />
-      <FieldError
-        message={
-          share.error && "Couldn't share the invite. Send the code instead."
-        }
-      />
+      {Boolean(share.error) && (
+        <View style={styles.fallback}>
+          <FieldError message="Couldn't share the invite. Send the code, or this link:" />
+          <Text selectable variant="caption">
+            {link}
+          </Text>
+        </View>
+      )}
       {LOOPBACK.test(link) && (
         <Text variant="caption" tone="muted" style={styles.note}>
           This link works on this computer only. To let friends on your network
@@ -77,7 +92,7 @@ export function Invite({ battle }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  invite: { gap: SPACE.md },
+  invite: { gap: SPACE.sm },
   code: { alignItems: "center", gap: SPACE.xs },
   letters: { letterSpacing: 4 },
   qr: {
@@ -86,5 +101,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.row,
     backgroundColor: LIGHT.card,
   },
+  fallback: { gap: SPACE.xs },
   note: { textAlign: "center" },
 });
