@@ -1,13 +1,13 @@
 import {
   type ComponentType,
-  lazy,
+  createElement,
   type ReactElement,
-  Suspense,
   useEffect,
   useState,
 } from "react";
 import { Screen } from "@/components/Screen";
 import { Waiting } from "@/components/Waiting";
+import { useRemote } from "@/hooks/useRemote";
 import { completeOfflineCopy, keepOfflineCopy } from "@/platform/offlineCopy";
 import { reloadApp } from "@/platform/reloadApp";
 import type * as LibraryScreens from "./libraryScreens";
@@ -29,28 +29,32 @@ export function preloadLibraryScreens(): void {
     .finally(keepOfflineCopy);
 }
 
+type LoadingProps = { onLoaded: (screens: Screens) => void };
+
+function Loading({ onLoaded }: LoadingProps): ReactElement {
+  const { error, reload } = useRemote(() => load().then(onLoaded), "screens");
+  // A download that failed can be tried again; one that hangs ends only with the page.
+  return (
+    <Screen>
+      <Waiting error={error} onRetry={error ? reload : reloadApp} />
+    </Screen>
+  );
+}
+
 /** A screen that needs the exercise library, which the first screen does not wait for. */
 export function onDemand<Props extends object>(
   pick: (screens: Screens) => ComponentType<Props>,
 ): (props: Props) => ReactElement {
-  const Pending = lazy(async () => ({ default: pick(await load()) }));
-
   return function OnDemand(props) {
-    const [Component] = useState(() => (loaded ? pick(loaded) : Pending));
+    const [screens, setScreens] = useState(loaded);
     useEffect(() => {
       // What these screens load on demand is fetched behind them, never ahead.
-      load().then(completeOfflineCopy, () => undefined);
-    }, []);
-    return (
-      <Suspense
-        fallback={
-          <Screen>
-            <Waiting onRetry={reloadApp} />
-          </Screen>
-        }
-      >
-        <Component {...props} />
-      </Suspense>
+      if (screens) completeOfflineCopy();
+    }, [screens]);
+    return screens ? (
+      createElement(pick(screens), props)
+    ) : (
+      <Loading onLoaded={setScreens} />
     );
   };
 }
