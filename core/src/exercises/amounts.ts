@@ -14,13 +14,16 @@ const SYMBOLS: Partial<Record<Measure, string>> = {
 /** Below this, people time a hold in seconds. */
 const MINUTES_FROM_SECONDS = 120;
 
+/** Grouped as distances are written, and in the digits of every other figure in the app. */
+const figures = new Intl.NumberFormat(undefined, { numberingSystem: "latn" });
+
 function inWords(amount: number, measure: Measure): string {
   const word = amount === 1 ? measure.replace(/s$/, "") : measure;
-  return `${amount.toLocaleString()} ${word}`;
+  return `${figures.format(amount)} ${word}`;
 }
 
 function inMinutes(seconds: number): string {
-  const minutes = `${Math.floor(seconds / 60).toLocaleString()} min`;
+  const minutes = `${figures.format(Math.floor(seconds / 60))} min`;
   return seconds % 60 === 0 ? minutes : `${minutes} ${seconds % 60} s`;
 }
 
@@ -33,7 +36,7 @@ export function realAmount({ unit }: Exercise, reps: number): string | null {
   }
   const symbol = SYMBOLS[unit.measure];
   return symbol
-    ? `${amount.toLocaleString()} ${symbol}`
+    ? `${figures.format(amount)} ${symbol}`
     : inWords(amount, unit.measure);
 }
 

@@ -44,12 +44,17 @@ const ARGUMENTS: [over: string, names: RegExp, settledBy: RegExp][] = [
   [
     "how far a jump or throw goes",
     /(broad|vertical|frog|skater) jump|hurdle|wall ball|toss|stone lift|ball (\w+ )?(throw|pass)$(?<!sit-up throw)/i,
-    /agreed|your (own )?height/,
+    /agreed|body length/,
   ],
   [
     "how wide is wide",
     /(wide|close|narrow|snatch)-(grip|stance)/i,
     /shoulder|hip width|rings|widest/,
+  ],
+  [
+    "which way the palms face",
+    /^(neutral|reverse)-grip (?!machine)|^reverse (barbell|dumbbell|cable|EZ bar) /i,
+    /palms/,
   ],
   ["how slow is slow", /^(negative|tempo|eccentric|nordic)/i, /three seconds/],
   ["how long a pause is", /^paused/i, /one second/],

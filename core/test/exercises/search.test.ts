@@ -1,6 +1,8 @@
 import { describe, expect, it } from "vitest";
-import { exercises } from "../../src/exercises/library";
+import { exercises, getExercise } from "../../src/exercises/library";
 import { findExercises, hiddenBestMatch } from "../../src/exercises/search";
+import { SHORTHAND, THEMES } from "../../src/exercises/search/wording";
+import { singularWords } from "../../src/exercises/search/words";
 import { CATEGORIES, musclesOf } from "../../src/exercises/vocabulary";
 
 function firstName(query: string): string | undefined {
@@ -81,6 +83,55 @@ const FIRST_HITS: Record<string, [query: string, name: string][]> = {
     ["hamstrings", "Seated machine leg curl"],
     ["traps", "Dumbbell shrug"],
   ],
+  "a word that implies the movement": [
+    ["yates smith", "Barbell Yates row"],
+    ["sissy squat smith", "Sissy squat"],
+    ["step-up with knee raise", "Dumbbell step-up"],
+  ],
+  "anatomy and nicknames": [
+    ["rhomboids", "Bent-over barbell row"],
+    ["gastroc raise seated", "Seated machine calf raise"],
+    ["butt", "Barbell hip thrust"],
+    ["six pack", "Crunch"],
+    ["love handles", "Cable twist"],
+  ],
+  "a body part, which asks for its everyday lifts": [
+    ["chest", "Bench press"],
+    ["core", "Plank"],
+    ["leg day", "Leg press"],
+    ["neck", "Plate neck curl"],
+  ],
+  "another word or a brand for the equipment": [
+    ["tube row", "Seated band row"],
+    ["nautilus lateral raise", "Machine lateral raise"],
+    ["hammer high row", "Iso-lateral machine high row"],
+  ],
+  "another form of a word": [
+    ["rope climbing", "Rope climb"],
+    ["plate haloes", "Plate halo"],
+  ],
+  "a sibling's synonym": [["dumbbell strict press", "Dumbbell shoulder press"]],
+  "the unit": [
+    ["row 500m", "Rowing machine for distance"],
+    ["2k row", "Rowing machine for distance"],
+    ["row 20 cal", "Rowing machine"],
+    ["5k", "Running"],
+  ],
+  "direction and position": [
+    ["woodchop low to high", "Low-to-high cable woodchop"],
+    ["cable twist (down to up)", "Low-to-high cable woodchop"],
+    ["leg curl standing", "Standing machine leg curl"],
+  ],
+  "a slip in a short or plural word": [
+    ["rwo", "Bent-over barbell row"],
+    ["burpies", "Burpee"],
+    ["peck dec", "Machine chest fly"],
+  ],
+  "half of a name": [
+    ["push ", "Push-up"],
+    ["pull ", "Pull-up"],
+    ["dumbbell rd", "Dumbbell Romanian deadlift"],
+  ],
   "the plain lift, unless a variation is named": [
     ["squat", "Barbell back squat"],
     ["deadlift", "Barbell deadlift"],
@@ -109,6 +160,67 @@ describe("every exercise", () => {
       ),
     );
     expect(lost).toEqual([]);
+  });
+});
+
+describe("words for a kind of workout", () => {
+  const idsFor = (query: string): string[] =>
+    findExercises(query).map(({ id }) => id);
+
+  it.each(["big 3", "SBD"])("%j is the three powerlifts", (query) => {
+    expect(idsFor(query).sort()).toEqual(["bench_press", "deadlift", "squat"]);
+  });
+
+  it.each([
+    ["push day", "bench_press", "sled_push"],
+    ["pull day", "barbell_row", "sled_pull"],
+    ["no equipment", "push_up", "pull_up"],
+    ["beginner", "machine_chest_press", "barbell_snatch"],
+    ["beginner legs", "leg_press", "push_up"],
+  ])("%j lists %s and not %s", (query, wanted, unwanted) => {
+    expect(idsFor(query)).toContain(wanted);
+    expect(idsFor(query)).not.toContain(unwanted);
+  });
+
+  it("list only ids that exist", () => {
+    const ids = Object.values(THEMES).flatMap((theme) => theme.split(/\s+/));
+    expect(ids.filter((id) => !getExercise(id))).toEqual([]);
+  });
+});
+
+describe("an exercise that the library lacks", () => {
+  it.each([
+    "calf stretch",
+    "triceps stretch",
+    "hamstring foam roll",
+    "trap bar hold",
+    "tennis",
+  ])("%j finds nothing, rather than another exercise", (query) => {
+    expect(findExercises(query)).toEqual([]);
+  });
+});
+
+describe("a muscle that starts a name", () => {
+  it.each([
+    ["ham", "Dumbbell hammer curl"],
+    ["lat", "Dumbbell lateral raise"],
+    ["trap", "Trap bar deadlift"],
+    ["back", "Barbell back squat"],
+  ])("%j keeps %s in the top five", (query, name) => {
+    expect(
+      findExercises(query)
+        .slice(0, 5)
+        .map((it) => it.name),
+    ).toContain(name);
+  });
+});
+
+describe("the shorthand table", () => {
+  it("gives each phrase one meaning", () => {
+    const phrases = Object.values(SHORTHAND)
+      .flatMap((others) => others.split(","))
+      .map((it) => singularWords(it).join(" "));
+    expect(phrases.filter((it, at) => phrases.indexOf(it) !== at)).toEqual([]);
   });
 });
 

@@ -15,6 +15,10 @@ const anyText = fc.oneof(
     .map(([{ name }, length]) => name.slice(0, length)),
 );
 
+function startsOf(name: string): string[] {
+  return Array.from(name, (_, at) => name.slice(0, at + 1));
+}
+
 describe("findExercises", () => {
   it("takes any text, and lists no exercise twice", () => {
     fc.assert(
@@ -24,6 +28,33 @@ describe("findExercises", () => {
       }),
       RUNS,
     );
+  });
+
+  it("lists an exercise after every key of its name or alias", () => {
+    fc.assert(
+      fc.property(anyExercise, fc.nat(), (exercise, pick) => {
+        const names = [exercise.name, ...exercise.aliases];
+        const starts = startsOf(names[pick % names.length] ?? "");
+        expect(
+          starts.filter((start) => !findExercises(start).includes(exercise)),
+        ).toEqual([]);
+      }),
+      { ...RUNS, numRuns: 150 },
+    );
+  });
+
+  it("keeps an everyday lift on the screen once its name has brought it to the top", () => {
+    const falls = exercises
+      .filter(({ popularity }) => popularity === 5)
+      .flatMap((exercise) => {
+        const starts = startsOf(exercise.name);
+        const places = starts.map((start) =>
+          findExercises(start).indexOf(exercise),
+        );
+        const arrival = places.findIndex((place) => place < 3);
+        return starts.filter((_, at) => at > arrival && (places[at] ?? 0) >= 8);
+      });
+    expect(falls).toEqual([]);
   });
 
   it("filters without changing the order", () => {

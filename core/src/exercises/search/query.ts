@@ -1,4 +1,4 @@
-import type { Role, SearchIndex, Term } from "./searchIndex";
+import type { SearchIndex, Term } from "./searchIndex";
 import { toTerms } from "./shorthand";
 import {
   completionsOf,
@@ -7,34 +7,38 @@ import {
   guessWords,
   type Lexicon,
 } from "./spelling";
+import { CERTAINTY, type Role } from "./weights";
 import { singular, splitWords } from "./words";
 
-export type QueryWord = {
-  role: Role;
+export type QueryWord = Partial<Pick<Term, "families">> & {
+  role: Role | "aside";
   /** The terms that it may stand for, each with a certainty up to 1. */
   readings: Map<Term, number>;
 };
 
 export type Query = {
   words: QueryWord[];
-  /** Whether some of the text meant nothing to the library. */
-  hasUnknownWords: boolean;
-  /** Whether a movement, muscle or piece of equipment is spelled out in it. */
-  hasGymWord: boolean;
+  /** The text as plain words, for the names that start with it. */
+  spelling: string;
+  /** The terms that it rules out, as "standing" does "seated". */
+  opposed: Term[];
+  /** The places of the records for the muscle or category that the whole text names. */
+  bodyPart: Set<number> | undefined;
+  /** Whether it names what no record is, or has unknown words and none of the gym's. */
+  isDoubtful: boolean;
 };
 
 /** No name comes near these, and they bound the cost of a pasted text. */
 const MAX_CHARACTERS = 200;
 const MAX_WORDS = 16;
 
-const CERTAINTY = { completion: 0.95, synonym: 0.7, longerWord: 0.7 };
-
 /** Rejoins "kick back" and "dumb bell", unless the library itself writes them apart. */
 function rejoin(typed: readonly string[], lexicon: Lexicon): string[] {
   const words: string[] = [];
   for (const word of typed) {
-    const joined = singular(`${words[words.length - 1] ?? ""}${word}`);
-    const isSplit = lexicon.uses.has(joined) && !lexicon.pairs.has(joined);
+    const joined = singular(`${words.at(-1) ?? ""}${word}`);
+    const isSplit =
+      word !== "s" && lexicon.uses.has(joined) && !lexicon.pairs.has(joined);
     words.push(isSplit ? `${words.pop() ?? ""}${word}` : word);
   }
   return words;
@@ -46,108 +50,146 @@ function endsPhrase(before: readonly string[], word: string): boolean {
   return toTerms([...before, word]).join() !== [...apart].join();
 }
 
-type Endings = { own: Term[]; synonyms: Term[]; joined: Term[] };
-
-/** What the last word may become, alone ("inc") or with the one before ("kick b"). */
-function endingsOf(
-  start: string,
-  before: string | undefined,
-  { terms, lexicon }: SearchIndex,
-): Endings {
-  const lookUp = (texts: string[]): Term[] =>
-    texts.flatMap((text) => terms.get(text) ?? []);
-  const completions = completionsOf(start, lexicon);
-  // Shorthand for several words is left to be typed out, or "r" would mean "deadlift".
-  const own = completions
-    .map((word) => toTerms([word]))
-    .flatMap((texts) => (texts.length === 1 ? texts : []));
-  const joined = before ? completionsOf(before + start, lexicon) : [];
-  return {
-    own: lookUp(own.filter((text) => text.startsWith(start))),
-    // "le" starts "leverage", which means "machine", but far more often "leg".
-    synonyms: lookUp(own),
-    joined: lookUp(joined),
-  };
-}
-
-/** Finishes shorthand that can go only one way, as "med b" and "hammer st" can. */
+/** Finishes shorthand that can go only one way, as "med b" and "rd" can. */
 function finishPhrase(typed: readonly string[], lexicon: Lexicon): string[] {
-  const [before, start] = typed.slice(-2);
-  if (before === undefined || start === undefined) return [...typed];
-  const [only, ...others] = completionsOf(start, lexicon).filter((word) =>
-    lexicon.pairs.has(before + word),
-  );
+  const [start = "", before = ""] = typed.slice(-2).reverse();
+  const all = completionsOf(start, lexicon);
+  const [only, ...others] =
+    all.length === 1
+      ? all
+      : all.filter((word) => before && lexicon.pairs.has(before + word));
   const isCertain =
-    only !== undefined && others.length === 0 && endsPhrase([before], only);
+    only &&
+    others.length === 0 &&
+    (toTerms([only]).length > 1 || endsPhrase([before], only));
   return [...typed.slice(0, -1), isCertain ? only : start];
 }
 
-function addReadings(word: QueryWord, terms: Term[], certainty: number): void {
-  for (const term of terms) {
-    if (!word.readings.has(term)) word.readings.set(term, certainty);
-  }
-}
+type Spelled = {
+  known: string[];
+  spelledOut: string[];
+  hasUnknownWords: boolean;
+};
 
-export function readQuery(text: string, index: SearchIndex): Query {
-  const { lexicon, terms } = index;
-  const clipped = text.trimStart().slice(0, MAX_CHARACTERS);
-  const isStillTyping = /[a-z]$/i.test(clipped);
-  const rejoined = rejoin(splitWords(clipped).slice(0, MAX_WORDS), lexicon);
-  const typed = isStillTyping ? finishPhrase(rejoined, lexicon) : rejoined;
-
+/** The known words that were typed or guessed, and those of them that needed no guess. */
+function spell(typed: string[], mayGoOn: boolean, lexicon: Lexicon): Spelled {
   const known: string[] = [];
   const spelledOut: string[] = [];
   let hasUnknownWords = false;
-  let endings: Endings = { own: [], synonyms: [], joined: [] };
-  let isHalfTyped = false;
   for (const [at, word] of typed.entries()) {
-    const isWhole = lexicon.uses.has(singular(word));
-    const mayGoOn = isStillTyping && at === typed.length - 1;
-    if (mayGoOn) {
-      endings = endingsOf(word, known[known.length - 1], index);
-      const canGrow = endings.synonyms.length + endings.joined.length > 0;
-      // A lone letter, or a word that names nothing alone ("in", "ass"), is more likely a start.
-      const namesSomething = toTerms([singular(word)]).some((text) =>
-        terms.has(text),
-      );
-      const isStart = !isWhole || word.length === 1 || !namesSomething;
-      isHalfTyped = canGrow && isStart && !(isWhole && endsPhrase(known, word));
-      if (isHalfTyped) break;
-    }
     const exact = exactWords(word, lexicon);
-    const neighbours = {
-      before: known[known.length - 1] ?? "",
-      after: singular(typed[at + 1] ?? ""),
-    };
+    const after = singular(typed[at + 1] ?? "");
+    const neighbours = { before: known.at(-1) ?? "", after };
     const words =
       exact ??
       guessWords(word, neighbours, lexicon) ??
-      (mayGoOn ? guessUnfinished(word, neighbours, lexicon) : undefined);
+      (mayGoOn && !after ? guessUnfinished(word, neighbours, lexicon) : null);
     spelledOut.push(...(exact ?? []));
     known.push(...(words ?? []));
     hasUnknownWords ||= !words && !/^\d/.test(word);
   }
+  return { known, spelledOut, hasUnknownWords };
+}
 
-  const words = toTerms(known).flatMap((termText): QueryWord[] => {
-    const term = terms.get(termText);
-    return term ? [{ role: term.role, readings: new Map([[term, 1]]) }] : [];
-  });
-  const last = words[words.length - 1];
-  if (isHalfTyped) {
-    const started: QueryWord = { role: "detail", readings: new Map() };
-    addReadings(started, endings.own, CERTAINTY.completion);
-    addReadings(started, endings.joined, CERTAINTY.completion);
-    addReadings(started, endings.synonyms, CERTAINTY.synonym);
-    if (last) addReadings(last, endings.joined, CERTAINTY.completion);
-    words.push(started);
-  } else if (last && (words.length > 1 || last.role !== "muscle")) {
-    // On its own, "bi" is the muscle and not the start of "bike".
-    addReadings(last, endings.synonyms, CERTAINTY.longerWord);
+function addReadings(
+  word: QueryWord | undefined,
+  terms: Term[],
+  certainty: number,
+): void {
+  for (const term of terms) {
+    if (!word?.readings.has(term)) word?.readings.set(term, certainty);
   }
+}
 
-  const hasGymWord = toTerms(spelledOut).some((termText) => {
-    const role = terms.get(termText)?.role;
-    return role !== undefined && role !== "detail" && role !== "minor";
+export function readQuery(
+  text: string,
+  { lexicon, terms, bodyParts }: SearchIndex,
+): Query {
+  const lookUp = (texts: string[]): Term[] =>
+    texts.flatMap((it) => terms.get(it) ?? []);
+  const clipped = text.trimStart().slice(0, MAX_CHARACTERS);
+  const isStillTyping = /[a-zà-ž]$/i.test(clipped);
+  const plain = splitWords(clipped).slice(0, MAX_WORDS);
+  const rejoined = rejoin(plain, lexicon);
+  const typed = isStillTyping ? finishPhrase(rejoined, lexicon) : rejoined;
+
+  // What the last word may become, alone ("inc") or with the one before ("kick b").
+  const [last = "", lastButOne] = typed.slice(-2).reverse();
+  const completions = last ? completionsOf(last, lexicon) : [];
+  const joined = lastButOne
+    ? lookUp(completionsOf(singular(lastButOne) + last, lexicon))
+    : [];
+  // Shorthand for several words is left to be typed out, or "r" would mean "deadlift".
+  const endings = completions
+    .map((word) => toTerms([word]))
+    .flatMap((texts) => (texts.length === 1 ? texts : []));
+  const isWhole = lexicon.uses.has(singular(last));
+  // A lone letter, or a word that names nothing alone ("in", "ass"), is more likely a start.
+  const isStart =
+    !isWhole ||
+    last.length === 1 ||
+    lookUp(toTerms([singular(last)])).length === 0;
+  const isHalfTyped =
+    isStillTyping &&
+    isStart &&
+    lookUp(endings).length + joined.length > 0 &&
+    !(isWhole && endsPhrase(typed.slice(0, -1).map(singular), last));
+
+  const finished = isHalfTyped ? typed.slice(0, -1) : typed;
+  const { known, spelledOut, hasUnknownWords } = spell(
+    finished,
+    isStillTyping && !isHalfTyped,
+    lexicon,
+  );
+  const texts = toTerms(known);
+  // In "step-up with knee raise", the raise is only an aside.
+  const main = lookUp(
+    toTerms(known.slice(0, [...known, "with"].indexOf("with"))),
+  );
+  const found = lookUp(texts);
+  const words = found.map((term): QueryWord => {
+    const role =
+      main.includes(term) || term.role === "equipment" ? term.role : "aside";
+    const word: QueryWord = {
+      role,
+      families: term.families,
+      readings: new Map([[term, 1]]),
+    };
+    addReadings(word, term.relatives, CERTAINTY.relative);
+    return word;
   });
-  return { words, hasUnknownWords, hasGymWord };
+  if (isHalfTyped) {
+    addReadings(words.at(-1), joined, CERTAINTY.completion);
+    words.push({ role: "detail", readings: new Map() });
+    // "le" starts "leverage", which means "machine", but far more often "leg".
+    addReadings(
+      words.at(-1),
+      [...lookUp(endings.filter((it) => it.startsWith(last))), ...joined],
+      CERTAINTY.completion,
+    );
+  } else if (texts.at(-1) === last) {
+    // With or without its space, "push" may be half of "push up".
+    addReadings(
+      words.at(-1),
+      lookUp(completions.filter((it) => lexicon.pairs.has(it))),
+      CERTAINTY.completion,
+    );
+  }
+  if (isStillTyping)
+    addReadings(words.at(-1), lookUp(endings), CERTAINTY.synonym);
+
+  const hasGymWord = lookUp(toTerms(spelledOut)).some(({ role }) =>
+    ["movement", "equipment", "muscle"].includes(role),
+  );
+  return {
+    words,
+    spelling: plain.join(" "),
+    opposed: found
+      .flatMap((it) => it.opposites)
+      .filter((it) => !found.includes(it)),
+    bodyPart: isHalfTyped ? undefined : bodyParts.get(texts.join()),
+    isDoubtful:
+      (hasUnknownWords && !hasGymWord) ||
+      found.some(({ uses }) => uses.length === 0),
+  };
 }

@@ -1,143 +1,158 @@
 import type { Exercise } from "../schema";
 import type { Query, QueryWord } from "./query";
-import type { Entry, Role, SearchIndex, Term } from "./searchIndex";
-
-/** What a record gains by answering a word of the query. */
-const WEIGHT: Record<Role, number> = {
-  movement: 1.4,
-  detail: 1.1,
-  equipment: 1.15,
-  muscle: 0.8,
-  minor: 0.25,
-};
-
-/** What a name loses for a word that was not asked for, which keeps the plain lift first. */
-const UNASKED: Record<Role, number> = {
-  movement: 0.4,
-  detail: 0.35,
-  equipment: 0.08,
-  muscle: 0.1,
-  minor: 0.08,
-};
-
-const PER_POPULARITY_STEP = 0.12;
-const WHOLE_NAME = 0.3;
-const PER_WORD_IN_ORDER = 0.05;
-const ALIAS_DISCOUNT = 0.02;
-/** A card shows no alias, so a hit on a mere piece of one ("front" of "front pulldown") looks wrong. */
-const UNSEEN_ALIAS_DISCOUNT = 0.3;
-/** A record is listed if it answers this share of what the best one answers. */
-const LISTED_SHARE = 0.65;
-
-/** For each word of the query, how well each record answers it. */
-function fitsOf(words: readonly QueryWord[], size: number): Float32Array[] {
-  return words.map(({ readings }) => {
-    const fits = new Float32Array(size);
-    readings.forEach((certainty, term) => {
-      term.uses.forEach(({ place, fit }) => {
-        fits[place] = Math.max(fits[place] ?? 0, fit * certainty);
-      });
-    });
-    return fits;
-  });
-}
+import type { Entry, Name, SearchIndex, Term } from "./searchIndex";
+import { CUT, FIT, SCORE, UNASKED, WEIGHT } from "./weights";
 
 type Asked = Map<Term, { at: number; certainty: number }>;
 
-function askedTerms(words: readonly QueryWord[]): Asked {
-  const asked: Asked = new Map();
-  words.forEach(({ readings }, at) => {
-    readings.forEach((certainty, term) => {
-      if (certainty > (asked.get(term)?.certainty ?? 0)) {
-        asked.set(term, { at, certainty });
-      }
-    });
-  });
-  return asked;
+/** `fits` says how well it answers each word, and `unasked` counts its telling words that nobody typed. */
+type Match = { entry: Entry; score: number; fits: number[]; unasked: number };
+
+function weigh(words: readonly QueryWord[], fits: readonly number[]): number {
+  return words.reduce(
+    (sum, { role }, at) => sum + WEIGHT[role] * (fits[at] ?? 0),
+    0,
+  );
 }
 
-type Match = { exercise: Exercise; score: number; namedShare: number };
+function missesMovement({ words }: Query, fits: readonly number[]): boolean {
+  const isMovement = ({ role }: QueryWord): boolean => role === "movement";
+  return (
+    words.some(isMovement) &&
+    !words.some((word, at) => isMovement(word) && fits[at])
+  );
+}
 
 /** Scores one name or alias, given how well the rest of its record answers each word. */
 function matchName(
-  name: readonly Term[],
+  name: Name,
   entry: Entry,
-  recordFits: readonly number[],
-  words: readonly QueryWord[],
+  isStarted: boolean,
+  recordFits: number[],
+  query: Query,
   asked: Asked,
 ): Match {
+  const ownTerms = entry.names[0]?.terms ?? [];
   const isAlias = name !== entry.names[0];
-  const fits = [...recordFits];
-  let score = 0;
-  let named = 0;
+  const fits = recordFits.map((fit) =>
+    isStarted ? Math.max(fit, FIT.started) : fit,
+  );
+  let score = SCORE.popularityStep * entry.exercise.popularity;
+  let unasked = 0;
   let spelledOut = 0;
   let used = 0;
   let previous = -2;
-  for (const term of name) {
-    const word = asked.get(term);
+  for (const term of name.terms) {
+    const found = asked.get(term);
     // A half-typed word stands for one word of the name, not for all that start alike.
-    if (!word || used & (1 << word.at)) {
-      // In an alias, the muscle is what sets "triceps pulldown" apart from "pulldown".
-      score -=
-        UNASKED[isAlias && term.role === "muscle" ? "detail" : term.role];
-      continue;
-    }
+    const word = found && !(used & (1 << found.at)) ? found : undefined;
+    // In an alias, the muscle is what sets "triceps pulldown" apart from "pulldown".
+    const cost =
+      UNASKED[isAlias && term.role === "muscle" ? "detail" : term.role];
+    score -= cost * (1 - (word?.certainty ?? 0));
+    if (!word && cost > UNASKED.muscle) unasked += 1;
+    if (!word) continue;
     used |= 1 << word.at;
-    named += 1;
     if (word.certainty === 1) spelledOut += 1;
     fits[word.at] = Math.max(fits[word.at] ?? 0, word.certainty);
-    if (word.at === previous + 1) score += PER_WORD_IN_ORDER;
+    if (word.at === previous + 1) score += SCORE.wordInOrder;
     previous = word.at;
   }
-  words.forEach(({ role }, at) => (score += WEIGHT[role] * (fits[at] ?? 0)));
-  if (named === name.length && fits.every((fit) => fit === 1)) {
-    score += WHOLE_NAME;
-  }
+  const isWhole = spelledOut === name.terms.length;
+  const isShown = (term: Term): boolean =>
+    asked.has(term) && ownTerms.includes(term);
+
+  score += weigh(query.words, fits);
+  if (isWhole && fits.every((fit) => fit === 1)) score += SCORE.wholeName;
+  if (query.opposed.some((term) => ownTerms.includes(term)))
+    score += SCORE.opposite;
+  if (missesMovement(query, fits)) score += SCORE.otherMovement;
   if (isAlias) {
-    const isUnseen =
-      words.length === 1 &&
-      spelledOut < name.length &&
-      !entry.names[0]?.some((term) => asked.has(term) && name.includes(term));
-    score -= isUnseen ? UNSEEN_ALIAS_DISCOUNT : ALIAS_DISCOUNT;
+    const isUnseen = fits.length === 1 && !isWhole && !name.terms.some(isShown);
+    score += isUnseen ? SCORE.unseenAlias : SCORE.alias;
   }
-  score += PER_POPULARITY_STEP * entry.exercise.popularity;
-  return { exercise: entry.exercise, score, namedShare: named / name.length };
+  return { entry, score, fits, unasked };
+}
+
+/** Whether even the best match is chance ("hello world") or another exercise ("calf stretch"). */
+function isWrong({ fits, unasked }: Match, query: Query): boolean {
+  const { words, isDoubtful } = query;
+  const missed = weigh(
+    words,
+    fits.map((fit) => (fit ? 0 : 1)),
+  );
+  const isPoor =
+    missed >
+    CUT.mostMissed *
+      weigh(
+        words,
+        fits.map(() => 1),
+      );
+  return missesMovement(query, fits) || (unasked > 0 && (isDoubtful || isPoor));
 }
 
 /** The records that answer the query, best first. */
-export function rank(query: Query, { entries }: SearchIndex): Exercise[] {
-  const { words } = query;
-  const fits = fitsOf(words, entries.length);
+export function rank(
+  query: Query,
+  { entries, initials }: SearchIndex,
+): Exercise[] {
+  const { words, spelling, bodyPart } = query;
+  const asked: Asked = new Map();
   const answered = new Float32Array(entries.length);
-  let mostAnswered = 0;
-  words.forEach(({ role }, at) => {
-    fits[at]?.forEach((fit, place) => {
-      if (fit === 0) return;
-      answered[place] = (answered[place] ?? 0) + WEIGHT[role] * fit;
-      mostAnswered = Math.max(mostAnswered, answered[place]);
+  const fitsByWord = words.map(({ readings, role }, at) => {
+    const weight = WEIGHT[role];
+    const fits = new Float32Array(entries.length);
+    readings.forEach((certainty, term) => {
+      if (certainty > (asked.get(term)?.certainty ?? 0))
+        asked.set(term, { at, certainty });
+      for (const { place, fit } of term.uses) {
+        const gain = Math.max(fit * certainty - (fits[place] ?? 0), 0);
+        fits[place] = (fits[place] ?? 0) + gain;
+        answered[place] = (answered[place] ?? 0) + weight * gain;
+      }
     });
+    return fits;
   });
-  if (mostAnswered === 0) return [];
+  const least = CUT.listed * answered.reduce((a, b) => Math.max(a, b), 0);
+  // However little its words say so far, a name that starts with the text is listed.
+  const started = new Set<Name>();
+  for (const { name, place } of initials.get(spelling.charAt(0)) ?? []) {
+    if (!name.spelling.startsWith(spelling)) continue;
+    started.add(name);
+    answered[place] = Infinity;
+  }
+  const isAsked = (name: Name): boolean =>
+    started.has(name) || name.terms.some((term) => asked.has(term));
 
-  const asked = askedTerms(words);
   const matches: Match[] = [];
   entries.forEach((entry, place) => {
-    if ((answered[place] ?? 0) < mostAnswered * LISTED_SHARE) return;
-    const recordFits = fits.map((wordFits) => wordFits[place] ?? 0);
-    matches.push(
-      entry.names
-        // A short alias that shares no word with the query would win by brevity alone.
-        .filter((name, at) => at === 0 || name.some((term) => asked.has(term)))
-        .map((name) => matchName(name, entry, recordFits, words, asked))
-        .reduce((best, match) => (match.score > best.score ? match : best)),
+    if ((answered[place] ?? 0) <= least) return;
+    const { names, exercise } = entry;
+    const recordFits = words.map(
+      ({ role, families }, at) =>
+        fitsByWord[at]?.[place] ||
+        (role === "detail" && families?.get(exercise.family) === false
+          ? FIT.sibling
+          : 0),
     );
+    const best = names
+      // A short alias that shares no word with the query would win by brevity alone.
+      .filter((name, at) => at === 0 || isAsked(name))
+      .map((name) =>
+        matchName(name, entry, started.has(name), recordFits, query, asked),
+      )
+      .reduce((a, b) => (b.score > a.score ? b : a));
+    // A body part asks for its everyday lifts, and "ham" may still become "hammer".
+    const works = bodyPart?.has(place);
+    if (works || (bodyPart && names[0]?.spelling.includes(spelling))) {
+      best.score =
+        exercise.popularity +
+        (works ? SCORE.works : SCORE.goesOn) +
+        (names.some(isAsked) ? SCORE.namesPart : 0);
+    }
+    matches.push(best);
   });
-  matches.sort((a, b) => b.score - a.score);
-
-  // Among unknown words, one that happens to be in a name ("hello world") is chance.
-  const isChance =
-    query.hasUnknownWords &&
-    !query.hasGymWord &&
-    (matches[0]?.namedShare ?? 0) <= 0.5;
-  return isChance ? [] : matches.map(({ exercise }) => exercise);
+  const [best] = matches.sort((a, b) => b.score - a.score);
+  if (best && started.size === 0 && isWrong(best, query)) return [];
+  return matches.map(({ entry }) => entry.exercise);
 }

@@ -1,5 +1,5 @@
 import SearchableMap from "minisearch/SearchableMap";
-import { singular } from "./words";
+import { singular, stemOf } from "./words";
 
 /** Every word that the search knows, in MiniSearch's prefix and fuzzy index. */
 export type Lexicon = {
@@ -42,14 +42,12 @@ function oneSlipFrom<Value>(
   typed: string,
   known: SearchableMap<Value>,
 ): string[] {
-  const stem = singular(typed);
-  return [
-    ...known.fuzzyGet(typed, 1).keys(),
-    ...(stem === typed ? [] : known.fuzzyGet(stem, 1).keys()),
-    ...swaps(typed)
-      .map(singular)
-      .filter((word) => known.has(word)),
-  ];
+  const swapped = swaps(typed)
+    .map(singular)
+    .filter((word) => known.has(word));
+  if (swapped.length > 0) return swapped;
+  const spellings = new Set([typed, singular(typed), typed.replace(/s$/, "")]);
+  return [...spellings].flatMap((word) => [...known.fuzzyGet(word, 1).keys()]);
 }
 
 export type Neighbours = { before: string; after: string };
@@ -114,20 +112,17 @@ export function guessWords(
   const fitsBeside = (word: string): boolean =>
     (neighbours.before !== "" && pairs.has(neighbours.before + word)) ||
     (neighbours.after !== "" && pairs.has(word + neighbours.after));
-  const verb = typed.replace(/(?:ing|ed)$/, "");
+  const stem = stemOf(singular(typed));
+  const isSafe = (word: string): boolean =>
+    singular(typed).length >= SHORTEST_CORRECTED ||
+    fitsBeside(word) ||
+    swaps(typed).includes(word);
   return (
     pick(
-      swaps(typed)
-        .map(singular)
-        .filter((word) => uses.has(word)),
+      completionsOf(stem, lexicon).filter((word) => stemOf(word) === stem),
     ) ??
-    pick(
-      oneSlipFrom(typed, uses).filter(
-        (word) => typed.length >= SHORTEST_CORRECTED || fitsBeside(word),
-      ),
-    ) ??
+    pick(oneSlipFrom(typed, uses).filter(isSafe)) ??
     pick(completionsOf(typed, lexicon)) ??
-    pick([verb, `${verb}e`, verb.slice(0, -1)].filter((w) => uses.has(w))) ??
     unjoin(typed, lexicon, (rest, head) =>
       pick(
         [...completionsOf(rest, lexicon), ...oneSlipFrom(rest, uses)].filter(

@@ -3,7 +3,9 @@ const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'`\u2019]/g;
 const SETS_AND_LOADS =
   /\d+ ?[x×] ?\d+|\bx ?\d+|\d+ ?(?:kgs?|lbs?|reps?|sets?|secs?|mins?|x)\b/g;
 const COUNTING_NOTES =
-  /\b(?:(?:each|per) (?:side|arm|leg|hand)|singles|doubles|triples)\b/g;
+  /\b(?:(?:each|per) (?:side|arm|leg|hand)|singles|doubles|triples|e\d+mom)\b/g;
+/** In "row 500m" the unit tells the rowing machine from the barbell. */
+const DISTANCE = /\d ?(?:k|km|m|mi|yds?)\b/g;
 const WORD = /[a-z]+|\d+(?:s\b)?/g;
 
 /** The words of a text, without case, accents or punctuation. */
@@ -13,6 +15,7 @@ export function splitWords(text: string): string[] {
     .toLowerCase()
     .replace(ACCENTS_AND_APOSTROPHES, "")
     .replace(SETS_AND_LOADS, " ")
+    .replace(DISTANCE, "0 distance ")
     .replace(COUNTING_NOTES, " ");
   return plain.match(WORD) ?? [];
 }
@@ -25,6 +28,11 @@ export function singular(word: string): string {
   }
   if (word.endsWith("ies")) return `${word.slice(0, -3)}y`;
   return word.slice(0, /(?:ss|ch|sh|x)es$/.test(word) ? -2 : -1);
+}
+
+/** What the forms of a word share: "climb", "climber" and "climbing". */
+export function stemOf(word: string): string {
+  return word.replace(/(?<=...)(?:ing|ed|er|e)$/, "").replace(/(.)\1$/, "$1");
 }
 
 export function singularWords(text: string): string[] {
