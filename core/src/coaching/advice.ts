@@ -100,6 +100,6 @@ export function weightToBeat(
       ? beat(toQuanta(theirsKg), liftLeader, "lift")
       : null;
   // Early in a powerlifting total, the leader is a whole lift or two ahead.
-  const isOutOfReach = battle && battle.overKg > WITHIN_REACH * theirsKg;
-  return isOutOfReach ? (lift ?? battle) : (battle ?? lift);
+  const reachKg = WITHIN_REACH * Math.max(ownKg, theirsKg) || Infinity;
+  return battle && battle.overKg <= reachKg ? battle : lift;
 }

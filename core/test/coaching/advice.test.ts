@@ -129,6 +129,7 @@ describe("Heaviest lift", () => {
   test("while the total is out of reach, the lift's own lead is the aim", () => {
     const field = { Ann: [], Bo: total("180x1", "105x1"), Cy: [set("120x1")] };
     expect(adviceFor(field)).toBe("over 120 for Cy's lift");
+    expect(adviceFor({ ...field, Ann: [set("125x1")] })).toBeNull();
   });
 
   test("the leader is told only of a lift that a rival holds", () => {

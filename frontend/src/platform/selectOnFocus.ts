@@ -6,11 +6,12 @@ export function selectOnFocus({
   value = "",
 }: TextInputProps): TextInputProps {
   return {
-    selectTextOnFocus: true,
+    // Android would select again at the field's next layout, which can come
+    // after the first key: the 0 of 105 then replaces the 1.
+    selectTextOnFocus: Platform.OS === "ios",
     onFocus: (event) => {
-      // iOS honours the prop when code gives the focus, but not always when a finger does.
-      if (Platform.OS === "ios")
-        (event.target as unknown as TextInput).setSelection(0, value.length);
+      // iOS needs this too, when a finger gives the focus. Both ignore it once a key has been typed.
+      (event.target as unknown as TextInput).setSelection(0, value.length);
       onFocus?.(event);
     },
   };

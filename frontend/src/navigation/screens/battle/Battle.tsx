@@ -5,10 +5,17 @@ import { Screen } from "@/components/Screen";
 import { Waiting } from "@/components/Waiting";
 import { useBattleState } from "@/hooks/useBattleState";
 import { useGoBack } from "@/hooks/useGoBack";
-import { refreshBattle, useBattle, useBattleError, watchBattle } from "@/state";
+import {
+  refreshBattle,
+  useBattle,
+  useBattleError,
+  useRemoval,
+  watchBattle,
+} from "@/state";
 import { LastingSheetHost } from "./LastingSheet";
 import { Live } from "./live/Live";
 import { Lobby } from "./Lobby";
+import { Removed } from "./Removed";
 import { Result } from "./Result";
 import { useLeadHaptic } from "./useLeadHaptic";
 
@@ -16,10 +23,12 @@ type Props = StaticScreenProps<{ battleId: string }>;
 
 function CurrentPhase({ battle }: { battle: BattleRecord }): ReactElement {
   const state = useBattleState(battle);
-  const onSetLogged = useLeadHaptic(battle.id);
+  const removal = useRemoval(battle.id);
+  useLeadHaptic(battle.id);
+  if (removal !== undefined)
+    return <Removed battle={battle} reason={removal} />;
   if (state === "lobby") return <Lobby battle={battle} />;
-  if (state === "live")
-    return <Live battle={battle} onSetLogged={onSetLogged} />;
+  if (state === "live") return <Live battle={battle} />;
   return <Result battle={battle} />;
 }
 

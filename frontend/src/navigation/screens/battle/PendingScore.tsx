@@ -1,35 +1,71 @@
 import {
   type Battle,
+  type Participant,
   scoreOf,
-  showWeight,
-  tallySets,
+  type Unit,
 } from "@workout-battle/core/rules";
-import { type ReactElement, useDeferredValue } from "react";
+import { type ReactElement } from "react";
 import { Text } from "@/components/Text";
 import { count } from "@/format/plural";
-import { useOwnSets, useUser } from "@/state";
+import { scoreFormatter, showLoadGap } from "@/format/score";
+import {
+  type OwnSet,
+  useLeaderboard,
+  useOwnSets,
+  useOwnTally,
+  useUndoableDeletes,
+  useUser,
+} from "@/state";
+
+type Scored = Pick<Participant, "score" | "reps" | "finishedAt">;
+
+function pendingWords(
+  battle: Battle,
+  saved: Scored,
+  coming: Scored,
+  waiting: readonly OwnSet[],
+  unit: Unit,
+): string | null {
+  const gain = coming.score - saved.score;
+  const moreReps = coming.reps - saved.reps;
+  // A set whose answer was lost is still waiting here, though the board already counts it.
+  if (gain === 0 && moreReps === 0) return null;
+  if (waiting.some(({ status, isEdited }) => status === "deleting" || isEdited))
+    return `will be ${scoreFormatter(battle, [saved, coming], unit)(coming)}`;
+  // The board is ahead by a set from another device, which the phone is about to fetch.
+  if (gain < 0 || moreReps < 0) return null;
+  if (battle.repsOnly) return `+${count(moreReps, "rep")} pending`;
+  return battle.mode === "first_to_finish" || gain === 0
+    ? `${count(waiting.length, "set")} pending`
+    : `+${showLoadGap(gain, unit)} pending`;
+}
 
 type Props = { battle: Battle };
 
-/** What the unsent sets will add. It stands beside the server's score, never inside it. */
+/** What the score becomes once everything waiting is sent. It stands beside the server's score, never inside it. */
 export function PendingScore({ battle }: Props): ReactElement | null {
-  const { unit } = useUser();
-  // The new row comes first; this follows a frame later.
-  const sets = useDeferredValue(useOwnSets(battle.id));
-  const pending = sets.filter(({ status }) => status === "pending");
-  if (pending.length === 0) return null;
+  const user = useUser();
+  const saved = useLeaderboard(battle.id).find(
+    ({ userId }) => userId === user.id,
+  );
+  const { points, reps } = useOwnTally(battle);
+  const undoable = useUndoableDeletes(battle.id);
+  const waiting = useOwnSets(battle.id).filter(
+    ({ status }) => status === "pending" || status === "deleting",
+  );
+  // A delete changes no score while it can still be undone.
+  if (!saved || waiting.length <= undoable.length) return null;
 
-  const saved = tallySets(
-    battle,
-    sets.filter(({ status }) => status === "saved"),
+  const coming = {
+    score: scoreOf(battle.mode, points),
+    reps,
+    finishedAt: null,
+  };
+  const words = pendingWords(battle, saved, coming, waiting, user.unit);
+  if (words === null) return null;
+  return (
+    <Text variant="fieldLabel" tone="muted">
+      {words}
+    </Text>
   );
-  const gain = scoreOf(
-    battle.mode,
-    tallySets(battle, pending, saved).points - saved.points,
-  );
-  const amount =
-    battle.mode === "first_to_finish" || gain === 0
-      ? count(pending.length, "set")
-      : `+${showWeight(gain, unit)} ${unit}`;
-  return <Text variant="fieldLabel" tone="onSolid">{`${amount} pending`}</Text>;
 }

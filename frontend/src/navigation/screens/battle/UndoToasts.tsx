@@ -1,6 +1,7 @@
 import { type ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { ToastPill } from "@/components/ToastPill";
-import { showSet } from "@/format/score";
+import { showSet } from "@/format/sets";
 import { useToastAction } from "@/hooks/useToastAction";
 import {
   undoDelete,
@@ -8,23 +9,39 @@ import {
   useUndoableDeletes,
   useUser,
 } from "@/state";
+import { SPACE } from "@/theme/metrics";
 
 type Props = { battleId: string };
 
-export function UndoToasts({ battleId }: Props): ReactElement[] {
+/** Side by side, newest first: stacked, a second toast would cover a set's bin. */
+export function UndoToasts({ battleId }: Props): ReactElement | null {
   const { unit } = useUser();
-  const exerciseUnits = usePreferences(
-    (preferences) => preferences.exerciseUnits,
-  );
+  const exerciseUnits = usePreferences(({ exerciseUnits }) => exerciseUnits);
+  const deletes = useUndoableDeletes(battleId);
   const undo = useToastAction(undoDelete);
-  return useUndoableDeletes(battleId).map((deleted) => (
-    <ToastPill
-      key={deleted.setId}
-      message={`Deleted ${showSet(deleted, exerciseUnits[deleted.exerciseId] ?? unit)}`}
-      action={{
-        label: "Undo",
-        onPress: () => undo.run(deleted.setId),
-      }}
-    />
-  ));
+  if (deletes.length === 0) return null;
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
+      {[...deletes].reverse().map((deleted) => (
+        <View key={deleted.setId} style={styles.toast}>
+          <ToastPill
+            message={`Deleted ${showSet(deleted, exerciseUnits[deleted.exerciseId] ?? unit)}`}
+            action={{ label: "Undo", onPress: () => undo.run(deleted.setId) }}
+          />
+        </View>
+      ))}
+    </ScrollView>
+  );
 }
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0 },
+  row: { flexGrow: 1, gap: SPACE.xs },
+  toast: { flexGrow: 1 },
+});

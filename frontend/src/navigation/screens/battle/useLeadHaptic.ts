@@ -1,28 +1,32 @@
 import { useEffect, useRef } from "react";
 import { successHaptic } from "@/platform/haptics";
-import { useLeaderboard, useOfflineSince, useUser } from "@/state";
+import {
+  useLeaderboard,
+  useOfflineSince,
+  useUnsentCount,
+  useUser,
+} from "@/state";
 
 /**
  * Celebrates the server's word that the user took first place. Only a set logged
  * on this connection arms it, so catching up after opening or reconnecting is silent.
- * Returns the function to call when a set is logged.
  */
-export function useLeadHaptic(battleId: string): () => void {
+export function useLeadHaptic(battleId: string): void {
   const user = useUser();
   const isOffline = useOfflineSince(battleId) !== undefined;
-  const isArmed = useRef(false);
+  const unsentCount = useUnsentCount(battleId);
   const [leader] = useLeaderboard(battleId);
   const isLeading = leader?.userId === user.id && leader.reps > 0;
+  const lastUnsentCount = useRef(unsentCount);
+  const isArmed = useRef(false);
 
   useEffect(() => {
-    isArmed.current = false;
-  }, [isOffline]);
+    if (unsentCount > lastUnsentCount.current) isArmed.current = true;
+    if (isOffline) isArmed.current = false;
+    lastUnsentCount.current = unsentCount;
+  }, [isOffline, unsentCount]);
 
   useEffect(() => {
     if (isLeading && isArmed.current) successHaptic();
   }, [isLeading]);
-
-  return () => {
-    isArmed.current = !isOffline;
-  };
 }

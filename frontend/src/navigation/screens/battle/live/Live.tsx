@@ -1,41 +1,54 @@
 import { type Battle } from "@workout-battle/core/rules";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { Dimensions, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/Screen";
 import { Sheet } from "@/components/Sheet";
 import { useGoBack } from "@/hooks/useGoBack";
-import { useUser } from "@/state";
-import { SPACE } from "@/theme/metrics";
-import { useTextScale } from "@/theme/useTextScale";
 import { CancelBattle } from "@/navigation/screens/battle/CancelBattle";
 import { Countdown } from "@/navigation/screens/battle/Countdown";
 import { Invite } from "@/navigation/screens/battle/Invite";
 import { Leaderboard } from "@/navigation/screens/battle/Leaderboard";
-import { UndoToasts } from "@/navigation/screens/battle/UndoToasts";
+import { LeaveBattle } from "@/navigation/screens/battle/LeaveBattle";
+import { type Scroller } from "@/platform/keyboard";
+import { useUser } from "@/state";
+import { SPACE } from "@/theme/metrics";
+import { useTextScale } from "@/theme/useTextScale";
+import { LiveDock } from "./LiveDock";
 import { LiveTitle } from "./LiveTitle";
 import { LoggingCard } from "./LoggingCard";
-import { RaceLine } from "./RaceLine";
-import { UnitQuestion } from "./UnitQuestion";
+import { useThumbLine } from "./useThumbLine";
 
 /** With less height, the title and the leaderboard shrink to keep the first Add set in view. */
 const ROOMY_HEIGHT = 760;
+/** About what each exercise adds to the pinned strip. */
+const STRIP_HEIGHT_EACH = 15;
 
-type Props = { battle: Battle; onSetLogged: () => void };
+type Props = { battle: Battle };
 
-export function Live({ battle, onSetLogged }: Props): ReactElement {
+export function Live({ battle }: Props): ReactElement {
   const user = useUser();
   const goBack = useGoBack();
   const [isInviting, setInviting] = useState(false);
   // Read once, since a browser's window shrinks when the keyboard opens.
   const [height] = useState(() => Dimensions.get("window").height);
-  const isShort = height < ROOMY_HEIGHT * useTextScale();
+  const lastCard = battle.exerciseIds.length - 1;
+  const isShort =
+    height < (ROOMY_HEIGHT + lastCard * STRIP_HEIGHT_EACH) * useTextScale();
+  const scroller = useRef<Scroller>(null);
+  const head = useRef<View>(null);
+  const page = useThumbLine(scroller, head);
 
   return (
     <GestureHandlerRootView>
       <Screen
         onBack={goBack}
+        scrollProps={{
+          ...page.scrollProps,
+          ref: scroller,
+          contentContainerStyle: styles.body,
+        }}
         headerAccessory={
           <View style={styles.row}>
             <Countdown label="Time left" until={battle.endAt} />
@@ -47,29 +60,45 @@ export function Live({ battle, onSetLogged }: Props): ReactElement {
           </View>
         }
         footer={
-          <>
-            <UndoToasts battleId={battle.id} />
-            {/* Pinned, so that the race stays in view from the last card too. */}
-            <RaceLine battle={battle} />
-          </>
+          <LiveDock
+            battle={battle}
+            currentCard={page.current}
+            onPickCard={page.bringUnderThumb}
+          />
         }
       >
-        <View style={isShort ? styles.tight : styles.roomy}>
+        <View
+          ref={head}
+          {...page.headProps}
+          style={isShort ? styles.tight : styles.roomy}
+        >
           <LiveTitle battle={battle} oneLine={isShort} />
           <Leaderboard battle={battle} foldTo={isShort ? 2 : 4} />
-          <View style={styles.cards}>
-            <UnitQuestion />
-            {battle.exerciseIds.map((exerciseId) => (
-              <LoggingCard
-                key={exerciseId}
-                battle={battle}
-                exerciseId={exerciseId}
-                onSetLogged={onSetLogged}
-              />
-            ))}
-          </View>
         </View>
-        {battle.hostId === user.id && <CancelBattle battleId={battle.id} />}
+        {battle.exerciseIds.map((exerciseId, card) => (
+          <View
+            key={exerciseId}
+            {...page.cardProps(card)}
+            style={
+              card === lastCard && [styles.tail, { minHeight: page.tailHeight }]
+            }
+          >
+            <LoggingCard
+              battle={battle}
+              exerciseId={exerciseId}
+              addSetRef={page.addSetRef(card)}
+            />
+            {card === lastCard && (
+              <>
+                {battle.hostId === user.id ? (
+                  <CancelBattle battleId={battle.id} />
+                ) : (
+                  <LeaveBattle battle={battle} />
+                )}
+              </>
+            )}
+          </View>
+        ))}
       </Screen>
       <Sheet
         visible={isInviting}
@@ -83,8 +112,9 @@ export function Live({ battle, onSetLogged }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  body: { gap: SPACE.sm, paddingTop: 0, paddingBottom: 0 },
   row: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
-  roomy: { gap: SPACE.xl },
-  tight: { gap: SPACE.sm, marginTop: -SPACE.sm },
-  cards: { gap: SPACE.md },
+  roomy: { gap: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.xs },
+  tight: { gap: SPACE.sm },
+  tail: { gap: SPACE.lg, paddingBottom: SPACE.lg },
 });

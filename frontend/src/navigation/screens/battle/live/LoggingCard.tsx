@@ -1,111 +1,117 @@
-import { type Exercise } from "@workout-battle/core";
 import { type Battle } from "@workout-battle/core/rules";
-import { memo, type ReactElement, useState } from "react";
+import { type ReactElement, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/Card";
-import { CategoryBadge } from "@/components/exercises/CategoryBadge";
+import { entryRuleOf, zeroScoreWarning } from "@/components/exercises/counting";
 import { describeExercise } from "@/components/exercises/describeExercise";
-import { ExerciseSheet } from "@/components/exercises/ExerciseSheet";
-import { TutorialLink } from "@/components/exercises/TutorialLink";
-import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
-import { useOwnSets, usePreferences, useUser } from "@/state";
+import { useLastingSheet } from "@/navigation/screens/battle/LastingSheet";
+import { type OwnSet, useOwnSets, usePreferences, willCount } from "@/state";
 import { RADIUS, SPACE } from "@/theme/metrics";
-import { SetEntryRow } from "./SetEntryRow";
+import { AddSetButton } from "./AddSetButton";
+import { CardHeader } from "./CardHeader";
+import { EditSetSheet } from "./EditSetSheet";
+import { LiftForm } from "./LiftForm";
+import { LiftStanding } from "./LiftStanding";
+import { prefillOf } from "./prefill";
 import { SetList } from "./SetList";
 import { TargetProgress } from "./TargetProgress";
+import { useExerciseUnit } from "./useExerciseUnit";
+import { useLogLift } from "./useLogLift";
 
-type HeaderProps = { exercise: Exercise };
+type Props = { battle: Battle; exerciseId: string; addSetRef: Ref<View> };
 
-const CardHeader = memo(function CardHeader({
-  exercise,
-}: HeaderProps): ReactElement {
-  const [isOpen, setOpen] = useState(false);
-  return (
-    <View>
-      <Touchable
-        aria-label={`About ${exercise.name}`}
-        onPress={() => setOpen(true)}
-        style={styles.row}
-      >
-        <Text variant="heading" style={styles.name}>
-          {exercise.name}
-        </Text>
-        <Icon name="information-circle-outline" size={22} tone="muted" />
-      </Touchable>
-      <View style={[styles.row, styles.tags]}>
-        <CategoryBadge category={exercise.category} />
-        <TutorialLink exercise={exercise} />
-      </View>
-      {isOpen && (
-        <ExerciseSheet exercise={exercise} onClose={() => setOpen(false)} />
-      )}
-    </View>
-  );
-});
-
-type Props = { battle: Battle; exerciseId: string; onSetLogged: () => void };
-
-/** Memoised, so that a rival's set never redraws a row that is being typed in. */
-export const LoggingCard = memo(function LoggingCard({
+/** Nothing above Add set comes or goes, so that the button stays under the thumb. */
+export function LoggingCard({
   battle,
   exerciseId,
-  onSetLogged,
+  addSetRef,
 }: Props): ReactElement {
-  const user = useUser();
+  const show = useLastingSheet();
   const exercise = describeExercise(exerciseId);
-  const unit =
-    usePreferences(({ exerciseUnits }) => exerciseUnits[exerciseId]) ??
-    user.unit;
-  const lastEverSet = usePreferences(({ lastSets }) => lastSets[exerciseId]);
+  const unit = useExerciseUnit(exerciseId);
   const sets = useOwnSets(battle.id, exerciseId);
-  const surviving = sets.filter(
-    ({ status }) => status === "saved" || status === "pending",
+  const lastEverSet = usePreferences(({ lastSets }) => lastSets[exerciseId]);
+  const surviving = sets.filter(willCount);
+  // The server's last set may be one that was just swiped away or corrected.
+  const isLastEverGone = sets.some(
+    ({ placedAt }) => placedAt <= (lastEverSet?.loggedAt ?? 0),
   );
-  // The server's last set may be one that was just swiped away.
-  const isLastEverSwiped = sets.some(
-    ({ status, loggedAt }) =>
-      status === "deleting" && loggedAt === lastEverSet?.loggedAt,
-  );
-  const lastSet =
-    surviving.at(-1) ?? (isLastEverSwiped ? undefined : lastEverSet);
+  const history =
+    lastEverSet && !isLastEverGone ? [lastEverSet, ...surviving] : surviving;
+  const logLift = useLogLift(battle, exercise, history);
   const target = battle.targets[exerciseId];
+  const rule = [
+    entryRuleOf(exercise, battle.repsOnly),
+    battle.repsOnly ? null : zeroScoreWarning([exercise], battle.mode),
+  ]
+    .filter(Boolean)
+    .join(" ");
+
+  function edit(set: OwnSet, number: number): void {
+    show(
+      <EditSetSheet
+        battle={battle}
+        exercise={exercise}
+        set={set}
+        number={number}
+        history={history}
+        onClose={() => show(null)}
+      />,
+    );
+  }
 
   return (
     <Card role="group" aria-label={exercise.name} style={styles.card}>
-      <CardHeader exercise={exercise} />
-      {target && (
-        <TargetProgress battle={battle} target={target} sets={surviving} />
-      )}
-      {/* Above the sets, so that the button stays under the thumb as they pile up. */}
-      <SetEntryRow
-        battleId={battle.id}
+      <CardHeader exercise={exercise} repsOnly={battle.repsOnly} />
+      <LiftForm
+        battle={battle}
         exercise={exercise}
-        unit={unit}
-        lastSet={lastSet}
-        onSetLogged={onSetLogged}
+        prefill={prefillOf(history.at(-1), target, unit)}
+        onLift={logLift}
+        renderGuide={(weightKg) => (
+          <View style={styles.guide}>
+            {target ? (
+              <TargetProgress
+                battle={battle}
+                exercise={exercise}
+                target={target}
+                unit={unit}
+              />
+            ) : (
+              <LiftStanding
+                battle={battle}
+                exerciseId={exerciseId}
+                unit={unit}
+                weightKg={weightKg}
+              />
+            )}
+            <Text variant="caption" tone="muted">
+              {rule}
+            </Text>
+          </View>
+        )}
+        renderButton={(submit) => (
+          <AddSetButton
+            ref={addSetRef}
+            exerciseName={exercise.name}
+            onPress={submit}
+          />
+        )}
       />
-      {sets.length > 0 && (
-        <SetList
-          battle={battle}
-          sets={sets}
-          surviving={surviving}
-          unit={unit}
-        />
+      {sets.length === 0 ? (
+        <Text variant="caption" tone="muted" style={styles.repRule}>
+          {exercise.repRule}
+        </Text>
+      ) : (
+        <SetList battle={battle} sets={sets} unit={unit} onEdit={edit} />
       )}
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.sm, paddingTop: SPACE.sm, borderRadius: RADIUS.card },
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "space-between",
-    gap: SPACE.sm,
-  },
-  name: { flex: 1 },
-  tags: { marginVertical: -SPACE.xs },
+  card: { gap: 0, paddingVertical: SPACE.xs, borderRadius: RADIUS.card },
+  guide: { gap: SPACE.xs },
+  repRule: { paddingVertical: SPACE.sm + 2 },
 });

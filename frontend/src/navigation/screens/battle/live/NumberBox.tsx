@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     width: 0,
-    minHeight: 52,
+    minHeight: 48,
     paddingLeft: SPACE.md,
     paddingRight: 0,
     // The box shows the focus, in place of the browser's ring.

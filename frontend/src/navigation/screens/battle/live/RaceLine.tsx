@@ -1,21 +1,23 @@
 import { type Battle } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
-import { StyleSheet } from "react-native";
-import { FloatingSurface } from "@/components/FloatingSurface";
+import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { MODE_INFO } from "@/format/modes";
-import { useLeaderboard, useUser } from "@/state";
-import { RADIUS, SPACE, TARGET } from "@/theme/metrics";
-import { raceLine } from "@/navigation/screens/battle/raceWords";
+import { useUser } from "@/state";
+import { SPACE, TARGET } from "@/theme/metrics";
+import { useTextScale } from "@/theme/useTextScale";
+import { raceWords } from "./raceWords";
+import { useOutlook } from "./useOutlook";
 
 type Props = { battle: Battle };
 
 export function RaceLine({ battle }: Props): ReactElement {
-  const user = useUser();
-  const leaderboard = useLeaderboard(battle.id);
+  const { unit } = useUser();
+  const { own, rival } = raceWords(useOutlook(battle), unit);
+  const height = TARGET * useTextScale();
   return (
-    <FloatingSurface style={styles.pill}>
+    <View style={[styles.line, { height }]}>
       <Icon name={MODE_INFO[battle.mode].icon} size={18} />
       <Text
         role="status"
@@ -23,22 +25,22 @@ export function RaceLine({ battle }: Props): ReactElement {
         numberOfLines={2}
         style={styles.words}
       >
-        {raceLine({ battle, leaderboard }, user.id, user.unit)}
+        <Text variant="compact">{own}</Text>
+        {rival !== undefined && (
+          <Text variant="compact" tone="muted">{` · ${rival}`}</Text>
+        )}
       </Text>
-    </FloatingSurface>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: {
-    minHeight: TARGET,
+  line: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.xs,
-    borderRadius: RADIUS.feature,
+    paddingHorizontal: SPACE.md,
   },
   words: { flexShrink: 1 },
 });

@@ -1,94 +1,85 @@
-import {
-  addSet,
-  type Battle,
-  EMPTY_TALLY,
-  type Unit,
-} from "@workout-battle/core/rules";
-import { type ReactElement, useDeferredValue, useState } from "react";
-import { View } from "react-native";
+import { type Battle, type Unit } from "@workout-battle/core/rules";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { count } from "@/format/plural";
-import { type OwnSet } from "@/state";
 import { FoldToggle } from "@/navigation/screens/battle/FoldToggle";
+import { type OwnSet } from "@/state";
+import { SPACE } from "@/theme/metrics";
+import { notesOn } from "./setNotes";
 import { SetRow } from "./SetRow";
 
 const NEWEST = 3;
 const PAGE = 20;
 
-/** In First to finish, why each set that added nothing didn't count. */
-function missedTargets(
-  battle: Battle,
+/** Newest first. A refused set is no part of the workout, so it has no number. */
+function numbered(
   sets: readonly OwnSet[],
-): Map<string, string> {
-  const misses = new Map<string, string>();
-  if (battle.mode !== "first_to_finish") return misses;
-  let tally = EMPTY_TALLY;
-  for (const set of sets) {
-    const next = addSet(battle, tally, set);
-    const minReps = battle.targets[set.exerciseId]?.minReps ?? 0;
-    if (next.points === tally.points)
-      misses.set(
-        set.id,
-        `Didn't count: ${set.reps < minReps ? `under ${count(minReps, "rep")}` : "target already met"}`,
-      );
-    tally = next;
-  }
-  return misses;
+): { set: OwnSet; number: number | null }[] {
+  let last = 0;
+  return sets
+    .map((set) => ({ set, number: set.status === "refused" ? null : ++last }))
+    .reverse();
 }
 
 type Props = {
   battle: Battle;
   sets: readonly OwnSet[];
-  surviving: readonly OwnSet[];
   unit: Unit;
+  onEdit: (set: OwnSet, number: number) => void;
 };
 
-export function SetList({
-  battle,
-  sets,
-  surviving,
-  unit,
-}: Props): ReactElement {
+export function SetList({ battle, sets, unit, onEdit }: Props): ReactElement {
   const [shownCount, setShownCount] = useState(NEWEST);
-  const misses = missedTargets(battle, surviving);
-  const foldedCount = sets.length - shownCount;
-  // The new row comes first; this follows a frame later.
-  const earlierCount = useDeferredValue(foldedCount);
-  const hasFold = earlierCount + shownCount > NEWEST;
-  // A refused set is never folded away.
-  const isFolded = ({ status }: OwnSet, index: number): boolean =>
-    index < foldedCount && status !== "refused";
-  // Taking a row apart is costly too, so the one that a new set folds is hidden first.
-  const justFolded = foldedCount === earlierCount + 1 ? earlierCount : -1;
-  const rows = sets
-    .map((set, index) => ({ set, folded: isFolded(set, index) }))
-    .filter(({ folded }, index) => !folded || index === justFolded)
-    .reverse();
+  const { bestId, misses } = notesOn(battle, sets, unit);
+  // Without signal a deleted row stays a while, and should not crowd out the others.
+  const deletingCount = sets.filter(
+    ({ status }) => status === "deleting",
+  ).length;
+  // The set that scores, and one with a refusal to read, are never folded away.
+  const rows = numbered(sets).filter(
+    ({ set }, index) =>
+      index < shownCount + deletingCount ||
+      set.id === bestId ||
+      set.reason !== undefined,
+  );
+  const foldedCount = sets.length - rows.length;
+  const canFold = shownCount > NEWEST && sets.length > NEWEST;
 
   return (
-    <View>
+    <View style={styles.block}>
       <View role="list" aria-label="Your sets">
-        {rows.map(({ set, folded }) => (
+        {rows.map(({ set, number }, index) => (
           <SetRow
             key={set.id}
             battleId={battle.id}
             set={set}
+            number={number}
             unit={unit}
-            folded={folded}
-            miss={misses.get(set.id)}
+            isBest={set.id === bestId}
+            isLast={index === rows.length - 1}
+            miss={misses?.get(set.id)}
+            onEdit={onEdit}
           />
         ))}
       </View>
-      {hasFold && (
-        <FoldToggle
-          hasMore={earlierCount > 0}
-          label={
-            earlierCount > 0 ? count(earlierCount, "earlier set") : "Show fewer"
-          }
-          onPress={() =>
-            setShownCount(earlierCount > 0 ? shownCount + PAGE : NEWEST)
-          }
-        />
+      {(foldedCount > 0 || canFold) && (
+        <View style={styles.fold}>
+          <FoldToggle
+            hasMore={foldedCount > 0}
+            label={
+              foldedCount > 0 ? count(foldedCount, "earlier set") : "Show fewer"
+            }
+            onPress={() =>
+              setShownCount(foldedCount > 0 ? shownCount + PAGE : NEWEST)
+            }
+          />
+        </View>
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  block: { paddingTop: SPACE.xs },
+  fold: { paddingBottom: SPACE.sm },
+});

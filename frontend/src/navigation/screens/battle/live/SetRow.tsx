@@ -1,82 +1,120 @@
 import { type Unit } from "@workout-battle/core/rules";
-import { memo, type ReactElement, useDeferredValue } from "react";
+import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/Icon";
+import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
-import { showSet } from "@/format/score";
+import { showSet } from "@/format/sets";
+import { showMoment } from "@/format/time";
+import { useToday } from "@/hooks/useClockValue";
 import { useToastAction } from "@/hooks/useToastAction";
-import { deleteSet, type OwnSet } from "@/state";
-import { TARGET } from "@/theme/metrics";
-import { useTheme } from "@/theme/ThemeProvider";
 import { SET_BADGES, SetLine } from "@/navigation/screens/battle/SetLine";
+import { deleteSet, dismissRefusal, type OwnSet, willCount } from "@/state";
+import { SPACE } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeProvider";
 import { SwipeToDelete } from "./SwipeToDelete";
 
 type Props = {
   battleId: string;
   set: OwnSet;
+  number: number | null;
   unit: Unit;
+  isBest: boolean;
+  isLast: boolean;
   miss: string | undefined;
-  folded: boolean;
+  onEdit: (set: OwnSet, number: number) => void;
 };
 
-export const SetRow = memo(function SetRow({
+export function SetRow({
   battleId,
   set,
+  number,
   unit,
+  isBest,
+  isLast,
   miss,
-  folded,
+  onEdit,
 }: Props): ReactElement {
   const { ground, border } = useTheme();
-  const isDeleting = set.status === "deleting";
-
+  const today = useToday();
   const remove = useToastAction(() => deleteSet(battleId, set.id)).run;
-
-  // The controls are the costly part of a row, so they follow its first paint.
-  const hasControls = useDeferredValue(true, false);
-  const rowStyle = [styles.row, ground.card, border.separator];
+  const dismiss = useToastAction(() => dismissRefusal(set.id)).run;
+  const isDeleting = set.status === "deleting";
+  const words = showSet(set, unit);
+  const badge = SET_BADGES[set.status];
+  const spoken = [
+    words,
+    isBest && "best",
+    badge,
+    set.isEdited && "edited",
+    showMoment(set.placedAt, today),
+    miss,
+  ];
   const line = (
     <SetLine
       set={set}
       unit={unit}
-      badge={SET_BADGES[set.status]}
-      note={set.reason ?? miss}
+      badge={badge}
+      isBest={isBest}
+      isEdited={set.isEdited}
+      isEditable={willCount(set)}
+      note={miss}
       struck={isDeleting}
     />
   );
 
-  const fold = folded && styles.folded;
-  if (!hasControls)
-    return (
-      <View role="listitem" style={[rowStyle, styles.roomForBin, fold]}>
-        {line}
-      </View>
-    );
   return (
-    <View role="listitem" style={[styles.clip, fold]}>
-      <SwipeToDelete enabled={!isDeleting} onDelete={remove} style={rowStyle}>
-        {line}
-        <Touchable
-          aria-label={`Delete ${showSet(set, unit)}`}
-          disabled={isDeleting}
-          onPress={() => remove()}
-          style={styles.bin}
-        >
-          <Icon name="trash-outline" size={18} tone="muted" />
-        </Touchable>
-      </SwipeToDelete>
+    <View role="listitem" style={!isLast && [styles.ruled, border.separator]}>
+      {number === null ? (
+        line
+      ) : (
+        <SwipeToDelete enabled={!isDeleting} onDelete={remove}>
+          <View style={[styles.row, ground.card]}>
+            <Touchable
+              aria-label={`Edit set ${number}, ${spoken.filter(Boolean).join(", ")}`}
+              disabled={isDeleting}
+              onPress={() => onEdit(set, number)}
+              style={[styles.row, styles.grows]}
+            >
+              <Text variant="compact" tone="muted" style={styles.number}>
+                {number}
+              </Text>
+              {line}
+            </Touchable>
+            <Touchable
+              aria-label={`Delete ${words}`}
+              disabled={isDeleting}
+              onPress={remove}
+              style={styles.action}
+            >
+              <Icon name="trash-outline" size={18} tone="muted" />
+            </Touchable>
+          </View>
+        </SwipeToDelete>
+      )}
+      {set.reason !== undefined && (
+        <View style={[styles.row, styles.refusal]}>
+          <Text variant="caption" tone="danger" style={styles.grows}>
+            {set.reason}
+          </Text>
+          <Touchable
+            aria-label={`Dismiss the note on ${words}`}
+            onPress={dismiss}
+            style={styles.action}
+          >
+            <Text variant="compact">Dismiss</Text>
+          </Touchable>
+        </View>
+      )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  folded: { display: "none" },
-  clip: { overflow: "hidden" },
-  row: {
-    minHeight: 48,
-    flexDirection: "row",
-    alignItems: "center",
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
-  roomForBin: { paddingRight: TARGET },
-  bin: { alignItems: "flex-end", justifyContent: "center" },
+  ruled: { borderBottomWidth: StyleSheet.hairlineWidth },
+  row: { flexDirection: "row", alignItems: "center" },
+  grows: { flex: 1 },
+  number: { minWidth: SPACE.xl, paddingRight: SPACE.xs },
+  action: { alignItems: "flex-end", justifyContent: "center" },
+  refusal: { gap: SPACE.md },
 });

@@ -1,38 +1,67 @@
 import {
   type Battle,
-  type ScoredSet,
-  tallySets,
+  type Exercise,
+  ownScoreOn,
+  rivalOn,
+  scoreOn,
   type Target,
-} from "@workout-battle/core/rules";
+  type Unit,
+} from "@workout-battle/core";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { showTargetOf } from "@/components/exercises/targetWords";
 import { Text } from "@/components/Text";
-import { showTarget } from "@/format/score";
 import { useTheme } from "@/theme/ThemeProvider";
 import { SPACE } from "@/theme/metrics";
+import { TYPE } from "@/theme/type";
+import { useTextScale } from "@/theme/useTextScale";
+import { useOutlook } from "./useOutlook";
 
-type Props = { battle: Battle; target: Target; sets: readonly ScoredSet[] };
+type Props = { battle: Battle; exercise: Exercise; target: Target; unit: Unit };
 
-export function TargetProgress({ battle, target, sets }: Props): ReactElement {
+export function TargetProgress({
+  battle,
+  exercise,
+  target,
+  unit,
+}: Props): ReactElement {
   const { ground } = useTheme();
-  const done = Number(tallySets(battle, sets).points);
+  const outlook = useOutlook(battle);
+  const height = TYPE.caption.lineHeight * useTextScale();
+  const done = ownScoreOn(outlook, exercise.id).score;
+  const rival = rivalOn(outlook, exercise.id);
   return (
     <View style={styles.block}>
-      <View style={styles.bars}>
+      <View style={[styles.row, { height }]}>
         {Array.from({ length: target.sets }, (_, index) => (
           <View
             key={index}
             style={[styles.bar, index < done ? ground.text : ground.track]}
           />
         ))}
+        {rival && (
+          <View accessible style={[styles.row, styles.rival]}>
+            <Text
+              variant="caption"
+              tone="muted"
+              numberOfLines={1}
+              style={styles.name}
+            >
+              {rival.displayName}
+            </Text>
+            <Text variant="caption">{`${scoreOn(rival, exercise.id).score}/${target.sets}`}</Text>
+          </View>
+        )}
       </View>
-      <Text variant="compact">{`${done} of ${showTarget(target)}`}</Text>
+      <Text variant="compact">{`${done} of ${showTargetOf(exercise, target, unit)}`}</Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  block: { gap: SPACE.sm, marginBottom: SPACE.xs },
-  bars: { flexDirection: "row", gap: SPACE.xs },
+  block: { gap: 2 },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
   bar: { flex: 1, height: 6, borderRadius: 3 },
+  rival: { maxWidth: "45%", marginLeft: SPACE.sm },
+  name: { flexShrink: 1 },
 });

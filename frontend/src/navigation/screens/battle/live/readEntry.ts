@@ -1,6 +1,7 @@
 import { type Load } from "@workout-battle/core";
 import {
   type Checked,
+  type Lift,
   LIMITS,
   readWeight,
   readWholeNumber,
@@ -8,40 +9,35 @@ import {
   type Unit,
 } from "@workout-battle/core/rules";
 
-export interface Lift {
-  weightKg: number;
-  reps: number;
-}
+export type Field = "weight" | "reps";
 
-/** What the user typed. A field left out is untouched, and stands for their last set. */
-export interface Typed {
-  weight?: string;
-  reps?: string;
-}
+/** What the user typed. A field left out is untouched, and holds the prefill. */
+export type Typed = Partial<Record<Field, string>>;
 
-export function shownEntry(
-  typed: Typed,
-  lastSet: Lift | undefined,
-  unit: Unit,
-): Required<Typed> {
-  return {
-    weight: typed.weight ?? (lastSet ? showWeight(lastSet.weightKg, unit) : ""),
-    reps: typed.reps ?? (lastSet ? String(lastSet.reps) : ""),
-  };
+export interface Entry {
+  shown: Record<Field, string>;
+  weight: Checked<{ weightKg: number }>;
+  reps: Checked<{ value: number }>;
 }
 
 export function readEntry(
   typed: Typed,
-  lastSet: Lift | undefined,
+  prefill: Partial<Lift>,
   unit: Unit,
   load: Load,
-): { weight: Checked<{ weightKg: number }>; reps: Checked<{ value: number }> } {
-  const shown = shownEntry(typed, lastSet, unit);
+): Entry {
+  const { weightKg } = prefill;
+  const shown = {
+    weight:
+      typed.weight ??
+      (weightKg === undefined ? "" : showWeight(weightKg, unit)),
+    reps: typed.reps ?? String(prefill.reps ?? ""),
+  };
   const reps = readWholeNumber(shown.reps, "Reps", LIMITS.reps);
   if (load === "none" || (load === "added" && shown.weight.trim() === ""))
-    return { weight: { ok: true, weightKg: 0 }, reps };
+    return { shown, weight: { ok: true, weightKg: 0 }, reps };
   // The field shows a rounded figure; reading it back would drift after a change of unit.
-  if (typed.weight === undefined && lastSet)
-    return { weight: { ok: true, weightKg: lastSet.weightKg }, reps };
-  return { weight: readWeight(shown.weight, unit), reps };
+  if (typed.weight === undefined && weightKg !== undefined)
+    return { shown, weight: { ok: true, weightKg }, reps };
+  return { shown, weight: readWeight(shown.weight, unit), reps };
 }

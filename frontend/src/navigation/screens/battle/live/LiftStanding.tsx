@@ -1,0 +1,78 @@
+import { type Battle, type Unit } from "@workout-battle/core/rules";
+import { type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "@/components/Text";
+import { SPACE } from "@/theme/metrics";
+import { TYPE } from "@/theme/type";
+import { useTextScale } from "@/theme/useTextScale";
+import { howItScores, liftAdvice, liftScores } from "./liftWords";
+import { useOutlook } from "./useOutlook";
+
+type Props = {
+  battle: Battle;
+  exerciseId: string;
+  unit: Unit;
+  /** The weight in the field; null while it holds none. */
+  weightKg: number | null;
+};
+
+/** Its height never changes with the race, so that Add set below it stays still. */
+export function LiftStanding({
+  battle,
+  exerciseId,
+  unit,
+  weightKg,
+}: Props): ReactElement {
+  const outlook = useOutlook(battle);
+  const textScale = useTextScale();
+  const { own, rival } = liftScores(outlook, exerciseId, unit);
+  const advice = liftAdvice(outlook, exerciseId, unit, weightKg);
+  const isLargeText = textScale > 1.15;
+  const lines = isLargeText ? 2 : 1;
+  const lineHeight = TYPE.body.lineHeight * textScale;
+  return (
+    <View>
+      <View
+        style={[
+          isLargeText ? styles.stacked : styles.sides,
+          { height: lines * lineHeight },
+        ]}
+      >
+        <Figure name="You" score={own} />
+        {rival && <Figure {...rival} isRival />}
+      </View>
+      <Text
+        variant={advice ? "compact" : "body"}
+        tone={advice ? "text" : "muted"}
+        numberOfLines={lines}
+        style={[styles.advice, { height: lines * lineHeight }]}
+      >
+        {advice ?? howItScores(battle)}
+      </Text>
+    </View>
+  );
+}
+
+type FigureProps = { name: string; score: string; isRival?: boolean };
+
+function Figure({ name, score, isRival = false }: FigureProps): ReactElement {
+  return (
+    <View accessible style={[styles.figure, isRival && styles.shrinks]}>
+      <Text tone="muted" numberOfLines={1} style={styles.shrinks}>
+        {name}
+      </Text>
+      <Text numberOfLines={1} style={styles.score}>
+        {score}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sides: { flexDirection: "row", gap: SPACE.lg },
+  stacked: { alignItems: "stretch" },
+  figure: { flexDirection: "row", gap: SPACE.xs },
+  shrinks: { flexShrink: 1 },
+  score: { flexShrink: 0, fontVariant: ["tabular-nums"] },
+  advice: { lineHeight: TYPE.body.lineHeight },
+});

@@ -1,0 +1,58 @@
+import { type Battle, takesWeight } from "@workout-battle/core/rules";
+import { type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { describeExercise } from "@/components/exercises/describeExercise";
+import { FloatingSurface } from "@/components/FloatingSurface";
+import { useVisibleHeight } from "@/hooks/useVisibleHeight";
+import { UndoToasts } from "@/navigation/screens/battle/UndoToasts";
+import { RADIUS } from "@/theme/metrics";
+import { ExerciseStrip } from "./ExerciseStrip";
+import { RaceLine } from "./RaceLine";
+import { UnitQuestion } from "./UnitQuestion";
+
+/** With less height above the keyboard, the strip gives its room to the fields. */
+const STRIP_NEEDS_HEIGHT = 480;
+
+type Props = {
+  battle: Battle;
+  currentCard: number;
+  onPickCard: (index: number) => void;
+};
+
+/** What is pinned under the cards. Its parts come and go here, where they move no Add set. */
+export function LiveDock({
+  battle,
+  currentCard,
+  onPickCard,
+}: Props): ReactElement {
+  const hasRoom = useVisibleHeight() >= STRIP_NEEDS_HEIGHT;
+  const hasWeights = battle.exerciseIds.some((id) =>
+    takesWeight(battle, describeExercise(id).load),
+  );
+  return (
+    <>
+      {hasWeights && <UnitQuestion />}
+      <FloatingSurface style={styles.dock}>
+        <View>
+          <RaceLine battle={battle} />
+          {/* Undo lies over the race line, so that it covers no set's bin. */}
+          <View style={styles.undo}>
+            <UndoToasts battleId={battle.id} />
+          </View>
+        </View>
+        {battle.exerciseIds.length > 1 && hasRoom && (
+          <ExerciseStrip
+            battle={battle}
+            current={currentCard}
+            onPick={onPickCard}
+          />
+        )}
+      </FloatingSurface>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { borderRadius: RADIUS.card },
+  undo: { position: "absolute", left: 0, right: 0, bottom: 0 },
+});
