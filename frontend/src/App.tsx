@@ -10,6 +10,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ToastHost } from "./components/ToastHost";
 import { Navigation } from "./navigation";
 import { preloadLibraryScreens } from "./navigation/onDemand";
+import { APP_SCHEME } from "./navigation/routes";
 import { Crashed } from "./navigation/screens/Crashed";
 import { KeyboardProvider } from "./platform/keyboard";
 import { restartAtHome } from "@/platform/reloadApp";
@@ -22,7 +23,7 @@ import { SERIF } from "./theme/type";
 
 const LINKING = {
   enabled: true,
-  prefixes: ["workoutbattle://"],
+  prefixes: [APP_SCHEME],
   config: { initialRouteName: "Home" as const },
 };
 const DOCUMENT_TITLE = { formatter: () => "Workout Battle" };

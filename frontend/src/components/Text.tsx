@@ -19,10 +19,12 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
-      style={[styles.wrapping, TYPE[variant], ink[tone ?? usualTone], style]}
+      style={[styles.text, TYPE[variant], ink[tone ?? usualTone], style]}
     />
   );
 }
 
-// Lets a long unbroken name wrap inside a row in browsers too.
-const styles = StyleSheet.create({ wrapping: { minWidth: 0 } });
+const styles = StyleSheet.create({
+  // In a browser too, a long unbroken name wraps inside its row, and an Arabic or Hebrew one keeps its side.
+  text: { minWidth: 0, textAlign: "left" },
+});

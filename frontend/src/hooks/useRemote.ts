@@ -1,52 +1,61 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { messageOf } from "@/api/errors";
+import { useReconnects } from "@/state";
 
 interface Remote<Data> {
   data: Data | null;
+  /** Why the latest load failed. Any `data` beside it is from an earlier one. */
   error: string | null;
   reload: () => void;
 }
 
-/** Loads when the screen is shown and when `key` or `revision` changes. An answer for another key is never shown. */
+interface Outcome<Data> extends Omit<Remote<Data>, "reload"> {
+  key: string;
+  /** The number of the load, in the order they were started. */
+  turn: number;
+}
+
+/**
+ * Loads when the screen is shown, when `key` or `revision` changes and when the signal
+ * returns. An answer for another key is never shown.
+ */
 export function useRemote<Data>(
   load: () => Promise<Data>,
   key: string,
   revision?: number,
 ): Remote<Data> {
   const isFocused = useIsFocused();
+  const reconnects = useReconnects();
   const [attempt, setAttempt] = useState(0);
-  const [loaded, setLoaded] = useState<{ key: string; data: Data } | null>(
-    null,
-  );
-  const [failed, setFailed] = useState<{ key: string; error: string } | null>(
-    null,
-  );
+  const [outcome, setOutcome] = useState<Outcome<Data>>();
+  const turns = useRef(0);
   const startLoad = useEffectEvent(load);
 
   useEffect(() => {
     if (!isFocused) return;
-    let isCurrent = true;
+    turns.current += 1;
+    const turn = turns.current;
+    // On a slow link each load is overtaken by the next revision's before it answers.
+    // Its answer is still taken, unless a later one is already in.
+    const settle = (change: Partial<Outcome<Data>>): void =>
+      setOutcome((last) => {
+        if (last && last.turn > turn) return last;
+        const data = last?.key === key ? last.data : null;
+        return { key, turn, data, error: null, ...change };
+      });
     startLoad().then(
-      (data) => {
-        if (!isCurrent) return;
-        setLoaded({ key, data });
-        setFailed(null);
-      },
-      (failure: unknown) => {
-        if (isCurrent) setFailed({ key, error: messageOf(failure) });
-      },
+      (data) => settle({ data }),
+      (failure: unknown) => settle({ error: messageOf(failure) }),
     );
-    return () => {
-      isCurrent = false;
-    };
-  }, [key, revision, attempt, isFocused]);
+  }, [key, revision, attempt, isFocused, reconnects]);
 
+  const shown = outcome?.key === key ? outcome : undefined;
   return {
-    data: loaded?.key === key ? loaded.data : null,
-    error: failed?.key === key ? failed.error : null,
+    data: shown?.data ?? null,
+    error: shown?.error ?? null,
     reload: () => {
-      setFailed(null);
+      setOutcome((last) => last && { ...last, error: null });
       setAttempt(attempt + 1);
     },
   };

@@ -8,9 +8,10 @@ export function useVisibleHeight(): number {
   const [keyboardTop, setKeyboardTop] = useState<number>();
   useEffect(() => {
     const subscriptions = [
-      Keyboard.addListener("keyboardDidShow", ({ endCoordinates }) =>
-        setKeyboardTop(endCoordinates.screenY),
-      ),
+      Keyboard.addListener("keyboardDidShow", ({ endCoordinates }) => {
+        // With "Prefer Cross-Fade Transitions" on, iOS can report a top of 0.
+        if (endCoordinates.screenY > 0) setKeyboardTop(endCoordinates.screenY);
+      }),
       Keyboard.addListener("keyboardDidHide", () => setKeyboardTop(undefined)),
     ];
     return () => {

@@ -33,7 +33,7 @@ const Home = createBottomTabNavigator({
 const Root = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   UNSTABLE_router: (router) => withOverlayHistory(withHomeUnderneath(router)),
-  // An invite opened while signed out is followed after signing in.
+  // A battle's link opened while signed out is followed after signing in.
   UNSTABLE_routeNamesChangeBehavior: "lastUnhandled",
   groups: {
     SignedIn: {
@@ -44,7 +44,6 @@ const Root = createNativeStackNavigator({
           screen: onDemand(({ Wizard }) => Wizard),
           linking: "app/new",
         },
-        Join: { screen: Join, linking: "join/:code?" },
         Battle: {
           screen: onDemand(({ Battle }) => Battle),
           linking: "app/battle/:battleId",
@@ -56,6 +55,7 @@ const Root = createNativeStackNavigator({
       if: useIsSignedOut,
       screens: { SignIn: { screen: SignIn, linking: "app/sign-in" } },
     },
+    Anyone: { screens: { Join: { screen: Join, linking: "join/:code?" } } },
   },
 });
 

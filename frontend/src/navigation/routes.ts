@@ -1,5 +1,7 @@
 import { type NavigatorScreenParams } from "@react-navigation/native";
 
+export const APP_SCHEME = "workoutbattle://";
+
 export type TabRoutes = {
   Battles: undefined;
   Progress: undefined;

@@ -27,6 +27,10 @@ export function NameForm({ savedName }: Props): ReactElement {
         {...field}
         label="Display name"
         error={isChanged ? (field.error ?? save.error) : null}
+        onChangeText={(text) => {
+          field.onChangeText(text);
+          save.clear();
+        }}
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
 import { TextField } from "@/components/TextField";
+import { isolate } from "@/format/names";
 import { useCheckedField } from "@/hooks/useCheckedField";
 import { useToastAction } from "@/hooks/useToastAction";
 import { signInLocally, useSession } from "@/state";
@@ -29,7 +30,7 @@ export function LocalSignIn(): ReactElement {
         </>
       ) : (
         <Button
-          label={`Continue as ${rememberedName}`}
+          label={`Continue as ${isolate(rememberedName)}`}
           busy={signIn.busy}
           onPress={() => signIn.run(rememberedName)}
         />
