@@ -18,7 +18,7 @@ Settings are environment variables:
   DATA_DIR           Folder of the SQLite file (./data)
   DATABASE_URL       A postgres:// URL to use instead, or :memory: to keep nothing
   PUBLIC_URL         Start of invite links (the address that the app uses)
-  GOOGLE_CLIENT_IDS  Comma-separated, the web client first (unset: local sign-in)
+  GOOGLE_CLIENT_IDS  The OAuth client id for every platform (unset: local sign-in)
   GOOGLE_ISSUER      An OpenID provider to use instead of Google
   BILLING            local, or off to refuse purchases (local)
   TRUST_PROXY        Comma-separated proxies whose forwarded address is believed

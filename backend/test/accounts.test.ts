@@ -92,6 +92,28 @@ describe("the profile", () => {
     ).toMatchObject({ status: 400, field: "displayName" });
   });
 
+  test("a new name reaches a final result too, and changes nothing else in it", async () => {
+    const { server, ann, bo, id } = await liveDuel();
+    await ann.log(id, 100, 5);
+    server.setTime(at("18:00", 3));
+    const before = await bo.read(id);
+    await ann.send("PATCH", "/me", { displayName: "Annie" });
+    const after = await bo.read(id);
+    expect(scores(after)).toEqual(["Annie 500", "Bo 0"]);
+    expect(after.battle).toEqual(before.battle);
+    expect(after.version).toBeGreaterThan(before.version);
+  });
+
+  test("a name loses its direction overrides, and can't be blank or a deleted user's", async () => {
+    const ann = await (await testServer()).signIn("Ann\u202e");
+    expect(ann.user.displayName).toBe("Ann");
+    for (const displayName of ["\u3164\u3164", "deleted  USER"]) {
+      expect(
+        refusalOf(await ann.send("PATCH", "/me", { displayName })),
+      ).toMatchObject({ status: 400, field: "displayName" });
+    }
+  });
+
   test("premium outlives the session that bought it", async () => {
     const server = await testServer();
     const ann = await server.signIn("Ann");

@@ -33,6 +33,39 @@ describe("the list of battles", () => {
     });
   });
 
+  test("lists lobbies by start, also after an edit", async () => {
+    const ann = await (await testServer()).signIn("Ann");
+    await ann.buyPremium();
+    const create = async (name: string, day: number): Promise<string> =>
+      (await ann.create({ name, startAt: at("18:00", day) })).battle.id;
+    const names = async (): Promise<string[]> =>
+      bodyOf(await ann.get("/battles"), battlePageSchema).battles.map(
+        ({ name }) => name,
+      );
+    const first = await create("Tuesday", 1);
+    await create("Friday", 4);
+    await create("Wednesday", 2);
+    expect(await names()).toEqual(["Tuesday", "Wednesday", "Friday"]);
+    await ann.edit(first, { name: "Thursday", startAt: at("18:00", 3) });
+    expect(await names()).toEqual(["Wednesday", "Thursday", "Friday"]);
+  });
+
+  test("names the winner, told apart from a namesake, and says whether anyone logged", async () => {
+    const { server, ann, id, code } = await liveDuel();
+    const row = async (): Promise<unknown> =>
+      bodyOf(await ann.get("/battles"), battlePageSchema).battles[0];
+    expect(await row()).toMatchObject({
+      hasSets: false,
+      winnerName: null,
+      finishedAt: null,
+    });
+    const namesake = await server.signIn("Bo");
+    await namesake.join(code);
+    await namesake.log(id, 100, 5);
+    server.setTime(at("18:45"));
+    expect(await row()).toMatchObject({ hasSets: true, winnerName: "Bo (2)" });
+  });
+
   test("pages ended battles newest first, 50 at a time", async () => {
     const server = await testServer();
     const ann = await server.signIn("Ann");
@@ -83,6 +116,37 @@ describe("progress", () => {
       lastSet: null,
       battles: [],
     });
+  });
+
+  test("orders battles by their end, and gives each one's state and total reps", async () => {
+    const { server, ann, bo, id } = await liveDuel({
+      durationMinutes: 7 * 24 * 60,
+    });
+    await ann.log(id, 100, 5);
+    await ann.log(id, 0, 30);
+    server.setTime(at("18:00", 1));
+    const short = (await bo.create()).battle;
+    await ann.join(short.code);
+    await bo.act(short.id, "start");
+    await ann.log(short.id, 60, 8);
+    server.setTime(at("19:00", 1));
+    const rows = async (): Promise<unknown> =>
+      bodyOf(await ann.get("/progress?exerciseId=bench_press"), progressSchema)
+        .battles;
+    expect(await rows()).toMatchObject([
+      { battleId: id, state: "live", endAt: at("18:00", 7), totalReps: 35 },
+      {
+        battleId: short.id,
+        state: "finished",
+        endAt: at("18:45", 1),
+        totalReps: 8,
+      },
+    ]);
+    await ann.act(id, "cancel");
+    expect(await rows()).toMatchObject([
+      { battleId: id, state: "cancelled", endAt: at("19:00", 1) },
+      {},
+    ]);
   });
 
   test("gives the best set and each battle's volume, newest first, cancelled ones included", async () => {

@@ -1,6 +1,6 @@
 import { REASONS } from "@workout-battle/core";
 import { describe, expect, test } from "vitest";
-import { newSet, refusalOf, signIn } from "./support/client";
+import { newSet, refusalOf } from "./support/client";
 import { at, liveDuel, lobbyDuel, scores } from "./support/server";
 
 describe("a set's stamp, received at 18:40", () => {
@@ -64,6 +64,9 @@ describe("after the finish", () => {
 
     const result = await ann.read(id);
     expect(scores(result)).toEqual(["Bo 1500", "Ann 1300"]);
+    expect(result.leaderboard.map(({ setsAfterEnd }) => setsAfterEnd)).toEqual([
+      2, 0,
+    ]);
     expect(result.battle).toMatchObject({
       state: "finished",
       winnerId: bo.id,
@@ -125,6 +128,17 @@ describe("after the finish", () => {
     });
   });
 
+  test("a late set that is deleted no longer counts as having arrived after the end", async () => {
+    const { server, ann, id } = await liveDuel();
+    await ann.log(id, 100, 5);
+    server.setTime(at("19:00"));
+    await ann.log(id, 100, 5, { loggedAt: at("18:10") });
+    const { set } = await ann.log(id, 100, 5, { loggedAt: at("18:20") });
+    expect(
+      (await ann.remove(set.id, at("18:21"))).leaderboard[0],
+    ).toMatchObject({ score: 1000, setsAfterEnd: 1 });
+  });
+
   test("a delete is judged by its swipe", async () => {
     const { server, ann, id } = await liveDuel();
     const { set } = await ann.log(id, 100, 5);
@@ -139,33 +153,6 @@ describe("after the finish", () => {
       refusal,
     );
     expect(scores(await ann.remove(set.id, at("18:44:58")))).toContain("Ann 0");
-  });
-});
-
-describe("the report of a device that logged nothing", () => {
-  test.each([
-    [
-      "counts if the account's other device has not heard of the battle",
-      "18:00",
-      true,
-    ],
-    ["is ignored if the other device was used after joining", "18:20", false],
-  ])("%s", async (_, otherUsedAt, counts) => {
-    const { server, id, code } = await liveDuel();
-    const phone = await server.signIn("Cy");
-    const laptop = await signIn(server.url, "Cy", phone.deviceKey);
-    server.setTime(at("18:10"));
-    await laptop.join(code);
-    server.setTime(at(otherUsedAt));
-    await phone.get("/battles");
-
-    server.setTime(at("18:46"));
-    await laptop.post(`/battles/${id}/synced?idle=true`);
-    const { leaderboard } = await laptop.read(id);
-    expect(leaderboard.at(-1)).toMatchObject({
-      displayName: "Cy",
-      synced: counts,
-    });
   });
 });
 

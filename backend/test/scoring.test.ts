@@ -201,15 +201,100 @@ describe("First to finish", () => {
     });
   });
 
-  test("deleting the completing set does not reopen the battle", async () => {
+  test("the only finish of a race that ended early can't be deleted, withdrawn or corrected away", async () => {
     const { server, ann, id } = await lateInDuel(oneSet);
     const { set } = await ann.log(id, 60, 5, loggedAt("18:30"));
     server.setTime(at("18:41"));
+    const before = await ann.read(id);
+    const answers = [
+      await ann.tryRemove(set.id, at("18:31")),
+      await ann.tryLog(
+        id,
+        newSet(60, 5, { id: set.id, deletedAt: at("18:31") }),
+      ),
+      await ann.tryLog(
+        id,
+        newSet(60, 4, { replaces: set.id, ...loggedAt("18:31") }),
+      ),
+    ];
+    expect(answers.map(refusalOf)).toMatchObject(
+      Array(3).fill({ status: 409, code: "race_needs_finisher" }),
+    );
+    expect(await ann.read(id)).toEqual(before);
+  });
+
+  test("a finish can be deleted while another stands, and the battle does not reopen", async () => {
+    const { server, ann, bo, id } = await lateInDuel(oneSet);
+    const { set } = await ann.log(id, 60, 5, loggedAt("18:30"));
+    server.setTime(at("18:41"));
+    await bo.log(id, 60, 5, loggedAt("18:35"));
     expect((await ann.remove(set.id, at("18:31"))).battle).toMatchObject({
       state: "finished",
       endAt: at("18:40"),
-      winnerId: null,
+      winnerId: bo.id,
     });
+  });
+
+  test("a race that ran out of time may be left with no finisher", async () => {
+    const { server, ann, id } = await liveDuel(oneSet);
+    server.setTime(at("18:50"));
+    const { set } = await ann.log(id, 60, 5, loggedAt("18:30"));
+    expect((await ann.remove(set.id, at("18:31"))).battle.winnerId).toBeNull();
+  });
+
+  test("with 3x10 at 40 kg, 39.99x10 does not count and 90 lb x10 does", async () => {
+    const targets = { bench_press: { sets: 3, minReps: 10, minWeightKg: 40 } };
+    const { ann, id } = await liveDuel({ mode: "first_to_finish", targets });
+    expect(scores(await ann.log(id, 39.99, 10))).toContain("Ann 0");
+    expect(scores(await ann.log(id, pounds("90"), 10))).toContain("Ann 1");
+    const saved = await ann.log(id, 40, 10);
+    expect(saved.battle.targets).toEqual(targets);
+    expect(saved.leaderboard[0]?.byExercise).toEqual({
+      bench_press: { score: 2, reps: 30 },
+    });
+  });
+});
+
+describe("a battle counted in reps", () => {
+  const week = { exerciseIds: ["pull_up", "burpee"], repsOnly: true };
+  const PULL_UP = { exerciseId: "pull_up" };
+
+  test("refuses added weight, scores 0 and ranks by reps", async () => {
+    const duel = await liveDuel(week);
+    const { ann, bo, id } = duel;
+    expect(
+      refusalOf(await ann.tryLog(id, newSet(2.5, 1, PULL_UP))),
+    ).toMatchObject({
+      status: 400,
+      code: "weight_not_taken",
+      field: "weightKg",
+    });
+    await ann.log(id, 0, 1, PULL_UP);
+    await bo.log(id, 0, 200, PULL_UP);
+    expect(await bo.log(id, 0, 180, { exerciseId: "burpee" })).toMatchObject({
+      battle: { repsOnly: true },
+      leaderboard: [
+        {
+          userId: bo.id,
+          score: 0,
+          reps: 380,
+          byExercise: {
+            pull_up: { score: 0, reps: 200 },
+            burpee: { score: 0, reps: 180 },
+          },
+        },
+        { userId: ann.id, score: 0, reps: 1 },
+      ],
+    });
+    expect(await winnerAtEnd(duel)).toBe(bo.id);
+  });
+
+  test("gives a tie to whoever reached the count first", async () => {
+    const duel = await lateInDuel(week);
+    const { ann, bo, id } = duel;
+    await ann.log(id, 0, 20, { ...PULL_UP, ...loggedAt("18:20") });
+    await bo.log(id, 0, 20, { ...PULL_UP, ...loggedAt("18:10") });
+    expect(await winnerAtEnd(duel)).toBe(bo.id);
   });
 });
 

@@ -70,6 +70,27 @@ describe("planning", () => {
     [{ exerciseIds: [] }, "exerciseIds"],
     [{ exerciseIds: ["no_such_lift"] }, "exerciseIds"],
     [{ mode: "first_to_finish" }, "targets"],
+    [{ repsOnly: true }, "repsOnly"],
+    [{ repsOnly: true, exerciseIds: ["pull_up", "squat"] }, "repsOnly"],
+    [
+      { repsOnly: true, exerciseIds: ["pull_up"], mode: "heaviest_lift" },
+      "repsOnly",
+    ],
+    [
+      {
+        mode: "first_to_finish",
+        exerciseIds: ["burpee"],
+        targets: { burpee: { sets: 3, minReps: 5, minWeightKg: 10 } },
+      },
+      "targets",
+    ],
+    [
+      {
+        mode: "first_to_finish",
+        targets: { bench_press: { sets: 3, minReps: 5, minWeightKg: 501 } },
+      },
+      "targets",
+    ],
     [{ targets: { bench_press: { sets: 3, minReps: 5 } } }, "targets"],
   ])("refuses %j", async (changes, field) => {
     const ann = await (await testServer()).signIn("Ann");
@@ -144,6 +165,7 @@ describe("ending", () => {
     const cancelled = await ann.act(id, "cancel");
     expect(cancelled.battle).toMatchObject({
       state: "cancelled",
+      endedAt: at("18:00"),
       winnerId: null,
       final: true,
     });

@@ -1,12 +1,12 @@
-import { execFile, execFileSync } from "node:child_process";
+import { execFile, execFileSync, spawn } from "node:child_process";
 import { randomBytes } from "node:crypto";
 import { once } from "node:events";
 import { existsSync, readdirSync } from "node:fs";
 import { chown, writeFile } from "node:fs/promises";
-import { type AddressInfo, createServer } from "node:net";
 import { delimiter, join } from "node:path";
 import { promisify } from "node:util";
 import { inTemporaryFolder } from "./files";
+import { freePort } from "./freePort";
 
 /** Debian keeps the server's programs off the PATH, in a folder per version. */
 const DEBIAN_VERSIONS = "/usr/lib/postgresql";
@@ -31,14 +31,6 @@ function unprivilegedOwner(): { uid: number; gid: number } | null {
   const idOf = (flag: string): number =>
     Number(execFileSync("id", [flag, "nobody"], { encoding: "utf8" }));
   return { uid: idOf("-u"), gid: idOf("-g") };
-}
-
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), "close");
-  return port;
 }
 
 /** Gives `use` the superuser URL of a new cluster, and removes the cluster afterwards. */
@@ -89,6 +81,65 @@ export async function withPostgres<Result>(
     } finally {
       await call("pg_ctl", ["stop", "-w", "-m", "immediate"]);
       interrupt.abort();
+    }
+  });
+}
+
+/** Gives `use` a URL that reaches the same database through PgBouncer in session mode. */
+export function withPgBouncer<Result>(
+  databaseUrl: string,
+  use: (url: string) => Promise<Result>,
+): Promise<Result> {
+  const owner = unprivilegedOwner();
+  const url = new URL(databaseUrl);
+  return inTemporaryFolder(async (folder) => {
+    const port = await freePort();
+    const settings = [
+      "[databases]",
+      `* = host=${url.hostname} port=${url.port}`,
+      "[pgbouncer]",
+      "pool_mode = session",
+      "default_pool_size = 30",
+      "listen_addr = 127.0.0.1",
+      `listen_port = ${port}`,
+      "unix_socket_dir =",
+      "auth_type = scram-sha-256",
+      "auth_file = users",
+    ];
+    await writeFile(join(folder, "pgbouncer.ini"), settings.join("\n"));
+    await writeFile(
+      join(folder, "users"),
+      `"${url.username}" "${url.password}"\n`,
+    );
+    if (owner) await chown(folder, owner.uid, owner.gid);
+
+    const bouncer = spawn("pgbouncer", ["pgbouncer.ini"], {
+      cwd: folder,
+      env: { PATH: `${process.env.PATH}${delimiter}/usr/sbin` },
+      ...owner,
+    });
+    try {
+      await new Promise<void>((resolve, reject) => {
+        let log = "";
+        bouncer.stderr.on("data", (chunk: Buffer) => {
+          log += chunk.toString();
+          if (log.includes("process up")) resolve();
+        });
+        bouncer.on("exit", () =>
+          reject(new Error(`PgBouncer stopped: ${log}`)),
+        );
+        bouncer.on("error", () =>
+          reject(
+            new Error(
+              "PgBouncer was not found. Install it (Debian: apt-get install pgbouncer).",
+            ),
+          ),
+        );
+      });
+      url.port = String(port);
+      return await use(url.href);
+    } finally {
+      bouncer.kill("SIGKILL");
     }
   });
 }

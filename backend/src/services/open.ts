@@ -36,7 +36,7 @@ export async function openContext(
     clock,
     db,
     store,
-    setLists: new SetLists(db),
+    setLists: new SetLists(db, store),
     codeGuesses: new CodeGuesses(clock, settings.RATE_LIMITS === "on"),
     rooms,
     peers,

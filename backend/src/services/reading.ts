@@ -28,24 +28,24 @@ export async function readOwnBattle(
 }
 
 export async function readBattleDetail(
-  context: Context,
+  { setLists, clock }: Context,
   userId: string,
   battleId: string,
 ): Promise<BattleDetail> {
-  const { battle, sets } = await context.setLists.read(async () =>
-    seatIn(await readOwnBattle(context, userId, battleId), userId),
+  const { battle, sets } = await setLists.read(battleId, (found) =>
+    seatIn(found, userId),
   );
-  return { ...standingsOf(battle, context.clock()), sets };
+  return { ...standingsOf(battle, clock()), sets };
 }
 
 export async function readSetsOf(
-  context: Context,
+  { setLists }: Context,
   callerId: string,
   battleId: string,
   userId: string,
 ): Promise<SetEntry[]> {
-  const { sets } = await context.setLists.read(async () => {
-    const battle = await readOwnBattle(context, callerId, battleId);
+  const { sets } = await setLists.read(battleId, (found) => {
+    const { battle } = seatIn(found, callerId);
     const member = findMember(battle, userId);
     if (!member) throw new ApiError("participant_not_found");
     return { battle, member };

@@ -62,7 +62,6 @@ export async function recountReports(
   for (const battle of await work.lock(ids)) {
     const seat = seatIn(battle, userId);
     const { synced, reportedDevices } = seat.member;
-    if (!synced && reportedDevices.length > 0)
-      work.put(await withReports(work.trx, seat, reportedDevices));
+    if (!synced) work.put(await withReports(work.trx, seat, reportedDevices));
   }
 }

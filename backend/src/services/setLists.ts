@@ -1,10 +1,11 @@
 import { type SetEntry } from "@workout-battle/core";
 import { LRUCache } from "lru-cache";
 import { type Db } from "../db/tables";
-import { type Seat } from "../model/battle";
+import { type BattleRecord, findMember, type Seat } from "../model/battle";
 import { withJson } from "../model/json";
 import { setEntryOf } from "../model/views";
 import { findSurvivingSets } from "../repositories/sets";
+import { type BattleStore } from "./battleStore";
 
 /** About 30 MB. */
 const CACHED_SETS = 30_000;
@@ -20,41 +21,43 @@ export interface SeatWithSets extends Seat {
 
 /** Participants' sets, ready to send, so that rereading a long list costs next to nothing. */
 export class SetLists {
-  private readonly cache = new LRUCache<
-    string,
-    SetEntry[],
-    () => Promise<SetEntry[] | undefined>
-  >({
+  private readonly cache = new LRUCache<string, SetEntry[], Seat>({
     maxSize: CACHED_SETS,
     sizeCalculation: (sets) => sets.length + 1,
     // Readers that miss together share one load, which finishes even if its entry is evicted.
-    fetchMethod: (_key, _stale, { context: load }) => load(),
+    fetchMethod: (_key, _stale, { context }) => this.load(context),
     ignoreFetchAbort: true,
   });
 
-  constructor(private readonly db: Db) {}
+  constructor(
+    private readonly db: Db,
+    private readonly store: BattleStore,
+  ) {}
 
   /**
-   * A seat with exactly the sets that its score counts. It takes no lock: if the
-   * seat is different after its sets were read, they are read again.
+   * The seat that `choose` picks in the battle, with exactly the sets that its score
+   * counts. It takes no lock: if a write gets in between, it starts again.
    */
-  async read(readSeat: () => Promise<Seat>): Promise<SeatWithSets> {
+  async read(
+    battleId: string,
+    choose: (battle: BattleRecord | undefined) => Seat,
+  ): Promise<SeatWithSets> {
     for (;;) {
-      const seat = await readSeat();
-      const key = keyOf(seat);
-      const sets = await this.cache.fetch(key, {
-        context: async () => {
-          const stored = await findSurvivingSets(
-            this.db,
-            seat.battle.id,
-            seat.member.userId,
-          );
-          return keyOf(await readSeat()) === key
-            ? withJson(stored.map(setEntryOf))
-            : undefined;
-        },
-      });
+      const [battle] = await this.store.read([battleId]);
+      const seat = choose(battle);
+      const sets = await this.cache.fetch(keyOf(seat), { context: seat });
       if (sets) return { ...seat, sets };
     }
+  }
+
+  /** Undefined if the seat has changed meanwhile, since the sets may then be newer than its score. */
+  private async load(seat: Seat): Promise<SetEntry[] | undefined> {
+    const { userId } = seat.member;
+    const stored = await findSurvivingSets(this.db, seat.battle.id, userId);
+    const [battle] = await this.store.read([seat.battle.id]);
+    const member = battle && findMember(battle, userId);
+    return member && keyOf({ battle, member }) === keyOf(seat)
+      ? withJson(stored.map(setEntryOf))
+      : undefined;
   }
 }

@@ -1,5 +1,6 @@
 import {
   type BattleDetail,
+  type BattlePlan,
   battleDetailSchema,
   type ErrorAnswer,
   errorSchema,
@@ -69,12 +70,18 @@ export class Client {
     readonly token?: string,
   ) {}
 
-  async send(method: string, path: string, body?: unknown): Promise<Answer> {
+  async send(
+    method: string,
+    path: string,
+    body?: unknown,
+    headers?: Record<string, string>,
+  ): Promise<Answer> {
     const response = await fetch(this.url + path, {
       method,
       headers: {
         ...(this.token && { authorization: `Bearer ${this.token}` }),
         ...(body !== undefined && { "content-type": "application/json" }),
+        ...headers,
       },
       body: body === undefined ? undefined : JSON.stringify(body),
     });
@@ -122,6 +129,26 @@ export class Player extends Client {
 
   async join(code: string): Promise<Standings> {
     return bodyOf(await this.post("/battles/join", { code }), standingsSchema);
+  }
+
+  /** Replaces the plan with the default one, as changed. */
+  tryEdit(battleId: string, changes?: Partial<BattlePlan>): Promise<Answer> {
+    return this.send("PATCH", `/battles/${battleId}`, {
+      ...newBattle(changes),
+      id: undefined,
+    });
+  }
+
+  async edit(
+    battleId: string,
+    changes?: Partial<BattlePlan>,
+  ): Promise<Standings> {
+    return bodyOf(await this.tryEdit(battleId, changes), standingsSchema);
+  }
+
+  /** Leaves, or removes the one who is named. */
+  tryFreeSeat(battleId: string, userId = this.id): Promise<Answer> {
+    return this.delete(`/battles/${battleId}/participants/${userId}`);
   }
 
   async act(
@@ -173,10 +200,12 @@ export async function signIn(
   url: string,
   displayName: string,
   deviceKey: string = randomUUID(),
+  deviceId?: string,
 ): Promise<Player> {
   const answer = await new Client(url).post("/auth/local", {
     deviceKey,
     displayName,
+    deviceId,
   });
   const { token, user } = bodyOf(answer, sessionSchema);
   return new Player(url, token, user, deviceKey);

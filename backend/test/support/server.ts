@@ -18,7 +18,7 @@ export interface TestServer {
   nobody: Client;
   /** The clock starts at 17:50 and moves only by this. */
   setTime(isoTime: string): void;
-  signIn(name: string, deviceKey?: string): Promise<Player>;
+  signIn(name: string, deviceKey?: string, deviceId?: string): Promise<Player>;
   close(): Promise<void>;
 }
 
@@ -44,7 +44,8 @@ export async function testServer(
     close,
     nobody: new Client(url),
     setTime: (isoTime) => (time = Date.parse(isoTime)),
-    signIn: (name, deviceKey) => signIn(url, name, deviceKey),
+    signIn: (name, deviceKey, deviceId) =>
+      signIn(url, name, deviceKey, deviceId),
   };
 }
 

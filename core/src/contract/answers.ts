@@ -7,7 +7,7 @@ const time = z.string().meta({ format: "date-time" });
 export const errorSchema = z.object({
   reason: z.string(),
   // Any string, so that an older app can read a newer server's codes.
-  code: z.string().default(""),
+  code: z.string(),
   field: z.string().optional(),
 });
 export type ErrorAnswer = z.infer<typeof errorSchema>;
@@ -47,17 +47,11 @@ export const battleSchema = z.object({
   state: z.enum(STATES),
   startAt: time,
   endAt: time,
-  endedAt: time
-    .nullable()
-    .describe("When it finished or was cancelled")
-    .default(null),
+  endedAt: time.nullable().describe("When it finished or was cancelled"),
   durationMinutes: z.number(),
   exerciseIds: z.array(z.string()),
   targets: z.record(z.string(), targetSchema),
-  repsOnly: z
-    .boolean()
-    .describe("Counted in reps; every score is 0")
-    .default(false),
+  repsOnly: z.boolean().describe("Counted in reps; every score is 0"),
   maxParticipants: z.number(),
   winnerId: z.string().nullable(),
   createdAt: time,
@@ -88,12 +82,8 @@ export const participantSchema = z.object({
   reps: z.number(),
   byExercise: z
     .record(z.string(), z.object({ score: z.number(), reps: z.number() }))
-    .describe("The exercises that have sets")
-    .default({}),
-  setsAfterEnd: z
-    .number()
-    .describe("Counted sets that arrived after endAt")
-    .default(0),
+    .describe("The exercises that have sets"),
+  setsAfterEnd: z.number().describe("Counted sets that arrived after endAt"),
   synced: z.boolean().describe("All their devices have reported"),
 });
 export type Participant = z.infer<typeof participantSchema>;
@@ -107,14 +97,10 @@ export const setEntrySchema = z.object({
   reps: z.number(),
   loggedAt: time,
   receivedAt: time,
-  replaces: z
-    .string()
-    .nullable()
-    .describe("The set that this one corrects")
-    .default(null),
-  placedAt: time
-    .describe("Its place in lists: the loggedAt of the set as first logged")
-    .default(""),
+  replaces: z.string().nullable().describe("The set that this one corrects"),
+  placedAt: time.describe(
+    "Its place in lists: the loggedAt of the set as first logged",
+  ),
   deleted: z.boolean(),
 });
 export type SetEntry = z.infer<typeof setEntrySchema>;
@@ -143,8 +129,8 @@ export const battleSummarySchema = battleSchema.extend({
     synced: true,
     finishedAt: true,
   }).shape,
-  winnerName: z.string().nullable().default(null),
-  hasSets: z.boolean().describe("Anyone has logged a set").default(false),
+  winnerName: z.string().nullable(),
+  hasSets: z.boolean().describe("Anyone has logged a set"),
   participantCount: z.number(),
   version: z.number(),
 });

@@ -7,6 +7,15 @@ export interface TypedSet {
   unit: Unit;
   reps: number;
   loggedAt: number;
+  /** What it was later changed to, in order. */
+  corrections: readonly Correction[];
+}
+
+export interface Correction {
+  hundredths: number;
+  reps: number;
+  /** How long after the set, or after the correction before. */
+  delay: number;
 }
 
 export interface Lifter {
@@ -19,6 +28,7 @@ export interface Standing {
   userId: string;
   points: bigint;
   reps: number;
+  byExercise: Record<string, { points: bigint; reps: number }>;
   reachedAt: number | null;
   finishedAt: number | null;
 }
@@ -29,6 +39,17 @@ const max = (values: bigint[]): bigint =>
 
 function weightOf({ hundredths, unit }: TypedSet): bigint {
   return BigInt(hundredths) * (unit === "kg" ? 100_000_000n : 45_359_237n);
+}
+
+/** A corrected set is its last correction, made at that correction's time. */
+function asCorrected(set: TypedSet): TypedSet {
+  const { hundredths, reps } = set.corrections.at(-1) ?? set;
+  const delay = set.corrections.reduce((total, next) => total + next.delay, 0);
+  return { ...set, hundredths, reps, loggedAt: set.loggedAt + delay };
+}
+
+function repsOf(sets: TypedSet[]): number {
+  return sets.reduce((total, set) => total + set.reps, 0);
 }
 
 function pointsOf({ mode, targets }: ScoringRules, sets: TypedSet[]): bigint {
@@ -42,27 +63,44 @@ function pointsOf({ mode, targets }: ScoringRules, sets: TypedSet[]): bigint {
   }
   return sum(
     Object.entries(targets).map(([id, target]) => {
-      const done = setsOf(id).filter((set) => set.reps >= target.minReps);
+      // The tests' minimums are whole kilograms.
+      const minimum = BigInt(target.minWeightKg ?? 0) * 10_000_000_000n;
+      const done = setsOf(id).filter(
+        (set) => set.reps >= target.minReps && weightOf(set) >= minimum,
+      );
       return BigInt(Math.min(done.length, target.sets));
     }),
   );
 }
 
 function standingOf(rules: ScoringRules, { userId, sets }: Lifter): Standing {
-  const inOrder = sets.toSorted((a, b) => a.loggedAt - b.loggedAt);
+  const inOrder = sets
+    .map(asCorrected)
+    .toSorted((a, b) => a.loggedAt - b.loggedAt);
   const after = (count: number): bigint =>
-    pointsOf(rules, inOrder.slice(0, count));
+    rules.repsOnly
+      ? BigInt(repsOf(inOrder.slice(0, count)))
+      : pointsOf(rules, inOrder.slice(0, count));
   const reachedAt =
     inOrder.findLast((_, index) => after(index + 1) > after(index))?.loggedAt ??
     null;
-  const points = after(inOrder.length);
+  const points = pointsOf(rules, inOrder);
   const goal = sum(
     Object.values(rules.targets).map((target) => BigInt(target.sets)),
   );
   return {
     userId,
     points,
-    reps: sets.reduce((total, set) => total + set.reps, 0),
+    reps: repsOf(inOrder),
+    byExercise: Object.fromEntries(
+      inOrder.map(({ exerciseId }) => {
+        const own = inOrder.filter((set) => set.exerciseId === exerciseId);
+        return [
+          exerciseId,
+          { points: pointsOf(rules, own), reps: repsOf(own) },
+        ];
+      }),
+    ),
     reachedAt,
     finishedAt:
       rules.mode === "first_to_finish" && points === goal ? reachedAt : null,

@@ -2,50 +2,29 @@ import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import {
   addSet,
-  MODES,
-  type Mode,
   rank,
   type ScoredSet,
   type ScoringRules,
   tallySets,
-  UNITS,
 } from "../../src/rules";
-import { SEEDED, typedKg } from "../support";
+import { SEEDED } from "../support";
 import {
   type Lifter,
   refereeStandings,
   type Standing,
   type TypedSet,
 } from "./oracle";
+import { KINDS, versionsOf } from "./randomBattles";
 
-// Few distinct values, so that ties, equal times and finishes are common.
-const typedSets: fc.Arbitrary<TypedSet> = fc.record({
-  exerciseId: fc.constantFrom("bench", "squat"),
-  hundredths: fc.oneof(
-    { arbitrary: fc.constantFrom(0, 0, 5000, 10_000), weight: 6 },
-    { arbitrary: fc.integer({ min: 0, max: 50_000 }), weight: 1 },
-  ),
-  unit: fc.constantFrom(...UNITS),
-  reps: fc.integer({ min: 1, max: 4 }),
-  loggedAt: fc.integer({ min: 1, max: 12 }),
-});
-
-const fields: fc.Arbitrary<Lifter[]> = fc.uniqueArray(
-  fc.record({
-    userId: fc.constantFrom("ann", "bo", "cy", "di", "ed"),
-    joinedAt: fc.integer({ min: 0, max: 2 }),
-    sets: fc.array(typedSets, { maxLength: 10 }),
-  }),
-  { minLength: 2, maxLength: 5, selector: ({ userId }) => userId },
-);
-
-function rulesOf(mode: Mode): fc.Arbitrary<ScoringRules> {
-  if (mode !== "first_to_finish") return fc.constant({ mode, targets: {} });
-  const upToThree = fc.integer({ min: 1, max: 3 });
-  const target = fc.record({ sets: upToThree, minReps: upToThree });
-  return fc
-    .record({ bench: target, squat: target })
-    .map((targets) => ({ mode, targets }));
+function fieldsOf(typedSets: fc.Arbitrary<TypedSet>): fc.Arbitrary<Lifter[]> {
+  return fc.uniqueArray(
+    fc.record({
+      userId: fc.constantFrom("ann", "bo", "cy", "di", "ed"),
+      joinedAt: fc.integer({ min: 0, max: 2 }),
+      sets: fc.array(typedSets, { maxLength: 10 }),
+    }),
+    { minLength: 2, maxLength: 5, selector: ({ userId }) => userId },
+  );
 }
 
 function shuffled<Item>(items: Item[]): fc.Arbitrary<Item[]> {
@@ -64,8 +43,9 @@ function withArrivalOrder(
     .map((arrived) => ({ lifters, arrived }));
 }
 
-function scored({ hundredths, unit, ...set }: TypedSet): ScoredSet {
-  return { ...set, weightKg: typedKg((hundredths / 100).toFixed(2), unit) };
+/** The version of a set that survives its corrections. */
+function scored(set: TypedSet): ScoredSet {
+  return versionsOf(set).reduce((_, later) => later);
 }
 
 function standings(rules: ScoringRules, lifters: Lifter[]): Standing[] {
@@ -73,20 +53,18 @@ function standings(rules: ScoringRules, lifters: Lifter[]): Standing[] {
     ...lifter,
     tally: tallySets(rules, lifter.sets.map(scored)),
   }));
-  return rank(contenders).map(
-    ({ userId, tally: { marks, byExercise, ...tally } }) => ({
-      userId,
-      ...tally,
-    }),
-  );
+  return rank(contenders).map(({ userId, tally: { marks, ...tally } }) => ({
+    userId,
+    ...tally,
+  }));
 }
 
-describe.each(MODES)("%s", (mode) => {
+describe.each(KINDS)("$name", ({ rules: anyRules, typedSets }) => {
   test("in whatever order sets arrive, the standings are a referee's", () => {
     fc.assert(
       fc.property(
-        rulesOf(mode),
-        fields.chain(withArrivalOrder),
+        anyRules,
+        fieldsOf(typedSets).chain(withArrivalOrder),
         (rules, { lifters, arrived }) => {
           expect(standings(rules, arrived)).toEqual(
             refereeStandings(rules, lifters),
@@ -101,7 +79,7 @@ describe.each(MODES)("%s", (mode) => {
     const history = fc.array(typedSets.map(scored), { maxLength: 10 });
     fc.assert(
       fc.property(
-        rulesOf(mode),
+        anyRules,
         history,
         typedSets.map(scored),
         fc.gen(),
@@ -123,7 +101,7 @@ describe.each(MODES)("%s", (mode) => {
     const history = fc.array(typedSets.map(scored), { maxLength: 10 });
     fc.assert(
       fc.property(
-        rulesOf(mode),
+        anyRules,
         history,
         typedSets.map(scored),
         (rules, sets, extra) => {

@@ -1,7 +1,9 @@
 import { describe, expect, test } from "vitest";
 import {
+  battleTime,
   cancel,
   DAY_MS,
+  endedEarly,
   finishEarly,
   isFinal,
   nextDeadline,
@@ -105,7 +107,40 @@ describe("the clock", () => {
   });
 });
 
+describe("a battle's time", () => {
+  test.each([
+    ["is the clock's", LIVE, "18:10", "18:20", "18:20"],
+    ["is not before the start", LIVE, "17:55", "17:59", "18:00"],
+    ["is not before the latest set", LIVE, "18:20:03", "18:20", "18:20:03"],
+    [
+      "is after the end, once that has been seen",
+      FINISHED,
+      "18:10",
+      "18:44",
+      "18:45:00.001",
+    ],
+    ["does not jump to a lobby's start", LOBBY, "17:50", "17:55", "17:55"],
+  ])("%s", (_, timeline, lastEvent, clock, expected) => {
+    expect(battleTime(timeline, at(lastEvent), at(clock))).toBe(at(expected));
+  });
+});
+
 describe("the end", () => {
+  test("only a race that a finisher cut short ended early", () => {
+    const timelines = [
+      finishEarly(LIVE, at("18:20")),
+      FINISHED,
+      LIVE,
+      CANCELLED,
+    ];
+    expect(timelines.map((timeline) => endedEarly(timeline, 45))).toEqual([
+      true,
+      false,
+      false,
+      false,
+    ]);
+  });
+
   test("the first finish ends a race, and a second does not move the end", () => {
     const ended = finishEarly(LIVE, at("18:20"));
     expect(ended).toEqual({ ...FINISHED, endAt: at("18:20") });

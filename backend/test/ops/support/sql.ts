@@ -39,3 +39,31 @@ export async function runSql(
   else if (DATA_DIR) openSqlite(DATA_DIR).exec(statements).close();
   else throw new Error("These settings name no database.");
 }
+
+/** Makes the database fail a write, such as "insert on sets", whose row `new` meets the condition. */
+export function refuseRows(
+  env: Record<string, string>,
+  write: string,
+  condition: string,
+): Promise<void> {
+  const trigger = `create trigger refuse before ${write} for each row when (${condition})`;
+  return runSql(
+    env,
+    env.DATABASE_URL
+      ? `create function refuse() returns trigger language plpgsql as 'begin raise exception ''refused''; end';
+         ${trigger} execute function refuse()`
+      : `${trigger} begin select raise(abort, 'refused'); end`,
+  );
+}
+
+export async function countRows(
+  { DATABASE_URL, DATA_DIR = "" }: Record<string, string>,
+  table: string,
+): Promise<number | null> {
+  const query = `select 1 from ${table}`;
+  if (DATABASE_URL) return queryPostgres(DATABASE_URL, query);
+  const sqlite = openSqlite(DATA_DIR);
+  const { length } = sqlite.prepare(query).all();
+  sqlite.close();
+  return length;
+}
