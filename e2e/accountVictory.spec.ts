@@ -1,8 +1,15 @@
 import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
-import { HOUR_MS } from "@workout-battle/core/rules";
+import { startDuel } from "./support/duel";
+import { endBattle } from "./support/endings";
 import type { Gym, Lifter } from "./support/Gym";
-import { button, openBattle, shownText } from "./support/screens";
+import {
+  button,
+  expectScore,
+  heading,
+  openBattle,
+  shownText,
+} from "./support/screens";
 import { expect, test } from "./support/test";
 
 const LONGEST_NAME = "W".repeat(40);
@@ -17,7 +24,7 @@ interface SharedCard {
   whitePixels: number;
 }
 
-/** Ann beats Bo by 1300 to 500, and `viewer` has the Result open. */
+/** Ann beats Bo by 1300 to 500 for good, and `viewer` has the Result open. */
 async function openResult(
   gym: Gym,
   viewer: "Ann" | "Bo",
@@ -30,7 +37,7 @@ async function openResult(
   const battle = await ann.hostLiveBattle([bo], { name });
   await ann.logSet(battle, 130, 10);
   await bo.logSet(battle, 100, 5);
-  gym.backend.advance(HOUR_MS);
+  await endBattle(gym, battle, [ann, bo]);
   await openBattle(lifter.page, battle);
   return lifter;
 }
@@ -131,4 +138,86 @@ test("a browser that can't share files downloads the card", async ({ gym }) => {
     "PNG",
   );
   await expect(shownText(page, "Victory card downloaded")).toBeVisible();
+});
+
+test("no card says Winner until the result is final", async ({ gym }) => {
+  const { page, api } = await gym.arrive("Ann");
+  const bo = await gym.register("Bo");
+  const battle = await api.hostLiveBattle([bo]);
+  await api.logSet(battle, 130, 10);
+  await endBattle(gym, battle);
+  await openBattle(page, battle);
+
+  const provisional = await shareCard(page);
+  expect(provisional.lines).toEqual(
+    expect.arrayContaining(["PROVISIONAL RESULT", "1st"]),
+  );
+  expect(provisional.lines).not.toContain("WINNER");
+
+  await endBattle(gym, battle, [bo]);
+  await expect(shownText(page, /^Waiting for/)).toBeHidden();
+  await expect
+    .poll(async () => (await shareCard(page)).lines)
+    .toContain("WINNER");
+});
+
+test("after a rename, your row and a new card have the new name", async ({
+  gym,
+}) => {
+  const { page } = await openResult(gym, "Ann", "Friday bench");
+  await button(page, "Back").click();
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await page.getByRole("textbox", { name: "Display name" }).fill("Annika");
+  await button(page, "Save name").click();
+  await heading(page, "Annika").waitFor();
+  await page.getByRole("tab", { name: "Battles" }).click();
+  await shownText(page, "Annika won").click();
+
+  await expect(heading(page, "Annika wins")).toBeVisible();
+  await expectScore(page, "Annika", "1300 kg");
+  expect((await shareCard(page)).lines).toContain("Annika");
+});
+
+test("a race's card gives the finishing time, and a bodyweight battle's the reps", async ({
+  gym,
+}) => {
+  const { ann, battle: race } = await startDuel(gym, {
+    mode: "first_to_finish",
+    targets: { bench_press: { sets: 1, minReps: 5 } },
+  });
+  await ann.api.logSet(race, 60, 5);
+  expect((await shareCard(ann.page)).lines).toContainEqual(
+    expect.stringMatching(/^\d+:\d\d$/),
+  );
+
+  const planks = await ann.api.hostLiveBattle([], {
+    repsOnly: true,
+    exerciseIds: ["plank"],
+  });
+  await ann.api.logSet(planks, 0, 9);
+  await endBattle(gym, planks);
+  await openBattle(ann.page, planks);
+  expect((await shareCard(ann.page)).lines).toEqual(
+    expect.arrayContaining(["9 reps", "90 s"]),
+  );
+});
+
+test("Arabic is drawn a word at a time, so that its letters join", async ({
+  gym,
+}) => {
+  const { page } = await openResult(gym, "Ann", "تحدي الجمعة");
+  const drawn = await page.evaluateHandle(() => {
+    const pieces: string[] = [];
+    const { fillText } = CanvasRenderingContext2D.prototype;
+    CanvasRenderingContext2D.prototype.fillText = function (text, x, y) {
+      pieces.push(text.trim());
+      fillText.call(this, text, x, y);
+    };
+    return pieces;
+  });
+  await shareCard(page);
+
+  expect(await drawn.jsonValue()).toEqual(
+    expect.arrayContaining(["تحدي", "الجمعة"]),
+  );
 });

@@ -11,7 +11,6 @@ const QUANTA_PER_HUNDREDTH: Record<Unit, number> = { kg: 1e8, lb: 45_359_237 };
 const MAX_QUANTA = LIMITS.maxWeightKg * QUANTA_PER_KG;
 const TYPED_DECIMALS = 2;
 const EXACT_DECIMALS = 10;
-const SURPRISING_JUMP_KG = 20;
 
 export function toQuanta(weightKg: number): number {
   return Math.round(weightKg * QUANTA_PER_KG);
@@ -80,11 +79,4 @@ export function typedUnitOf(weightKg: number): Unit | undefined {
 export function typableAtLeast(weightKg: number, unit: Unit): number {
   const step = QUANTA_PER_HUNDREDTH[unit];
   return (Math.ceil(toQuanta(weightKg) / step) * step) / QUANTA_PER_KG;
-}
-
-/** True for a likely slip, such as 375 typed for 37.5. */
-export function isSurprisingWeight(weightKg: number, lastKg: number): boolean {
-  const weight = toQuanta(weightKg);
-  const last = toQuanta(lastKg);
-  return weight > 2 * last && weight - last >= toQuanta(SURPRISING_JUMP_KG);
 }

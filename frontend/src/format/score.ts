@@ -3,7 +3,6 @@ import {
   decimalsToTellApart,
   type Participant,
   showWeight,
-  type Target,
   totalTargetSets,
   typedUnitOf,
   type Unit,
@@ -11,9 +10,7 @@ import {
 import { count } from "./plural";
 import { showElapsed } from "./time";
 
-type Scored = Pick<Participant, "score" | "reps"> & {
-  finishedAt?: string | null;
-};
+type Scored = Pick<Participant, "score" | "reps" | "finishedAt">;
 export type ScoreFormatter = (scored: Scored) => string;
 
 /** "82.5 kg", "12,000 lb". */
@@ -52,7 +49,7 @@ function decimalsForTimes(times: readonly number[]): number {
 
 /** Writes the scores of one leaderboard, with enough decimals that different ones never look equal. */
 export function scoreFormatter(
-  battle: Pick<Battle, "mode" | "targets" | "startAt"> & { repsOnly?: boolean },
+  battle: Pick<Battle, "mode" | "targets" | "startAt" | "repsOnly">,
   leaderboard: readonly Scored[],
   unit: Unit,
 ): ScoreFormatter {
@@ -81,17 +78,4 @@ export function scoreFormatter(
 export function showRank(rank: number): string {
   const isTeen = Math.floor(rank / 10) % 10 === 1;
   return `${rank}${(!isTeen && ["th", "st", "nd", "rd"][rank % 10]) || "th"}`;
-}
-
-export function showSet(
-  { weightKg, reps }: { weightKg: number; reps: number },
-  unit: Unit,
-): string {
-  return weightKg === 0
-    ? count(reps, "rep")
-    : `${showWeight(weightKg, unit)} ${unit} × ${reps}`;
-}
-
-export function showTarget({ sets, minReps }: Target): string {
-  return `${count(sets, "set")} of at least ${count(minReps, "rep")}`;
 }

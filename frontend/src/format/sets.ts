@@ -19,7 +19,7 @@ export function amountOf(exerciseId: string, reps: number): string | null {
 
 /** What a total of reps comes to in a battle counted in reps, where all its exercises have the same rep. */
 export function totalAmountOf(
-  battle: Pick<Battle, "exerciseIds"> & { repsOnly?: boolean },
+  battle: Pick<Battle, "exerciseIds" | "repsOnly">,
   reps: number,
 ): string | null {
   if (!battle.repsOnly || reps === 0) return null;

@@ -104,11 +104,10 @@ export const showDate = writer({
   year: "numeric",
 });
 
-/** A battle's one date: the local day on which it ended. One that never reached its end has a word instead. */
+/** A battle's one date: the local day on which it finished or was cancelled. */
 export function showBattleDate({
-  state,
   endAt,
-}: Pick<Battle, "state" | "endAt">): string {
-  if (state === "finished") return showDate(endAt);
-  return state === "cancelled" ? "Cancelled" : "Still running";
+  endedAt,
+}: Pick<Battle, "endAt" | "endedAt">): string {
+  return showDate(endedAt ?? endAt);
 }

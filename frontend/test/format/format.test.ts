@@ -74,19 +74,16 @@ describe("times", () => {
 
   test("a battle's date is the local day of its end, also after a flight", async () => {
     const { showBattleDate } = await onDevice("en-GB", "America/New_York");
-    const battle = { state: "finished", endAt: "2027-03-17T23:00Z" } as const;
+    const battle = { endAt: "2027-03-17T23:00Z", endedAt: "2027-03-17T23:00Z" };
     expect(showBattleDate(battle)).toBe("17 Mar 2027");
     vi.stubEnv("TZ", "Asia/Tokyo");
     expect(showBattleDate(battle)).toBe("18 Mar 2027");
   });
 
-  test("a battle that never reached its planned end is not dated by it", async () => {
+  test("a cancelled battle is not dated by the end that it never reached", async () => {
     const { showBattleDate } = await onDevice("en-GB");
-    expect(showBattleDate({ state: "cancelled", endAt: START })).toBe(
-      "Cancelled",
-    );
-    expect(showBattleDate({ state: "live", endAt: START })).toBe(
-      "Still running",
+    expect(showBattleDate({ endAt: "2027-03-17T23:00Z", endedAt: START })).toBe(
+      "10 Mar 2027",
     );
   });
 });

@@ -6,8 +6,10 @@ import {
 import { type ReactElement } from "react";
 import { StyleSheet, Text, type TextStyle, View } from "react-native";
 import { MODE_INFO } from "@/format/modes";
+import { isolate } from "@/format/names";
 import { scoreFormatter, showRank } from "@/format/score";
-import { showDate } from "@/format/time";
+import { totalAmountOf } from "@/format/sets";
+import { showBattleDate } from "@/format/time";
 import { DARK } from "@/theme/colors";
 import { SPACE } from "@/theme/metrics";
 import { TYPE } from "@/theme/type";
@@ -33,9 +35,16 @@ export function VictoryCard({
   width,
 }: Props): ReactElement {
   const scale = width / DESIGN_WIDTH;
-  const hasWon = battle.winnerId === participant.userId;
+  // Until the result is final, sets that are still on a phone can crown someone else.
+  const hasWon = battle.final && battle.winnerId === participant.userId;
+  const title = battle.final ? "Battle result" : "Provisional result";
   const accent = hasWon ? DARK.gold : DARK.text;
   const score = scoreFormatter(battle, leaderboard, unit)(participant);
+  const ranOutOfTime =
+    battle.mode === "first_to_finish" && !leaderboard[0]?.finishedAt;
+  const footnote = ranOutOfTime
+    ? "Nobody finished in time"
+    : totalAmountOf(battle, participant.reps);
 
   function line(
     words: string,
@@ -53,7 +62,9 @@ export function VictoryCard({
             color,
             fontSize: size * scale,
             lineHeight: size * scale * 1.2,
-            letterSpacing: (type.letterSpacing ?? 0) * scale,
+            // The web's picture draws spaced letters one by one, which takes Arabic apart.
+            letterSpacing:
+              type === TYPE.label ? TYPE.label.letterSpacing * scale : 0,
           },
         ]}
       >
@@ -76,15 +87,10 @@ export function VictoryCard({
       ]}
     >
       <View style={group}>
+        {line(hasWon ? "Winner" : title, TYPE.label, 13, accent)}
+        {line(isolate(battle.name), TYPE.serifTitle, 24)}
         {line(
-          hasWon ? "Winner" : "Battle result",
-          TYPE.label,
-          13,
-          hasWon ? accent : DARK.muted,
-        )}
-        {line(battle.name, TYPE.serifTitle, 24)}
-        {line(
-          `${MODE_INFO[battle.mode].name} · ${showDate(battle.endAt)}`,
+          `${MODE_INFO[battle.mode].name} · ${showBattleDate(battle)}`,
           TYPE.compact,
           14,
           DARK.muted,
@@ -95,8 +101,9 @@ export function VictoryCard({
         {line(`of ${leaderboard.length}`, TYPE.label, 13, DARK.muted)}
       </View>
       <View style={group}>
-        {line(participant.displayName, TYPE.compact, 15, DARK.muted)}
+        {line(isolate(participant.displayName), TYPE.compact, 15, DARK.muted)}
         {line(score, TYPE.title, 30)}
+        {footnote && line(footnote, TYPE.compact, 14, DARK.muted)}
       </View>
       <View style={[styles.brand, { gap: SPACE.sm * scale }]}>
         <Logo size={24 * scale} tone="gold" />

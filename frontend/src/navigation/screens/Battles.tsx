@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
-import { isOpen, planOf } from "@workout-battle/core/rules";
-import { type ReactElement, useCallback } from "react";
+import { isOpen } from "@workout-battle/core/rules";
+import { type ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { Dock } from "@/components/Dock";
 import { EmptyState } from "@/components/EmptyState";
@@ -9,41 +9,30 @@ import { Heading } from "@/components/Heading";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { Waiting } from "@/components/Waiting";
-import { AT_PREMIUM_LIMIT } from "@/format/limits";
 import { useAction } from "@/hooks/useAction";
 import {
   loadMoreBattles,
   refreshBattleList,
-  serverNow,
-  showToast,
   useBattleList,
   useUser,
 } from "@/state";
 import { BattleRow } from "./BattleRow";
+import { useNewBattle } from "./wizard/useNewBattle";
+
+function refresh(): void {
+  void refreshBattleList();
+}
 
 export function Battles(): ReactElement {
   const navigation = useNavigation();
   const user = useUser();
   const { battles, hasMore, error } = useBattleList();
+  const openWizard = useNewBattle();
   const more = useAction(loadMoreBattles);
-  const refresh = useCallback(() => void refreshBattleList(), []);
   useFocusEffect(refresh);
 
-  const active = ["live", "lobby"].flatMap(
-    (wanted) => battles?.filter(({ state }) => state === wanted) ?? [],
-  );
+  const active = battles?.filter(({ state }) => isOpen(state)) ?? [];
   const ended = battles?.filter(({ state }) => !isOpen(state)) ?? [];
-
-  function startNewBattle(): void {
-    const { openBattles } = planOf(user.isPremium);
-    const hosted = active.filter(
-      ({ hostId, endAt }) =>
-        hostId === user.id && Date.parse(endAt) > serverNow(),
-    );
-    if (hosted.length < openBattles) navigation.navigate("Wizard");
-    else if (!user.isPremium) navigation.navigate("Paywall");
-    else showToast(AT_PREMIUM_LIMIT);
-  }
 
   return (
     <Screen
@@ -54,7 +43,7 @@ export function Battles(): ReactElement {
             label="Join"
             onPress={() => navigation.navigate("Join")}
           />
-          <Button label="New battle" onPress={startNewBattle} />
+          <Button label="New battle" onPress={() => openWizard()} />
         </Dock>
       }
     >

@@ -1,29 +1,29 @@
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { ExercisePicker } from "@/components/exercises/ExercisePicker";
 import { Heading } from "@/components/Heading";
 import { Screen } from "@/components/Screen";
+import { useCloseOnBack } from "@/hooks/useCloseOnBack";
 import { usePreferences } from "@/state";
 import { SPACE } from "@/theme/metrics";
 import { ExerciseProgress } from "./progress/ExerciseProgress";
 import { NO_PROGRESS } from "./progress/wording";
 
-const NONE_SELECTED: string[] = [];
-
 export function Progress(): ReactElement {
   const lastSets = usePreferences((preferences) => preferences.lastSets);
-  const loggedIds = useMemo(() => Object.keys(lastSets), [lastSets]);
+  const loggedIds = Object.keys(lastSets);
   const [pickedId, setPickedId] = useState<string>();
   const [isPicking, setPicking] = useState(false);
   const exerciseId = pickedId ?? loggedIds[0];
+  useCloseOnBack(isPicking, () => setPicking(false));
 
   if (isPicking) {
     return (
       <Screen scroll={false} onBack={() => setPicking(false)}>
         <ExercisePicker
-          selectedIds={exerciseId ? [exerciseId] : NONE_SELECTED}
+          selectedIds={exerciseId ? [exerciseId] : []}
           firstIds={loggedIds}
           firstLabel="Logged by you"
           onPick={({ id }) => {

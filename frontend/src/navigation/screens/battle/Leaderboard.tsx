@@ -1,18 +1,38 @@
-import { type Battle } from "@workout-battle/core/rules";
+import {
+  type Battle,
+  type Participant,
+  type Unit,
+} from "@workout-battle/core/rules";
 import { type ReactElement, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Section } from "@/components/Section";
-import { scoreFormatter } from "@/format/score";
-import { useLeaderboard, useUser } from "@/state";
+import { scoreFormatter, showOtherUnit } from "@/format/score";
+import { totalAmountOf } from "@/format/sets";
+import { useLeaderboard, useUnsentCount, useUser } from "@/state";
 import { useTextScale } from "@/theme/useTextScale";
 import { FoldToggle } from "./FoldToggle";
 import { LeaderboardRow } from "./LeaderboardRow";
+import { hasSets, leadersAnd } from "./standings";
 import { OfflineNote } from "./OfflineNote";
 import { RivalSheet } from "./RivalSheet";
 
 const ROW_PITCH = 54;
 /** A window narrower than this, for its text size, has no room for a name beside a score. */
 const ONE_LINE_WIDTH = 300;
+/** Nor has one where a long score, such as "0 kg · 150 reps", leaves less than this. */
+const WIDTH_BESIDE_SCORE = 200;
+const SCORE_LETTER_WIDTH = 9;
+
+/** The score as its owner would say it: the seconds of a hold, or a single lift in the unit it was typed in. */
+function scoreInOtherWords(
+  battle: Battle,
+  { score, reps }: Participant,
+  unit: Unit,
+): string | null {
+  return battle.mode === "heaviest_lift" && battle.exerciseIds.length === 1
+    ? showOtherUnit(score, unit)
+    : totalAmountOf(battle, reps);
+}
 
 type Props = {
   battle: Battle;
@@ -26,33 +46,40 @@ export function Leaderboard({
 }: Props): ReactElement {
   const user = useUser();
   const leaderboard = useLeaderboard(battle.id);
+  const unsentCount = useUnsentCount(battle.id);
   const textScale = useTextScale();
   const pitch = ROW_PITCH * textScale;
-  const isStacked = useWindowDimensions().width < ONE_LINE_WIDTH * textScale;
+  const { width } = useWindowDimensions();
   const [isExpanded, setExpanded] = useState(false);
+  // Someone leaving must not pull Add set up from under a thumb, so the folded list never shrinks.
+  const [foldedHeight, setFoldedHeight] = useState(0);
   const [openUserId, setOpenUserId] = useState<string | null>(null);
 
-  // The toggle is about as tall as a row, so hiding just one would gain nothing.
-  const canFold = leaderboard.length > foldTo + 1;
-  const ownRank =
-    leaderboard.find(({ userId }) => userId === user.id)?.rank ?? 0;
-  // The count of rows never changes with the ranks, so the inputs below stay put.
-  const lastRankShown = Math.max(ownRank, foldTo);
-  const rows =
-    canFold && !isExpanded
-      ? leaderboard.filter(
-          ({ rank }) => rank < foldTo || rank === lastRankShown,
-        )
-      : leaderboard;
+  const folded = leadersAnd(user.id, leaderboard, foldTo);
+  const rows = isExpanded ? leaderboard : folded;
+  const isLive = foldTo !== Infinity;
+  const isRanked = hasSets(leaderboard);
   const showScore = scoreFormatter(battle, leaderboard, user.unit);
-  const rival = leaderboard.find(({ userId }) => userId === openUserId);
+  const scoresWidth =
+    SCORE_LETTER_WIDTH * Math.max(...rows.map((row) => showScore(row).length));
+  const isStacked =
+    width <
+    Math.max(ONE_LINE_WIDTH, WIDTH_BESIDE_SCORE + scoresWidth) * textScale;
+  const opened = leaderboard.find(({ userId }) => userId === openUserId);
+  // They left while their sheet was open, and it must not come back if they rejoin.
+  if (openUserId !== null && !opened) setOpenUserId(null);
 
   return (
     <Section
-      label={foldTo === Infinity ? "Standings" : "Leaderboard"}
+      label={isLive ? "Leaderboard" : "Standings"}
       note={<OfflineNote battleId={battle.id} />}
     >
-      <View>
+      <View
+        style={{ minHeight: foldedHeight }}
+        onLayout={({ nativeEvent }) => {
+          if (isLive && !isExpanded) setFoldedHeight(nativeEvent.layout.height);
+        }}
+      >
         <View
           role="list"
           aria-label="Leaderboard"
@@ -62,19 +89,21 @@ export function Leaderboard({
             <LeaderboardRow
               key={participant.userId}
               battle={battle}
-              userId={participant.userId}
               name={participant.displayName}
-              rank={participant.rank}
+              rank={isRanked ? participant.rank : null}
               score={showScore(participant)}
+              scoreNote={scoreInOtherWords(battle, participant, user.unit)}
               isOwn={participant.userId === user.id}
+              isWinner={participant.userId === battle.winnerId}
+              isPending={participant.userId === user.id && unsentCount > 0}
               isStacked={isStacked}
               position={position}
               pitch={pitch}
-              onOpen={setOpenUserId}
+              onOpen={() => setOpenUserId(participant.userId)}
             />
           ))}
         </View>
-        {canFold && (
+        {folded.length < leaderboard.length && (
           <FoldToggle
             hasMore={!isExpanded}
             label={
@@ -86,10 +115,10 @@ export function Leaderboard({
           />
         )}
       </View>
-      {rival && (
+      {opened && (
         <RivalSheet
           battle={battle}
-          rival={rival}
+          participant={opened}
           onClose={() => setOpenUserId(null)}
         />
       )}

@@ -1,84 +1,88 @@
 import { type Battle, isOpen } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/Button";
 import { Dock } from "@/components/Dock";
 import { Screen } from "@/components/Screen";
-import { SerifTitle } from "@/components/SerifTitle";
 import { Stats } from "@/components/Stats";
 import { Text } from "@/components/Text";
 import { ShareVictoryButton } from "@/components/victory/ShareVictoryButton";
-import { MODE_INFO } from "@/format/modes";
 import { scoreFormatter, showRank } from "@/format/score";
-import { showDate } from "@/format/time";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useToday } from "@/hooks/useClockValue";
-import { useLeaderboard, useUser } from "@/state";
-import { SPACE } from "@/theme/metrics";
+import { useNewBattle } from "@/navigation/screens/wizard/useNewBattle";
+import { useHasReported, useLeaderboard, useUser } from "@/state";
+import { SPACE, TARGET } from "@/theme/metrics";
 import { Leaderboard } from "./Leaderboard";
-import { type Race, tieLines, waitingLine } from "./raceWords";
+import { ExerciseTable } from "./result/ExerciseTable";
+import { Verdict } from "./result/Verdict";
+import { lateSetsLine, tieLines, waitingLine } from "./result/verdictWords";
+import { hasSets } from "./standings";
 import { UncountedSets } from "./UncountedSets";
 import { UndoToasts } from "./UndoToasts";
-
-function verdict(
-  standings: Race,
-  userId: string,
-  today: number,
-): { headline: string; notes: string[] } {
-  const { battle, leaderboard } = standings;
-  if (isOpen(battle.state))
-    return {
-      headline: "Time's up",
-      notes: ["The result shows as soon as the server confirms it."],
-    };
-  if (battle.state === "cancelled")
-    return {
-      headline: "Battle cancelled",
-      notes: ["Nobody wins. Logged sets are kept."],
-    };
-  const winner = leaderboard.find((entry) => entry.userId === battle.winnerId);
-  const waiting = waitingLine(standings, userId, today);
-  return {
-    headline: winner ? `${winner.displayName} wins` : "No sets logged",
-    notes: [...tieLines(standings, userId), ...(waiting ? [waiting] : [])],
-  };
-}
 
 type Props = { battle: Battle };
 
 export function Result({ battle }: Props): ReactElement {
   const leaderboard = useLeaderboard(battle.id);
-  const standings = { battle, leaderboard };
+  const hasReported = useHasReported(battle.id);
   const user = useUser();
   const today = useToday();
   const goBack = useGoBack();
+  const openWizard = useNewBattle();
+
+  const outcome = { battle, leaderboard };
+  const isRanked = hasSets(leaderboard);
   const own = leaderboard.find(({ userId }) => userId === user.id);
-  const { headline, notes } = verdict(standings, user.id, today);
+  const hasCard = isRanked && battle.state === "finished";
+  const notes = [
+    ...(battle.state === "finished" ? tieLines(outcome, user.id) : []),
+    lateSetsLine(outcome),
+    waitingLine(outcome, { userId: user.id, hasReported }, today),
+  ].filter((note) => note !== null);
 
   return (
     <Screen
       onBack={goBack}
+      headerAccessory={
+        hasCard && (
+          <Button
+            kind="quiet"
+            icon="refresh"
+            label="Run it again"
+            onPress={() => openWizard(battle.id)}
+            style={styles.again}
+          />
+        )
+      }
       footer={
         <>
           <UndoToasts battleId={battle.id} />
-          {battle.state === "finished" && (
+          {!isOpen(battle.state) && (
             <Dock>
-              <ShareVictoryButton {...standings} />
+              {hasCard ? (
+                <ShareVictoryButton {...outcome} />
+              ) : (
+                <Button
+                  icon="refresh"
+                  label="Run it again"
+                  onPress={() => openWizard(battle.id)}
+                />
+              )}
             </Dock>
           )}
         </>
       }
     >
       <View style={styles.verdict}>
-        <Text variant="label">{`${MODE_INFO[battle.mode].name} · ${showDate(battle.state === "cancelled" ? battle.startAt : battle.endAt)}`}</Text>
-        <SerifTitle title={headline} largest="headline" />
-        <Text variant="rowTitle">{battle.name}</Text>
+        <Verdict {...outcome} />
         {notes.map((note) => (
           <Text key={note} variant="caption" tone="muted">
             {note}
           </Text>
         ))}
       </View>
-      {own && (
+      {own && isRanked && (
         <Stats
           items={[
             {
@@ -92,10 +96,17 @@ export function Result({ battle }: Props): ReactElement {
           ]}
         />
       )}
-      <Leaderboard battle={battle} />
       <UncountedSets battleId={battle.id} />
+      <Leaderboard battle={battle} />
+      {/* With one exercise it would repeat the standings. */}
+      {isRanked && battle.exerciseIds.length > 1 && (
+        <ExerciseTable {...outcome} />
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ verdict: { gap: SPACE.sm } });
+const styles = StyleSheet.create({
+  verdict: { gap: SPACE.sm },
+  again: { alignSelf: "flex-end", minHeight: TARGET },
+});

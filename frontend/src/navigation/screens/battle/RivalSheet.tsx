@@ -2,73 +2,96 @@ import {
   type Battle,
   isSyncedLate,
   type Participant,
+  type SetEntry,
 } from "@workout-battle/core/rules";
-import { type ReactElement, useState } from "react";
-import { Button } from "@/components/Button";
-import { describeExercise } from "@/components/exercises/describeExercise";
-import { Section } from "@/components/Section";
+import { type ReactElement } from "react";
 import { Sheet } from "@/components/Sheet";
-import { Text } from "@/components/Text";
+import { StaleNote } from "@/components/StaleNote";
 import { Waiting } from "@/components/Waiting";
+import { isolate } from "@/format/names";
 import { useRemote } from "@/hooks/useRemote";
-import { api, useUser } from "@/state";
-import { SetLine } from "./SetLine";
+import {
+  api,
+  type OwnSet,
+  useBattleVersion,
+  useOwnSets,
+  useUser,
+  willCount,
+} from "@/state";
+import { RemoveParticipant } from "./RemoveParticipant";
+import { type ListedSet, SetsByExercise } from "./SetsByExercise";
 
-const PAGE = 50;
+type Props = { battle: Battle; participant: Participant; onClose: () => void };
 
-type Props = { battle: Battle; rival: Participant; onClose: () => void };
-
-export function RivalSheet({ battle, rival, onClose }: Props): ReactElement {
-  const { unit } = useUser();
-  const [shownCount, setShownCount] = useState(PAGE);
-  const {
-    data: sets,
-    error,
-    reload,
-  } = useRemote(
-    () => api.battles.setsOf(battle.id, rival.userId),
-    rival.userId,
-    rival.reps,
+function listedRivalSet(set: SetEntry): ListedSet {
+  const isLate = isSyncedLate(
+    Date.parse(set.loggedAt),
+    Date.parse(set.receivedAt),
   );
-  const newestFirst = sets?.slice(-shownCount).reverse() ?? [];
+  return {
+    ...set,
+    loggedAt: Date.parse(set.loggedAt),
+    marks: [set.replaces !== null && "edited", isLate && "synced late"].filter(
+      (mark) => mark !== false,
+    ),
+  };
+}
 
+function listedOwnSet(set: OwnSet): ListedSet {
+  return {
+    ...set,
+    marks: [
+      set.isEdited && "edited",
+      set.status === "pending" && "pending",
+    ].filter((mark) => mark !== false),
+  };
+}
+
+/** From the device, so that it opens without a signal. */
+function OwnSets({ battle }: Pick<Props, "battle">): ReactElement {
+  const sets = useOwnSets(battle.id).filter(willCount);
+  return <SetsByExercise battle={battle} sets={sets.map(listedOwnSet)} />;
+}
+
+function RivalSets({
+  battle,
+  participant,
+}: Omit<Props, "onClose">): ReactElement {
+  // The version, because a set can be replaced without moving its owner's score or reps.
+  const version = useBattleVersion(battle.id);
+  const { data, error, reload } = useRemote(
+    () => api.battles.setsOf(battle.id, participant.userId),
+    participant.userId,
+    version,
+  );
+  if (!data) return <Waiting error={error} onRetry={reload} />;
   return (
-    <Sheet visible title={`${rival.displayName}'s sets`} onClose={onClose}>
-      {!sets && <Waiting error={error} onRetry={reload} />}
-      {sets?.length === 0 && <Text tone="muted">No sets to show.</Text>}
-      {battle.exerciseIds.map((exerciseId) => {
-        const ofExercise = newestFirst.filter(
-          (set) => set.exerciseId === exerciseId,
-        );
-        return (
-          ofExercise.length > 0 && (
-            <Section key={exerciseId} label={describeExercise(exerciseId).name}>
-              {ofExercise.map((set) => {
-                const loggedAt = Date.parse(set.loggedAt);
-                const isLate = isSyncedLate(
-                  loggedAt,
-                  Date.parse(set.receivedAt),
-                );
-                return (
-                  <SetLine
-                    key={set.id}
-                    set={{ ...set, loggedAt }}
-                    unit={unit}
-                    badge={isLate ? "synced late" : undefined}
-                  />
-                );
-              })}
-            </Section>
-          )
-        );
-      })}
-      {sets && sets.length > shownCount && (
-        <Button
-          kind="quiet"
-          label="Show earlier sets"
-          onPress={() => setShownCount(shownCount + PAGE)}
-        />
+    <>
+      <StaleNote error={error} what="sets" />
+      <SetsByExercise battle={battle} sets={data.map(listedRivalSet)} />
+    </>
+  );
+}
+
+/** The sets of whoever was tapped on the leaderboard, the user included. */
+export function RivalSheet({
+  battle,
+  participant,
+  onClose,
+}: Props): ReactElement {
+  const user = useUser();
+  return (
+    <Sheet
+      visible
+      title={`${isolate(participant.displayName)}'s sets`}
+      onClose={onClose}
+    >
+      {participant.userId === user.id ? (
+        <OwnSets battle={battle} />
+      ) : (
+        <RivalSets battle={battle} participant={participant} />
       )}
+      <RemoveParticipant battle={battle} participant={participant} />
     </Sheet>
   );
 }

@@ -1,12 +1,14 @@
-import { type Progress, showWeight } from "@workout-battle/core/rules";
+import { isOpen, type Progress } from "@workout-battle/core/rules";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { describeExercise } from "@/components/exercises/describeExercise";
 import { Section } from "@/components/Section";
 import { Stats } from "@/components/Stats";
 import { Text } from "@/components/Text";
-import { showSet } from "@/format/score";
+import { showLoad } from "@/format/score";
+import { showReps, showSet } from "@/format/sets";
 import { showDate } from "@/format/time";
 import { useUser } from "@/state";
 import { SPACE } from "@/theme/metrics";
@@ -16,9 +18,9 @@ const PAGE_SIZE = 20;
 /** With less room beside the volume, the name takes the whole line. */
 const NAME_WIDTH = 130;
 
-type Props = { progress: Progress };
+type Props = { exerciseId: string; progress: Progress };
 
-export function BattleHistory({ progress }: Props): ReactElement {
+export function BattleHistory({ exerciseId, progress }: Props): ReactElement {
   const { unit } = useUser();
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
   const textScale = useTextScale();
@@ -27,7 +29,22 @@ export function BattleHistory({ progress }: Props): ReactElement {
     bestWeightKg,
     bestReps,
   }: Pick<Progress, "bestWeightKg" | "bestReps">): string =>
-    showSet({ weightKg: bestWeightKg ?? 0, reps: bestReps ?? 0 }, unit);
+    showSet(
+      { exerciseId, weightKg: bestWeightKg ?? 0, reps: bestReps ?? 0 },
+      unit,
+    );
+  // Where the body is the load, one weighted rep must not hide hundreds without weight.
+  const isBodyweight = describeExercise(exerciseId).load === "added";
+  const showWork = ({
+    volumeKg,
+    totalReps,
+  }: Progress["battles"][number]): string => {
+    const reps = showReps(exerciseId, totalReps);
+    if (volumeKg === 0) return reps;
+    return isBodyweight
+      ? `${showLoad(volumeKg, unit)} · ${reps}`
+      : showLoad(volumeKg, unit);
+  };
 
   return (
     <>
@@ -53,11 +70,13 @@ export function BattleHistory({ progress }: Props): ReactElement {
                 >
                   {battle.name}
                 </Text>
-                <Text variant="rowTitle">{`${showWeight(battle.volumeKg, unit)} ${unit}`}</Text>
+                <Text variant="rowTitle">{showWork(battle)}</Text>
               </View>
               <View style={styles.line}>
                 <Text variant="caption" tone="muted" style={styles.lead}>
-                  {showDate(battle.startAt)}
+                  {isOpen(battle.state)
+                    ? "Still running"
+                    : showDate(battle.endAt)}
                 </Text>
                 <Text
                   variant="caption"
@@ -83,5 +102,5 @@ const styles = StyleSheet.create({
   list: { gap: SPACE.sm },
   card: { gap: SPACE.xs },
   line: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.md },
-  lead: { flexGrow: 1, flexShrink: 1 },
+  lead: { flexGrow: 1, flexShrink: 1, textAlign: "left" },
 });
