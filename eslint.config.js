@@ -70,6 +70,12 @@ const BROWSER_GLOBALS = [
 
 const NODE = { regex: "^node:", message: "This code runs on phones too." };
 const CLIMBING = { regex: "^\\.\\./", message: "Import it as @/…" };
+const REANIMATED = {
+  regex: "[Rr]eanimated",
+  allowTypeImports: true,
+  message:
+    "The web build leaves it out. Use it in a file under platform/ that has a .web twin.",
+};
 const REACT = {
   // zustand/vanilla is the store without React.
   regex: "^(?!zustand/vanilla)(react|expo|zustand)($|[-/])",
@@ -158,7 +164,11 @@ export default defineConfig(
       ],
     },
   },
-  forbidImports(["frontend/src/**"], NODE, CLIMBING),
+  forbidImports(["frontend/src/**"], NODE, CLIMBING, REANIMATED),
+  {
+    ...forbidImports(["frontend/src/platform/**"], NODE, CLIMBING),
+    ignores: ["**/*.web.*"],
+  },
   forbidImports(["frontend/src/state/**"], NODE, CLIMBING, REACT),
   forbidImports(["frontend/src/state/hooks.ts"], NODE, CLIMBING),
   forbidImports(["core/src/**"], NODE, REACT),

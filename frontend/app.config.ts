@@ -6,7 +6,7 @@ import { type ConfigContext, type ExpoConfig } from "expo/config";
  */
 export default function withServer({
   config,
-}: ConfigContext): Partial<ExpoConfig> {
+}: Pick<ConfigContext, "config">): Partial<ExpoConfig> {
   const serverUrl = process.env.EXPO_PUBLIC_API_URL?.trim().replace(/\/+$/, "");
   if (
     serverUrl &&

@@ -2,7 +2,8 @@ import { cp, readFile, symlink } from "node:fs/promises";
 import { join } from "node:path";
 import plist from "@expo/plist";
 import { AndroidConfig } from "expo/config-plugins";
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
+import withServer from "../../frontend/app.config";
 import { expo as app } from "../../frontend/app.json";
 import { exportApp, runExpo } from "../lib/expo";
 import { filesAt, inTemporaryFolder } from "../lib/files";
@@ -102,8 +103,12 @@ describe("the native projects", async () => {
       });
     }
   });
+});
 
-  test("are not made for an address without its scheme", async () => {
-    await expect(prebuild("battle.example.com")).rejects.toThrow("status 1");
-  });
+test("a server's address without its scheme stops the build", () => {
+  vi.stubEnv("EXPO_PUBLIC_API_URL", "battle.example.com");
+  onTestFinished(() => void vi.unstubAllEnvs());
+  expect(() => withServer({ config: {} })).toThrow(
+    "EXPO_PUBLIC_API_URL must be",
+  );
 });

@@ -1,10 +1,15 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
-import { type ComponentProps, type ReactElement } from "react";
+import createIconSet from "@expo/vector-icons/createIconSet";
+import { type ReactElement } from "react";
 import { type StyleProp, type TextStyle } from "react-native";
+import glyphs from "@/assets/icons.json";
+import font from "@/assets/icons.ttf";
 import { type ColorName } from "@/theme/colors";
 import { useTheme } from "@/theme/ThemeProvider";
 
-export type IconName = ComponentProps<typeof Ionicons>["name"];
+/** To use another Ionicon, write its name and run `npm run icons`. */
+export type IconName = keyof typeof glyphs;
+
+const Ionicons = createIconSet<IconName, "icons">(glyphs, "icons", font);
 
 type Props = {
   name: IconName;

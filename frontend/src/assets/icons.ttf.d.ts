@@ -1,0 +1,3 @@
+/** Metro's handle for the font. */
+declare const font: number;
+export default font;
