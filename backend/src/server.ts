@@ -12,7 +12,7 @@ const SOCKET_GRACE_MS = 1000;
 const REQUEST_GRACE_MS = 8000;
 const IDLE_CHECK_MS = 25;
 
-/** An address that means "all" can't be opened in a browser; these can. */
+/** A browser can't open an address that means "all interfaces", so its loopback address is shown. */
 export const LOOPBACK_FOR: Record<string, string> = {
   "0.0.0.0": "127.0.0.1",
   "::": "::1",
@@ -47,7 +47,7 @@ async function listen(
   return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
 }
 
-/** Finishes the requests under way, but waits for no client for ever. */
+/** Finishes the requests under way, and cuts off clients that take too long. */
 async function drain(app: FastifyInstance): Promise<void> {
   const timers = [
     setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS),

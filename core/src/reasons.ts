@@ -4,7 +4,7 @@ import { LIMITS } from "./limits";
  * Every error's code, and the sentence that goes with it unless the server has a
  * more exact one. Programs decide by the code, so a released code never changes.
  */
-const SENTENCES = {
+export const REASONS = {
   invalid_request: "The request could not be read.",
   request_timed_out: "The request took too long to arrive.",
   request_too_large: "The request is too large. The limit is 16 kB.",
@@ -61,19 +61,4 @@ const SENTENCES = {
   server_error: "Something went wrong on the server.",
 } as const;
 
-export type ErrorCode = keyof typeof SENTENCES;
-
-export const REASONS = {
-  ...SENTENCES,
-  codeNotFound: SENTENCES.code_not_found,
-  battleFull: SENTENCES.battle_full,
-  battleFinished: SENTENCES.battle_finished,
-  battleCancelled: SENTENCES.battle_cancelled,
-  battleLimitReached: SENTENCES.battle_limit_reached,
-  notStarted: SENTENCES.not_started,
-  loggedTooEarly: SENTENCES.logged_too_early,
-  loggedAfterEnd: SENTENCES.logged_after_end,
-  deletedAfterEnd: SENTENCES.deleted_after_end,
-  syncWindowClosed: SENTENCES.sync_window_closed,
-  alreadyReported: SENTENCES.already_reported,
-} as const;
+export type ErrorCode = keyof typeof REASONS;

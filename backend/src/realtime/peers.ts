@@ -7,7 +7,7 @@ const CHANNEL = "workout_battle";
 const RECONNECT_MS = 1000;
 /** Keeps a message under PostgreSQL's 8,000 bytes. */
 const NOTICES_PER_MESSAGE = 80;
-/** The pause after a message, in which the next notices gather. */
+/** The pause after each message, so that notices made meanwhile share the next one. */
 const GATHER_MS = 10;
 
 const noticeSchema = z.union([
@@ -33,15 +33,15 @@ function readNotices(json: string): Notice[] {
   try {
     return z.array(noticeSchema).parse(JSON.parse(json));
   } catch {
-    // Not from this release's servers; the periodic comparison covers whatever it meant.
+    // Some other program's message. If a battle did change, the periodic check finds it.
     return [];
   }
 }
 
 /**
  * Notices go out after the commit, since NOTIFY inside it takes a global lock.
- * They only make things prompt: each process also compares its sockets with
- * the database every few seconds, so a lost notice is merely a late one.
+ * One may be lost, say in a crash right after the commit. That only delays the
+ * event: each process also checks its sockets against the database every few seconds.
  */
 export class PostgresPeers implements Peers {
   private readonly signature = randomUUID();

@@ -12,7 +12,7 @@ export interface OpenBattle {
   dueAt: number | null;
 }
 
-/** Open as last stored; the clock may have ended some since. */
+/** The battles that are stored as open. Some may have run out of time since. */
 export function findOpenBattles(db: Db, userId: string): Promise<OpenBattle[]> {
   return db
     .selectFrom("participants")

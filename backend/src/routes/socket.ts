@@ -12,7 +12,7 @@ import { inBackground } from "../services/upkeep";
 import { type Api } from "./api";
 
 export const SOCKET_OPTIONS: WebsocketPluginOptions["options"] = {
-  // Apps have nothing to say on the socket.
+  // Apps never send on the socket.
   maxPayload: 1024,
   handleProtocols: (offered) => offered.has(BEARER_PROTOCOL) && BEARER_PROTOCOL,
 };

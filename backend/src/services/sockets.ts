@@ -15,7 +15,7 @@ async function publishNewer(
     rooms.publish(battle);
 }
 
-/** Sends sockets whatever they have missed; all watched battles unless some are named. */
+/** Sends sockets the changes that they have missed, in the named battles or else in all. */
 export async function catchUpSockets(
   context: Context,
   battleIds = context.rooms.watchedBattleIds(),
@@ -23,7 +23,7 @@ export async function catchUpSockets(
   await publishNewer(context, await findVersions(context.db, battleIds));
 }
 
-/** Closes sockets whose session has ended; everyone's unless some users are named. */
+/** Closes the sockets whose session has ended, for the named users or else for all. */
 export async function closeSignedOutSockets(
   { db, rooms, clock }: Context,
   userIds?: string[],

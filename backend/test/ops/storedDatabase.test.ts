@@ -21,7 +21,7 @@ async function openStored(version = "0.1.0", more = "") {
   const { battles } = bodyOf(await ann.get("/battles"), battlePageSchema);
   const idOf = (name: string): string =>
     battles.find((battle) => battle.name === name)?.id ?? "";
-  return { server, ann, bo, battles, idOf };
+  return { server, signIn, ann, bo, battles, idOf };
 }
 
 test("a database of release 0.1.0 keeps its accounts, results and progress", async () => {
@@ -164,4 +164,71 @@ test("a session of release 0.1.0 still works, and its waiting set outlives a sig
   expect(
     scores(await returned.log(id, 60, 5, { loggedAt: at("17:50") })),
   ).toContain("Bo 2");
+});
+
+test("a database of release 0.2.0 keeps its accounts, results and corrections", async () => {
+  const { ann, bo, battles, idOf } = await openStored("0.2.0");
+  expect([ann.user.isPremium, bo.user.unit]).toEqual([true, "lb"]);
+  expect(battles.map(({ name, state }) => `${name}: ${state}`)).toEqual([
+    "Live race: live",
+    "Evening lobby: lobby",
+    "Provisional reps: finished",
+    "Finished volume: finished",
+  ]);
+  const result = await ann.read(idOf("Finished volume"));
+  expect(scores(result)).toEqual([
+    "Bo 1224.699399",
+    "Ann 1100",
+    "Deleted user 200",
+  ]);
+  expect(result).toMatchObject({
+    battle: { winnerId: bo.id, final: true },
+    leaderboard: [
+      { setsAfterEnd: 1 },
+      {
+        byExercise: {
+          bench_press: { score: 500, reps: 5 },
+          squat: { score: 600, reps: 10 },
+        },
+      },
+      { byExercise: { bench_press: { score: 200, reps: 5 } } },
+    ],
+    sets: [
+      {
+        reps: 5,
+        placedAt: at("16:05"),
+        loggedAt: at("16:15"),
+        replaces: expect.any(String),
+      },
+      { reps: 10, replaces: null },
+    ],
+  });
+});
+
+test("a result of release 0.2.0 still waits for the device that signed out", async () => {
+  const { server, bo, idOf } = await openStored("0.2.0");
+  const id = idOf("Provisional reps");
+  expect((await bo.act(id, "synced")).battle).toMatchObject({
+    repsOnly: true,
+    final: false,
+  });
+  const phone = await server.signIn(
+    "Bo",
+    bo.deviceKey,
+    "00000000-0000-4000-8000-000000000002",
+  );
+  await phone.log(id, 0, 10, { exerciseId: "pull_up", loggedAt: at("17:30") });
+  expect((await phone.act(id, "synced")).battle).toMatchObject({
+    final: true,
+    winnerId: bo.id,
+  });
+});
+
+test("someone who left a race under release 0.2.0 can come back and finish it", async () => {
+  const { ann, signIn, idOf } = await openStored("0.2.0");
+  const { id, code } = (await ann.read(idOf("Live race"))).battle;
+  const cy = await signIn("Cy");
+  expect(scores(await cy.join(code))).toEqual(["Cy 1", "Ann 0"]);
+  expect(scores(await cy.log(id, 39, 5))).toContain("Cy 1");
+  expect((await cy.log(id, 40, 5)).battle.winnerId).toBe(cy.id);
 });

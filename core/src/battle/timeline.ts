@@ -48,7 +48,7 @@ export function battleTime(
   return Math.max(clock, lastEventAt, startedAt, afterEnd);
 }
 
-/** The state that the clock alone has brought a battle to. */
+/** The battle's state at that time, if nobody starts, finishes or cancels it. */
 export function stateAt(timeline: Timeline, now: number): BattleState {
   const { state, startAt, endAt } = timeline;
   if (state === "finished" || state === "cancelled") return state;
@@ -83,8 +83,9 @@ export function cancel(timeline: Timeline): Verdict<{ timeline: Timeline }> {
 }
 
 /**
- * Someone met every target. The end is the server's time, not the finisher's,
- * so that no set already taken lies after it. An ended battle's end never moves.
+ * Ends a live race because someone met every target. Say that Ann's last set,
+ * made at 18:18, arrives at 18:20, and Bo logged one at 18:19: the race ends at
+ * 18:20, so that Bo's set does not lie after the end.
  */
 export function finishEarly(timeline: Timeline, now: number): Timeline {
   if (timeline.state !== "live") return timeline;
