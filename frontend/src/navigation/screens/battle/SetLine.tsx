@@ -1,95 +1,90 @@
-import { type ScoredSet, type Unit } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Badge } from "@/components/Badge";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
-import { showSet } from "@/format/sets";
-import { showMoment } from "@/format/time";
-import { useToday } from "@/hooks/useClockValue";
-import { type OwnSet } from "@/state";
+import { SPACE } from "@/theme/metrics";
 
 const GAP = 6;
 
-export const SET_BADGES: Partial<Record<OwnSet["status"], string>> = {
-  pending: "pending",
-  refused: "not counted",
-};
-
 type Props = {
-  set: ScoredSet;
-  unit: Unit;
-  badge?: string;
+  /** A refused set has none. */
+  number: number | null;
+  words: string;
+  time: string;
+  isBest: boolean;
+  /** Such as "pending" and "edited". */
+  marks: readonly string[];
   note?: string;
-  isBest?: boolean;
-  isEdited?: boolean;
   isEditable?: boolean;
-  struck?: boolean;
+  isStruck?: boolean;
 };
 
+/** One set in a list. Its marks and time go to a second line together when they don't fit. */
 export function SetLine({
-  set,
-  unit,
-  badge,
+  number,
+  words,
+  time,
+  isBest,
+  marks,
   note,
-  isBest = false,
-  isEdited = false,
   isEditable = false,
-  struck = false,
+  isStruck = false,
 }: Props): ReactElement {
-  const today = useToday();
   return (
     <View style={styles.line}>
-      <View style={[styles.group, styles.figures]}>
-        <Text
-          variant="rowTitle"
-          tone={struck ? "muted" : "text"}
-          style={[styles.shrinks, struck && styles.struck]}
-        >
-          {showSet(set, unit)}
-        </Text>
-        {isEditable && <Icon name="pencil" size={12} tone="faint" />}
-      </View>
-      <View style={[styles.group, styles.tags]}>
-        {isBest && <Badge label="best" tone="gold" />}
-        {badge !== undefined && <Badge label={badge} />}
-        {isEdited && (
+      <Text variant="compact" tone="muted" style={styles.number}>
+        {number ?? "–"}
+      </Text>
+      <View style={styles.body}>
+        <View style={styles.group}>
+          <Text
+            variant="rowTitle"
+            style={[styles.words, isStruck && styles.struck]}
+          >
+            {words}
+          </Text>
+          {isEditable && <Icon name="pencil" size={12} tone="faint" />}
+        </View>
+        <View style={[styles.group, styles.marks]}>
+          {isBest && <Badge label="best" tone="gold" />}
+          {marks.map((mark) => (
+            <Badge key={mark} label={mark} />
+          ))}
           <Text variant="caption" tone="muted">
-            edited
+            {time}
+          </Text>
+        </View>
+        {note !== undefined && (
+          <Text variant="caption" tone="muted" style={styles.note}>
+            {note}
           </Text>
         )}
-        <Text variant="caption" tone="muted">
-          {showMoment(set.loggedAt, today)}
-        </Text>
       </View>
-      {note !== undefined && (
-        <Text variant="caption" tone="muted" style={styles.note}>
-          {note}
-        </Text>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: {
-    flexGrow: 1,
-    flexShrink: 1,
-    paddingVertical: GAP,
+  line: { flexDirection: "row", alignItems: "baseline", paddingVertical: GAP },
+  number: { minWidth: SPACE.xl, paddingRight: SPACE.xs },
+  body: {
+    flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    justifyContent: "space-between",
     columnGap: GAP,
+    rowGap: 2,
   },
   group: {
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
-    columnGap: GAP,
-    maxWidth: "100%",
+    gap: GAP,
   },
-  figures: { flexGrow: 1 },
-  tags: { flexWrap: "wrap" },
-  shrinks: { flexShrink: 1 },
+  words: { flexShrink: 1 },
+  marks: { flexWrap: "wrap" },
   note: { width: "100%" },
   struck: { textDecorationLine: "line-through" },
 });

@@ -6,7 +6,7 @@ import { Touchable } from "@/components/Touchable";
 import { RADIUS, SPACE } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeProvider";
 
-type Props = { exerciseName: string; onPress: () => void; ref: Ref<View> };
+type Props = { exerciseName: string; onPress: () => void; ref?: Ref<View> };
 
 /** It names its exercise, since the top of its card may have scrolled away. */
 export function AddSetButton({

@@ -6,7 +6,6 @@ import {
 } from "@workout-battle/core";
 import { type ReactElement, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { Button } from "@/components/Button";
 import { entryRuleOf } from "@/components/exercises/counting";
 import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
@@ -99,7 +98,7 @@ export function EditSetSheet({
               </Text>
             </>
           )}
-          renderButton={(save) => <Button label="Save change" onPress={save} />}
+          action="change"
         />
       </View>
     </Sheet>

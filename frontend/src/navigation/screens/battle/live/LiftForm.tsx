@@ -5,9 +5,16 @@ import {
   realAmount,
   takesWeight,
 } from "@workout-battle/core";
-import { type ReactElement, type ReactNode, useRef, useState } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useRef,
+  useState,
+} from "react";
 import { StyleSheet, type TextInput, View } from "react-native";
 import { messageOf } from "@/api/errors";
+import { Button } from "@/components/Button";
 import { FieldError } from "@/components/FieldError";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
@@ -15,6 +22,7 @@ import { Touchable } from "@/components/Touchable";
 import { setExerciseUnit } from "@/state";
 import { SPACE } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeProvider";
+import { AddSetButton } from "./AddSetButton";
 import { NumberBox } from "./NumberBox";
 import { type Field, readEntry, type Typed } from "./readEntry";
 import { useExerciseUnit } from "./useExerciseUnit";
@@ -27,7 +35,8 @@ type Props = {
   onLift: (lift: Lift) => Promise<boolean>;
   /** The lines above the fields, given the weight in the field. */
   renderGuide: (weightKg: number | null) => ReactNode;
-  renderButton: (submit: () => void) => ReactNode;
+  action: "add" | "change";
+  addSetRef?: Ref<View>;
 };
 
 export function LiftForm({
@@ -36,7 +45,8 @@ export function LiftForm({
   prefill,
   onLift,
   renderGuide,
-  renderButton,
+  action,
+  addSetRef,
 }: Props): ReactElement {
   const { ground } = useTheme();
   const unit = useExerciseUnit(exercise.id);
@@ -139,7 +149,15 @@ export function LiftForm({
           }
         />
       </View>
-      {renderButton(submit)}
+      {action === "add" ? (
+        <AddSetButton
+          ref={addSetRef}
+          exerciseName={exercise.name}
+          onPress={submit}
+        />
+      ) : (
+        <Button label="Save change" onPress={submit} />
+      )}
     </View>
   );
 }

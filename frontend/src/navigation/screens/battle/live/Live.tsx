@@ -11,6 +11,7 @@ import { Countdown } from "@/navigation/screens/battle/Countdown";
 import { Invite } from "@/navigation/screens/battle/Invite";
 import { Leaderboard } from "@/navigation/screens/battle/Leaderboard";
 import { LeaveBattle } from "@/navigation/screens/battle/LeaveBattle";
+import { UncountedSets } from "@/navigation/screens/battle/UncountedSets";
 import { type Scroller } from "@/platform/keyboard";
 import { useUser } from "@/state";
 import { SPACE } from "@/theme/metrics";
@@ -90,6 +91,10 @@ export function Live({ battle }: Props): ReactElement {
             />
             {card === lastCard && (
               <>
+                <UncountedSets
+                  battleId={battle.id}
+                  except={battle.exerciseIds}
+                />
                 {battle.hostId === user.id ? (
                   <CancelBattle battleId={battle.id} />
                 ) : (

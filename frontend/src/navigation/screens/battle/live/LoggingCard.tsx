@@ -8,7 +8,6 @@ import { Text } from "@/components/Text";
 import { useLastingSheet } from "@/navigation/screens/battle/LastingSheet";
 import { type OwnSet, useOwnSets, usePreferences, willCount } from "@/state";
 import { RADIUS, SPACE } from "@/theme/metrics";
-import { AddSetButton } from "./AddSetButton";
 import { CardHeader } from "./CardHeader";
 import { EditSetSheet } from "./EditSetSheet";
 import { LiftForm } from "./LiftForm";
@@ -91,13 +90,8 @@ export function LoggingCard({
             </Text>
           </View>
         )}
-        renderButton={(submit) => (
-          <AddSetButton
-            ref={addSetRef}
-            exerciseName={exercise.name}
-            onPress={submit}
-          />
-        )}
+        action="add"
+        addSetRef={addSetRef}
       />
       {sets.length === 0 ? (
         <Text variant="caption" tone="muted" style={styles.repRule}>

@@ -8,11 +8,19 @@ import { showSet } from "@/format/sets";
 import { showMoment } from "@/format/time";
 import { useToday } from "@/hooks/useClockValue";
 import { useToastAction } from "@/hooks/useToastAction";
-import { SET_BADGES, SetLine } from "@/navigation/screens/battle/SetLine";
+import { SetLine } from "@/navigation/screens/battle/SetLine";
 import { deleteSet, dismissRefusal, type OwnSet, willCount } from "@/state";
 import { SPACE } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeProvider";
 import { SwipeToDelete } from "./SwipeToDelete";
+
+function marksOf({ status, isEdited }: OwnSet): string[] {
+  return [
+    status === "pending" && "pending",
+    status === "refused" && "not counted",
+    isEdited && "edited",
+  ].filter((mark) => mark !== false);
+}
 
 type Props = {
   battleId: string;
@@ -41,25 +49,21 @@ export function SetRow({
   const dismiss = useToastAction(() => dismissRefusal(set.id)).run;
   const isDeleting = set.status === "deleting";
   const words = showSet(set, unit);
-  const badge = SET_BADGES[set.status];
-  const spoken = [
-    words,
-    isBest && "best",
-    badge,
-    set.isEdited && "edited",
-    showMoment(set.placedAt, today),
-    miss,
-  ];
+  const time = showMoment(set.placedAt, today);
+  const marks = marksOf(set);
+  const spoken = [words, isBest && "best", ...marks, time, miss].filter(
+    Boolean,
+  );
   const line = (
     <SetLine
-      set={set}
-      unit={unit}
-      badge={badge}
+      number={number}
+      words={words}
+      time={time}
       isBest={isBest}
-      isEdited={set.isEdited}
-      isEditable={willCount(set)}
+      marks={marks}
       note={miss}
-      struck={isDeleting}
+      isEditable={willCount(set)}
+      isStruck={isDeleting}
     />
   );
 
@@ -71,14 +75,11 @@ export function SetRow({
         <SwipeToDelete enabled={!isDeleting} onDelete={remove}>
           <View style={[styles.row, ground.card]}>
             <Touchable
-              aria-label={`Edit set ${number}, ${spoken.filter(Boolean).join(", ")}`}
+              aria-label={`Edit set ${number}, ${spoken.join(", ")}`}
               disabled={isDeleting}
               onPress={() => onEdit(set, number)}
-              style={[styles.row, styles.grows]}
+              style={styles.edit}
             >
-              <Text variant="compact" tone="muted" style={styles.number}>
-                {number}
-              </Text>
               {line}
             </Touchable>
             <Touchable
@@ -98,7 +99,7 @@ export function SetRow({
             {set.reason}
           </Text>
           <Touchable
-            aria-label={`Dismiss the note on ${words}`}
+            aria-label={`Dismiss ${words}`}
             onPress={dismiss}
             style={styles.action}
           >
@@ -114,7 +115,7 @@ const styles = StyleSheet.create({
   ruled: { borderBottomWidth: StyleSheet.hairlineWidth },
   row: { flexDirection: "row", alignItems: "center" },
   grows: { flex: 1 },
-  number: { minWidth: SPACE.xl, paddingRight: SPACE.xs },
+  edit: { flex: 1, justifyContent: "center" },
   action: { alignItems: "flex-end", justifyContent: "center" },
-  refusal: { gap: SPACE.md },
+  refusal: { gap: SPACE.md, paddingLeft: SPACE.xl, paddingBottom: SPACE.xs },
 });
