@@ -116,7 +116,7 @@ test("a guest who was offline with the old plan learns the new one, and which se
 
   await expect(button(bo.page, "About Leg press")).toBeVisible();
   await expect(shownText(bo.page, /100 kg × 5/)).toBeVisible();
-  await expect(shownText(bo.page, /^Bench press\. /)).toBeVisible();
+  await expect(shownText(bo.page, /^Bench press · /)).toBeVisible();
   expect(await bo.api.storedSets(battle)).toEqual([]);
 });
 

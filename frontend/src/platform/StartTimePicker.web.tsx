@@ -1,4 +1,4 @@
-import { format } from "date-fns/format";
+import { lightFormat } from "date-fns/lightFormat";
 import { type ReactElement, useState } from "react";
 import { useColorScheme } from "react-native";
 import { useTheme } from "@/theme/ThemeProvider";
@@ -6,7 +6,7 @@ import { RADIUS, SPACE } from "@/theme/metrics";
 import { type StartTimePickerProps } from "./startTimePickerProps";
 
 const asFieldValue = (moment: number): string =>
-  format(moment, "yyyy-MM-dd'T'HH:mm");
+  lightFormat(moment, "yyyy-MM-dd'T'HH:mm");
 
 /** The date picker package draws nothing in a browser, so this is the browser's own. */
 export function StartTimePicker({

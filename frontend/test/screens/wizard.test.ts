@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 import { PREMIUM_PLAN } from "@workout-battle/core/rules";
-import { BackHandler } from "react-native";
 import { FakeServer } from "./support/FakeServer";
-import { expectText, openBattle, pass, tap, type } from "./support/phone";
+import { expectText, openBattle, tap, type } from "./support/phone";
+import { openSheets, pressBack } from "./support/system";
 import {
   finishFromPicker,
   openPicker,
@@ -10,14 +10,6 @@ import {
   openWizard,
   pick,
 } from "./support/wizard";
-
-const backListeners = jest.spyOn(BackHandler, "addEventListener");
-
-async function pressSystemBack(): Promise<void> {
-  const listener = backListeners.mock.lastCall?.[1];
-  act(() => void listener?.({ type: "hardwareBackPress", timeStamp: 0 }));
-  await pass(50);
-}
 
 test("a Max volume battle needs no targets, and Create leads to its lobby", async () => {
   const server = await openPicker();
@@ -149,10 +141,10 @@ test("a premium host at the limit gets a message instead", async () => {
 
 test("the system's back goes one step back, and asks before typed input is lost", async () => {
   await openPicker();
-  await pressSystemBack();
+  await pressBack();
   await expectText("Step 1 of 4 · Basics");
 
-  await pressSystemBack();
+  await pressBack();
   await tap("Keep editing");
   expect(screen.getByLabelText("Battle name")).toHaveDisplayValue("Push day");
 
@@ -177,10 +169,10 @@ test("in an edit the system's back leads to Review, then asks, and the lobby is 
   await tap(/^Change duration/);
   await tap("2 h", "radio");
 
-  await pressSystemBack();
+  await pressBack();
   await expectText("Step 4 of 4 · Review");
   await expectText("2 h");
-  await pressSystemBack();
+  await pressBack();
   await expectText("Discard your changes?");
   await tap("Discard");
 
@@ -210,4 +202,14 @@ test("an edit opens a duration that is no preset in its fields, and keeps what i
     durationMinutes: 160,
     endAt: expect.any(String),
   });
+});
+
+test("the system's back closes the exercise sheet before it leaves the step", async () => {
+  await openPicker();
+  await tap("About Bench press");
+  expect(openSheets()).toEqual(["Bench press"]);
+
+  await pressBack();
+  expect(openSheets()).toEqual([]);
+  await expectText("Step 2 of 4 · Exercises");
 });

@@ -18,8 +18,8 @@ import {
 import { SearchNotice } from "./SearchNotice";
 
 const FIRST_ROWS = 7;
-/** The screenful in view and one on each side: a key may replace every card that is drawn. */
-const DRAWN_SCREENFULS = 3;
+/** Screenfuls kept drawn: room for a fling while browsing, and few while each key may replace them all. */
+const WINDOW_SIZES = { browsing: 7, searching: 3 };
 
 export type Listing = {
   selectedIds: readonly string[];
@@ -60,8 +60,11 @@ export function ExerciseList({
 }: Props): ReactElement {
   const list = useRef<FlatList<PickerRow>>(null);
   const matches = findExercises(query, filter);
+  const activity = query.trim() === "" ? "browsing" : "searching";
   const rows =
-    query.trim() === "" ? browsingRows(matches, firstIds, firstLabel) : matches;
+    activity === "browsing"
+      ? browsingRows(matches, firstIds, firstLabel)
+      : matches;
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -69,6 +72,7 @@ export function ExerciseList({
 
   return (
     <FlatList
+      key={activity}
       ref={list}
       data={rows}
       keyExtractor={keyOf}
@@ -93,7 +97,7 @@ export function ExerciseList({
         />
       }
       initialNumToRender={FIRST_ROWS}
-      windowSize={DRAWN_SCREENFULS}
+      windowSize={WINDOW_SIZES[activity]}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
     />

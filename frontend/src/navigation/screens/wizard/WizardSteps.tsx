@@ -93,7 +93,7 @@ export function WizardSteps({ purpose, initial, submit }: Props): ReactElement {
 
   // Android's back button, the iOS edge swipe and the browser's back all arrive here.
   usePreventRemove(
-    behind !== null || isChanged(draft, initial),
+    send.busy || behind !== null || isChanged(draft, initial),
     ({ data: { action } }) => {
       if (isSent.current) navigation.dispatch(action);
       else if (behind) show(behind);
