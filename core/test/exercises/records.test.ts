@@ -133,6 +133,7 @@ describe("aliases", () => {
   /** Here the name says the same in other words. */
   const SAME_ANYWAY = [
     "wide_grip_bent_over_barbell_row",
+    "leg_press",
     "single_leg_machine_leg_extension",
     "kneeling_machine_leg_curl",
     "barbell_panda_pull",

@@ -10,7 +10,7 @@ import {
 import { CERTAINTY, type Role } from "./weights";
 import { singular, splitWords } from "./words";
 
-export type QueryWord = Partial<Pick<Term, "families">> & {
+export type QueryWord = {
   role: Role | "aside";
   /** The terms that it may stand for, each with a certainty up to 1. */
   readings: Map<Term, number>;
@@ -152,7 +152,7 @@ export function readQuery(
       main.includes(term) || term.role === "equipment" ? term.role : "aside";
     const word: QueryWord = {
       role,
-      families: term.families,
+
       readings: new Map([[term, 1]]),
     };
     addReadings(word, term.relatives, CERTAINTY.relative);
@@ -190,6 +190,6 @@ export function readQuery(
     bodyPart: isHalfTyped ? undefined : bodyParts.get(texts.join()),
     isDoubtful:
       (hasUnknownWords && !hasGymWord) ||
-      found.some(({ uses }) => uses.length === 0),
+      found.some(({ places }) => places.length === 0),
   };
 }

@@ -88,7 +88,25 @@ function isWrong({ fits, unasked }: Match, query: Query): boolean {
         words,
         fits.map(() => 1),
       );
-  return missesMovement(query, fits) || (unasked > 0 && (isDoubtful || isPoor));
+  // A whole name stands, whatever is typed around it, as in "dragon flag hold".
+  if (unasked === 0) return isDoubtful && missesMovement(query, fits);
+  return isDoubtful || isPoor || missesMovement(query, fits);
+}
+
+/** The families that have a word only in an alias, where it is another word for them all. */
+function familiesCalled(
+  { role, readings }: QueryWord,
+  entries: Entry[],
+): Set<string> {
+  const [term] = readings.keys();
+  if (!term || (role !== "detail" && role !== "signature")) return new Set();
+  const holders = term.places.flatMap(
+    (place, use) => (term.fits[use] === FIT.name && entries[place]) || [],
+  );
+  const families = new Set(holders.map(({ exercise }) => exercise.family));
+  for (const { exercise, names } of holders)
+    if (names[0]?.terms.includes(term)) families.delete(exercise.family);
+  return families;
 }
 
 /** The records that answer the query, best first. */
@@ -105,11 +123,12 @@ export function rank(
     readings.forEach((certainty, term) => {
       if (certainty > (asked.get(term)?.certainty ?? 0))
         asked.set(term, { at, certainty });
-      for (const { place, fit } of term.uses) {
-        const gain = Math.max(fit * certainty - (fits[place] ?? 0), 0);
+      term.places.forEach((place, use) => {
+        const fit = (term.fits[use] ?? 0) * certainty;
+        const gain = Math.max(fit - (fits[place] ?? 0), 0);
         fits[place] = (fits[place] ?? 0) + gain;
         answered[place] = (answered[place] ?? 0) + weight * gain;
-      }
+      });
     });
     return fits;
   });
@@ -124,16 +143,15 @@ export function rank(
   const isAsked = (name: Name): boolean =>
     started.has(name) || name.terms.some((term) => asked.has(term));
 
+  const called = words.map((word) => familiesCalled(word, entries));
   const matches: Match[] = [];
   entries.forEach((entry, place) => {
     if ((answered[place] ?? 0) <= least) return;
     const { names, exercise } = entry;
     const recordFits = words.map(
-      ({ role, families }, at) =>
+      (_, at) =>
         fitsByWord[at]?.[place] ||
-        (role === "detail" && families?.get(exercise.family) === false
-          ? FIT.sibling
-          : 0),
+        (called[at]?.has(exercise.family) ? FIT.sibling : 0),
     );
     const best = names
       // A short alias that shares no word with the query would win by brevity alone.

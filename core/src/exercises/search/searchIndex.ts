@@ -1,5 +1,5 @@
 import type { Exercise } from "../schema";
-import { CATEGORIES, EQUIPMENT, MUSCLES } from "../vocabulary";
+import { CATEGORIES, MUSCLES } from "../vocabulary";
 import { append } from "./append";
 import { shorthandPhrases, toTerms } from "./shorthand";
 import { buildLexicon, type Lexicon } from "./spelling";
@@ -10,13 +10,12 @@ import { singular, singularWords, splitWords, stemOf } from "./words";
 /** A word in the library's wording, with the records that it describes. */
 export type Term = {
   role: Role;
-  /** Each record's place in `entries`, and how well the term describes it, up to 1. */
-  uses: { place: number; fit: number }[];
+  /** Each record's place in `entries`, and beside it how well the term describes it, up to 1. */
+  places: number[];
+  fits: number[];
   /** Its other forms and near synonyms. */
   relatives: Term[];
   opposites: Term[];
-  /** The families that have it, and whether in a name. Only in an alias, it is a word for the whole family. */
-  families: Map<string, boolean>;
 };
 
 export type Name = { terms: Term[]; spelling: string };
@@ -38,50 +37,26 @@ function termsOf(text: string): string[] {
   return toTerms(singularWords(text));
 }
 
-function newTerm(): Term {
-  return {
-    role: "detail",
-    uses: [],
-    families: new Map(),
-    relatives: [],
-    opposites: [],
-  };
-}
-
-function assignRoles({ entries, terms }: SearchIndex): void {
-  const endings = new Map<Term | undefined, number>();
-  for (const { exercise, names } of entries) {
-    const last = / (for|with) /.test(exercise.name)
-      ? undefined
-      : names[0]?.terms.at(-1);
-    endings.set(last, (endings.get(last) ?? 0) + 1);
-    const { family } = exercise;
-    names.forEach((name, at) =>
-      name.terms.forEach(({ families }) =>
-        families.set(family, at === 0 || !!families.get(family)),
-      ),
-    );
-  }
-  const minor = new Set(termsOf(wording.MINOR));
-  const equipment = new Set(EQUIPMENT.flatMap(termsOf));
-  // Of "front delts" only the last word is a muscle, and "back" is more often a direction.
-  const muscles = new Set(
-    [...MUSCLES, ...CATEGORIES].map((it) => termsOf(it).pop()),
-  );
+function assignRoles(
+  terms: Map<string, Term>,
+  records: readonly Exercise[],
+): void {
   terms.forEach((term, text) => {
-    const { uses, families } = term;
-    const isMovement =
-      (endings.get(term) ?? 0) >= CUT.namesPerMovement || uses.length === 0;
-    const isRare = families.size === 1 && uses.length <= CUT.mostSignatureUses;
-    if (minor.has(text) || /^\d/.test(text)) term.role = "minor";
-    else if (equipment.has(text)) term.role = "equipment";
-    else if (isMovement) term.role = "movement";
-    else if (muscles.has(text) && text !== "back") term.role = "muscle";
+    const isRare =
+      term.places.length <= CUT.mostSignatureUses &&
+      new Set(term.places.map((place) => records[place]?.family)).size === 1;
+    if (/^\d/.test(text)) term.role = "minor";
     else if (isRare) term.role = "signature";
   });
+  for (const [role, words] of wording.ROLES) {
+    for (const text of words.split(/\s+/).flatMap(termsOf)) {
+      const term = terms.get(text);
+      if (term) term.role = role;
+    }
+  }
 }
 
-function relate({ terms }: SearchIndex): void {
+function relate(terms: Map<string, Term>): void {
   const link = (kind: "relatives" | "opposites", texts: string[]): void => {
     const group = texts.flatMap((text) => terms.get(text) ?? []);
     for (const term of group) term[kind].push(...group);
@@ -106,28 +81,40 @@ export function buildIndex(records: readonly Exercise[]): SearchIndex {
     [...MUSCLES, ...CATEGORIES].map((it) => [it, new Set<number>()]),
   );
 
-  function termFor(text: string): Term {
-    const term = terms.get(text) ?? newTerm();
+  function addTerm(text: string): Term {
+    const term: Term = {
+      role: "detail",
+      places: [],
+      fits: [],
+      relatives: [],
+      opposites: [],
+    };
     terms.set(text, term);
     return term;
   }
 
+  function read(source: string): Name {
+    const spelled = splitWords(source);
+    const words = spelled.map(singular);
+    const texts = toTerms(words);
+    phrases.push(words);
+    if (texts.some((text, at) => text !== words[at])) phrases.push(texts);
+    const name = {
+      terms: texts.map((text) => terms.get(text) ?? addTerm(text)),
+      spelling: spelled.join(" "),
+    };
+    namesBySource.set(source, name);
+    return name;
+  }
+
   function describe(place: number, source: string, fit: number): Name {
-    let name = namesBySource.get(source);
-    if (!name) {
-      const spelled = splitWords(source);
-      const words = spelled.map(singular);
-      const texts = toTerms(words);
-      phrases.push(words);
-      if (texts.join() !== words.join()) phrases.push(texts);
-      name = { terms: texts.map(termFor), spelling: spelled.join(" ") };
-      namesBySource.set(source, name);
-    }
-    for (const { uses } of name.terms) {
-      const last = uses[uses.length - 1];
-      if (last?.place === place) last.fit = Math.max(last.fit, fit);
-      else uses.push({ place, fit });
-    }
+    const name = namesBySource.get(source) ?? read(source);
+    name.terms.forEach(({ places, fits }) => {
+      const last = places.length - 1;
+      if (last < 0 || places[last] !== place)
+        fits[places.push(place) - 1] = fit;
+      else fits[last] = Math.max(fits[last] ?? 0, fit);
+    });
     return name;
   }
 
@@ -135,40 +122,44 @@ export function buildIndex(records: readonly Exercise[]): SearchIndex {
     const { id, name, aliases, equipment, category, unit } = exercise;
     describe(place, equipment, FIT.exact);
     describe(place, category, FIT.loose);
-    describe(place, wording.SIMILAR_EQUIPMENT[equipment] ?? "", FIT.loose);
+    const similar = wording.SIMILAR_EQUIPMENT[equipment];
+    if (similar) describe(place, similar, FIT.loose);
     if (unit)
       describe(place, wording.UNIT_CLUES[unit.measure] ?? "", FIT.loose);
     if (exercise.perSide) describe(place, wording.ONE_SIDED, FIT.perSide);
     themes.get(id)?.forEach((theme) => describe(place, theme, FIT.exact));
-    for (const muscle of exercise.secondaryMuscles)
-      describe(place, muscle, FIT.secondaryMuscle);
+    exercise.secondaryMuscles.forEach((it) =>
+      describe(place, it, FIT.secondaryMuscle),
+    );
     // Whoever types "quads" wants a squat sooner than a run or a burpee.
     const isGeneral = category === "cardio" || category === "full_body";
     const mainFit = isGeneral ? FIT.secondaryMuscle : FIT.primaryMuscle;
-    for (const muscle of exercise.primaryMuscles) {
+    exercise.primaryMuscles.forEach((muscle) => {
       describe(place, muscle, mainFit);
       if (!isGeneral) parts.get(muscle)?.add(place);
-    }
+    });
     parts.get(category)?.add(place);
     const names = [name, ...aliases].map((text) =>
       describe(place, text, FIT.name),
     );
-    for (const it of names)
-      append(initials, it.spelling.charAt(0), { name: it, place });
+    names.forEach((it) =>
+      append(initials, it.spelling.charAt(0), { name: it, place }),
+    );
     return { exercise, names };
   });
-  termsOf(wording.NOT_HELD).forEach(termFor);
+  termsOf(wording.NOT_HELD)
+    .filter((it) => !terms.has(it))
+    .forEach(addTerm);
   const bodyParts = new Map(
     [...parts].map(([part, places]) => [termsOf(part).join(), places]),
   );
-  const index = {
+  assignRoles(terms, records);
+  relate(terms);
+  return {
     entries,
     terms,
     bodyParts,
     initials,
     lexicon: buildLexicon(phrases),
   };
-  assignRoles(index);
-  relate(index);
-  return index;
 }

@@ -33,16 +33,19 @@ export function shorthandPhrases(): string[][] {
 
 /** Singular words in the library's wording, without filler or repeats. */
 export function toTerms(words: readonly string[]): string[] {
-  const terms = new Set<string>();
+  const table = rewrites();
+  const terms: string[] = [];
+  const add = (term: string): unknown =>
+    terms.includes(term) || terms.push(term);
   for (let at = 0; at < words.length;) {
     const word = words[at] ?? "";
     const start = at;
-    const rewrite = rewrites()
+    const rewrite = table
       .get(word)
       ?.find(({ from }) => from.every((part, i) => words[start + i] === part));
-    if (rewrite) rewrite.to.forEach((term) => terms.add(term));
-    else if (!filler.has(word)) terms.add(word);
+    if (rewrite) rewrite.to.forEach(add);
+    else if (!filler.has(word)) add(word);
     at += rewrite?.from.length ?? 1;
   }
-  return [...terms];
+  return terms;
 }

@@ -115,7 +115,7 @@ export function guessWords(
   const stem = stemOf(singular(typed));
   const isSafe = (word: string): boolean =>
     singular(typed).length >= SHORTEST_CORRECTED ||
-    fitsBeside(word) ||
+    (word[0] === typed[0] && fitsBeside(word)) ||
     swaps(typed).includes(word);
   return (
     pick(

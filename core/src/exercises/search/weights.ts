@@ -7,12 +7,12 @@ export type Role =
 /** What a record gains by answering a word of the query. */
 export const WEIGHT: Record<Role | "aside", number> = {
   signature: 1.7,
-  movement: 1.4,
-  equipment: 1.15,
+  movement: 1.5,
+  equipment: 1.3,
   detail: 1.1,
   muscle: 0.8,
   aside: 0.6,
-  minor: 0.25,
+  minor: 0.35,
 };
 
 /** What a name loses for a word that was not asked for, which keeps the plain lift first. */
@@ -62,7 +62,6 @@ export const CUT = {
   listed: 0.65,
   /** Unless its whole name was typed, the best record may miss this share of the query. */
   mostMissed: 0.45,
-  /** A word is a movement once it ends this many names, as "curl" and "row" do. */
-  namesPerMovement: 3,
+  /** A word of one family is its signature if it describes no more records than this. */
   mostSignatureUses: 8,
 };

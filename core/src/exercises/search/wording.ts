@@ -1,5 +1,6 @@
 /** What the search knows of lifters' English.  */
 import type { Equipment, Measure } from "../vocabulary";
+import type { Role } from "./weights";
 
 /**
  * The library's wording, and the other ways in which lifters write it.
@@ -24,6 +25,8 @@ export const SHORTHAND: Record<string, string> = {
   "plateloaded machine pulldown": "hammer pulldown, hammer pull down",
   "plateloaded machine high": "hammer high",
   "plateloaded machine low": "hammer low",
+  "plateloaded machine back": "hammer back",
+  "plateloaded machine seated": "hammer seated",
   "plateloaded machine decline": "hammer decline",
   "plateloaded machine lat": "hammer lat",
   "plateloaded machine isolateral": "hammer iso",
@@ -33,10 +36,10 @@ export const SHORTHAND: Record<string, string> = {
   trapbar: "trap bar, hex bar, hexbar",
   "trapbar deadlift": "hex deadlift, tbdl",
   tbar: "t bar",
-  vbar: "v bar, v grip, v handle, triangle grip, triangle handle",
+  vbar: "v bar, v grip, v handle, triangle grip, triangle handle, v attachment, v shaped bar, triangle attachment, triangle bar",
   straightbar: "straight bar, flat bar",
-  "safety bar": "ssb, safety squat bar",
-  band: "resistance band, banded, mini band, theraband, elastic, tube, tubing, resistance tube, loop band, miniband, superband, bungee, with resistance",
+  "safety bar barbell": "safety bar, ssb, safety squat bar",
+  band: "resistance band, banded, mini band, theraband, elastic, tube, tubing, resistance tube, loop band, miniband, superband, bungee, with resistance, handle band, mini loop band",
   bodyweight: "bw, body weight, unweighted, no weight, calisthenic, freehand",
   "medicine ball": "med ball, medball, mb",
   "stability ball":
@@ -94,16 +97,19 @@ export const SHORTHAND: Record<string, string> = {
   decline: "dec, decl, declined",
   seated: "sitting, sat, seat",
   lying: "laying, supine, lay, laid",
+  kneeling: "knelt",
   bent: "bent over, bend over, bentover",
   overhead: "oh, over head",
   reverse: "rev, reversed",
-  "reverse grip": "underhand, supinated, under hand, supine grip, under grip",
+  "reverse underhand grip": "reverse grip",
+  underhand: "supinated, under hand, supine grip, under grip",
   overhand: "pronated, over hand, prone grip, over grip",
   close: "narrow, closed",
   "close grip": "cg, short grip, small grip, tight grip",
   "wide grip": "wg, long grip",
   "neutral grip": "ng, parallel grip, natural grip, palms in, palms facing",
   "behind neck": "btn, behind head, behind the neck, behind the head",
+  "behind back": "behind the body, behind body",
   "stiff leg": "stiff legged",
   "straight leg": "straight legged",
   "chest supported": "cs",
@@ -153,6 +159,7 @@ export const SHORTHAND: Record<string, string> = {
   woodchop:
     "wood chop, wood chopper, woodchopper, lumberjack, wood cutter, woodcutter",
   rollout: "roll out",
+  pullover: "pull over",
   cycling: "bicycling, bicycle ride",
   "chest deck": "pec dec, peck dec, pecdeck, pecdec",
   "skull crusher": "skullie, skully",
@@ -222,15 +229,47 @@ export const FILLER = `a an and at for from in of on or the to using with x
   regular normal standard basic traditional optional gym home hiit tabata pyramid circuit routine
   finisher progression technique position`;
 
-/** Words that lifters add or leave out without meaning another exercise. */
-export const MINOR = `standing flat grip stance bar straightbar handle weighted
-  overhand arm body plateloaded isolateral conventional`;
-
 /** Words that fit any exercise that is counted per side. */
 export const ONE_SIDED = "single alternating";
 
 /** Kinds of training that no record is, so that "calf stretch" finds no calf raise. */
-export const NOT_HELD = "stretch mobility foam massage smr release cooldown";
+export const NOT_HELD =
+  "stretch mobility foam massage smr release cooldown mobilization";
+
+/** What part each word plays. Any other is a detail, or a signature if one family has it. */
+export const ROLES: [Role, string][] = [
+  [
+    "movement",
+    `press fly crossover pullover dip pushup planche deadlift snatch clean jerk pull pullup chinup
+    muscleup pulldown pushdown row shrug raise lift curl extension hyperextension crusher kickback kick
+    squat lunge stepup thrust thruster bridge morning abduction adduction jump hop swing throw toss slam punch
+    plank hold crunch situp rollout twist rotation woodchop bend wiper burpee climb carry walk sprint
+    running bike swimming ${NOT_HELD}`,
+  ],
+  [
+    "equipment",
+    `barbell dumbbell kettlebell cable machine smith plateloaded isolateral bodyweight band ez trapbar
+    landmine plate medicine stability ball bosu rings suspension sled strongman`,
+  ],
+  // "Back" is more often a direction.
+  [
+    "muscle",
+    `chest shoulder delt cuff lat trap neck bicep tricep forearm ab oblique core leg quad hamstring glute
+    flexor calf tibialis cardio`,
+  ],
+  // Lifters add these or leave them out without meaning another exercise.
+  [
+    "minor",
+    "standing flat grip stance bar straightbar handle weighted overhand arm body conventional",
+  ],
+  // One family happens to have these, but they are plain English.
+  [
+    "detail",
+    `go slow upward stop point off fixed free natural line can range way one three four no total reach
+    load loaded get man zone under sport lead ground edge active extended modified resisted fat angled
+    focused isolation complex shot technical transition problem wave beat lock plane leaning palm`,
+  ],
+];
 
 /** Words that can stand in for each other where the exact one finds less. */
 export const NEAR_SYNONYMS = [
@@ -242,6 +281,8 @@ export const NEAR_SYNONYMS = [
   "carry walk",
   "jump hop",
   "crunch situp",
+  "front forward",
+  "pullup chinup",
   "fly crossover",
   "kickback kick",
   "pushdown pulldown",

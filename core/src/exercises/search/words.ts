@@ -6,10 +6,13 @@ const COUNTING_NOTES =
   /\b(?:(?:each|per) (?:side|arm|leg|hand)|singles|doubles|triples|e\d+mom)\b/g;
 /** In "row 500m" the unit tells the rowing machine from the barbell. */
 const DISTANCE = /\d ?(?:k|km|m|mi|yds?)\b/g;
+/** Spares the index that work for most names. */
+const NEEDS_TIDYING = /[^a-z -]|each|per |les\b/i;
 const WORD = /[a-z]+|\d+(?:s\b)?/g;
 
 /** The words of a text, without case, accents or punctuation. */
 export function splitWords(text: string): string[] {
+  if (!NEEDS_TIDYING.test(text)) return text.toLowerCase().match(WORD) ?? [];
   const plain = text
     .normalize("NFKD")
     .toLowerCase()
