@@ -33,6 +33,8 @@ function projectFor(platform) {
       "^@/(.*)$": "<rootDir>/src/$1",
       // Its own mocks replace modules under src/.
       "^react-native-gesture-handler$": "react-native-gesture-handler/src",
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
       "^react-native-gesture-handler/jest-utils$":
         "react-native-gesture-handler/src/jestUtils",
     },
