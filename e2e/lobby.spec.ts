@@ -2,6 +2,8 @@ import type { Page } from "@playwright/test";
 import {
   type Battle,
   DAY_MS,
+  LOBBY_MINUTES,
+  MINUTE_MS,
   type NewBattle,
 } from "@workout-battle/core/rules";
 import type { Gym, Lifter } from "./support/Gym";
@@ -30,6 +32,8 @@ interface Lobby {
 
 /** Ann hosts Bo, and each has the lobby open over a link that the test can spoil. */
 async function meet(gym: Gym, plan: Partial<NewBattle> = {}): Promise<Lobby> {
+  // Whoever leaves or is removed loses the socket, and asks the server why.
+  gym.expectError(/status of 404.*\/battles\//);
   const [annLink, boLink] = await Promise.all([gym.openLink(), gym.openLink()]);
   const [ann, bo] = await Promise.all([
     gym.arrive("Ann", { baseURL: annLink.url }),
@@ -98,6 +102,8 @@ test("a guest who was offline with the old plan learns the new one, and which se
 }) => {
   gym.expectError(/status of 40[09]/);
   const { ann, bo, boLink, battle } = await meet(gym);
+  await bo.page.clock.install();
+  await openBattle(bo.page, battle);
   boLink.set("cut");
   await expect(offlineNote(bo.page)).toBeVisible();
 
@@ -109,9 +115,8 @@ test("a guest who was offline with the old plan learns the new one, and which se
   await expect(button(ann.page, "Start now")).toBeVisible();
 
   // Bo's phone reaches the start that it knows, and he logs the lift that it knows.
-  await bo.page.clock.setSystemTime(Date.parse(battle.startAt) + 1000);
+  await bo.page.clock.fastForward(LOBBY_MINUTES * MINUTE_MS);
   await typeSet(bo.page, 100, 5);
-  await bo.page.clock.setSystemTime(Date.now());
   boLink.set("up");
 
   await expect(button(bo.page, "About Leg press")).toBeVisible();
@@ -194,7 +199,6 @@ test("a guest who leaves a live battle comes back with their sets", async ({
 test("a guest who is removed while offline is told when the signal returns", async ({
   gym,
 }) => {
-  gym.expectError(/status of 404/);
   const { ann, bo, boLink } = await meet(gym);
   await expect(button(bo.page, /^Remove/)).toHaveCount(0);
   boLink.set("cut");
@@ -212,7 +216,6 @@ test("a guest who is removed while offline is told when the signal returns", asy
 test("a set logged offline by someone who was removed is kept, and counts on joining again", async ({
   gym,
 }) => {
-  gym.expectError(/status of 404/);
   const { ann, bo, boLink, battle } = await meet(gym);
   await button(ann.page, "Start now").click();
   await expect(button(bo.page, /^Add set/)).toBeVisible();
