@@ -23,13 +23,18 @@ export function AddSetButton({
         onPress={onPress}
         style={[styles.button, ground.text]}
       >
-        <Icon name="add" tone="onSolid" />
-        <Text variant="rowTitle" tone="onSolid">
-          Add set
-        </Text>
-        <Text tone="onSolid" numberOfLines={2} style={styles.name}>
-          {`· ${exerciseName}`}
-        </Text>
+        <View style={styles.label}>
+          <Icon name="add" size={18} tone="onSolid" />
+          <Text variant="rowTitle" tone="onSolid">
+            Add set
+          </Text>
+        </View>
+        <Text
+          variant="labelNote"
+          tone="onSolid"
+          numberOfLines={1}
+          style={styles.name}
+        >{`of ${exerciseName}`}</Text>
       </Touchable>
     </View>
   );
@@ -38,12 +43,12 @@ export function AddSetButton({
 const styles = StyleSheet.create({
   button: {
     minHeight: 52,
-    flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: SPACE.xs,
+    paddingVertical: SPACE.xs,
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.button,
   },
-  name: { flexShrink: 1, opacity: 0.75 },
+  label: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
+  name: { maxWidth: "100%", opacity: 0.75 },
 });

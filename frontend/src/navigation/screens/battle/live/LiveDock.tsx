@@ -5,6 +5,7 @@ import { describeExercise } from "@/components/exercises/describeExercise";
 import { FloatingSurface } from "@/components/FloatingSurface";
 import { useVisibleHeight } from "@/hooks/useVisibleHeight";
 import { UndoToasts } from "@/navigation/screens/battle/UndoToasts";
+import { useUndoableDeletes } from "@/state";
 import { RADIUS } from "@/theme/metrics";
 import { ExerciseStrip } from "./ExerciseStrip";
 import { RaceLine } from "./RaceLine";
@@ -26,6 +27,7 @@ export function LiveDock({
   onPickCard,
 }: Props): ReactElement {
   const hasRoom = useVisibleHeight() >= STRIP_NEEDS_HEIGHT;
+  const canUndo = useUndoableDeletes(battle.id).length > 0;
   const hasWeights = battle.exerciseIds.some((id) =>
     takesWeight(battle, describeExercise(id).load),
   );
@@ -34,7 +36,9 @@ export function LiveDock({
       {hasWeights && <UnitQuestion />}
       <FloatingSurface style={styles.dock}>
         <View>
-          <RaceLine battle={battle} />
+          <View style={canUndo && styles.hidden}>
+            <RaceLine battle={battle} />
+          </View>
           {/* Undo lies over the race line, so that it covers no set's bin. */}
           <View style={styles.undo}>
             <UndoToasts battleId={battle.id} />
@@ -54,5 +58,6 @@ export function LiveDock({
 
 const styles = StyleSheet.create({
   dock: { borderRadius: RADIUS.card },
+  hidden: { opacity: 0 },
   undo: { position: "absolute", left: 0, right: 0, bottom: 0 },
 });

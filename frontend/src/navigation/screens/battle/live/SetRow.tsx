@@ -9,7 +9,7 @@ import { showMoment } from "@/format/time";
 import { useToday } from "@/hooks/useClockValue";
 import { useToastAction } from "@/hooks/useToastAction";
 import { SetLine } from "@/navigation/screens/battle/SetLine";
-import { deleteSet, dismissRefusal, type OwnSet, willCount } from "@/state";
+import { deleteSet, dismissRefusal, type OwnSet } from "@/state";
 import { SPACE } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeProvider";
 import { SwipeToDelete } from "./SwipeToDelete";
@@ -62,7 +62,7 @@ export function SetRow({
       isBest={isBest}
       marks={marks}
       note={miss}
-      isEditable={willCount(set)}
+      isEditable={set.status === "saved"}
       isStruck={isDeleting}
     />
   );

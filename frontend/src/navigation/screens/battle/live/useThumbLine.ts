@@ -5,6 +5,8 @@ import { useScrollAnchor } from "@/platform/useScrollAnchor";
 
 /** Room under the thumb line for the newest sets. */
 const ROOM_BELOW = 104;
+/** Room above it for the top of a wordy card, which comes first on a short screen. */
+const ROOM_ABOVE = 300;
 
 interface ThumbLine {
   scrollProps: ScrollViewProps;
@@ -45,10 +47,11 @@ export function useThumbLine(
     const bottoms = buttons.current.map((button) =>
       button ? button.getBoundingClientRect().bottom - top : Infinity,
     );
-    return {
-      bottoms,
-      thumbLine: Math.min(bottoms[0] ?? 0, pageHeight - ROOM_BELOW),
-    };
+    const lowest = Math.max(
+      pageHeight - ROOM_BELOW,
+      Math.min(ROOM_ABOVE, pageHeight),
+    );
+    return { bottoms, thumbLine: Math.min(bottoms[0] ?? 0, lowest) };
   }
 
   function followScroll(offset: number): void {
