@@ -6,7 +6,6 @@ import {
 import { type ReactElement } from "react";
 import { StyleSheet, Text, type TextStyle, View } from "react-native";
 import { MODE_INFO } from "@/format/modes";
-import { isolate } from "@/format/names";
 import { scoreFormatter, showRank } from "@/format/score";
 import { totalAmountOf } from "@/format/sets";
 import { showBattleDate } from "@/format/time";
@@ -88,7 +87,7 @@ export function VictoryCard({
     >
       <View style={group}>
         {line(hasWon ? "Winner" : title, TYPE.label, 13, accent)}
-        {line(isolate(battle.name), TYPE.serifTitle, 24)}
+        {line(battle.name, TYPE.serifTitle, 24)}
         {line(
           `${MODE_INFO[battle.mode].name} · ${showBattleDate(battle)}`,
           TYPE.compact,
@@ -101,7 +100,7 @@ export function VictoryCard({
         {line(`of ${leaderboard.length}`, TYPE.label, 13, DARK.muted)}
       </View>
       <View style={group}>
-        {line(isolate(participant.displayName), TYPE.compact, 15, DARK.muted)}
+        {line(participant.displayName, TYPE.compact, 15, DARK.muted)}
         {line(score, TYPE.title, 30)}
         {footnote && line(footnote, TYPE.compact, 14, DARK.muted)}
       </View>
