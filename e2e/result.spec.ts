@@ -1,3 +1,4 @@
+import { AxeBuilder } from "@axe-core/playwright";
 import type { Locator, Page } from "@playwright/test";
 import {
   type BattlePage,
@@ -96,6 +97,8 @@ test.describe("with 20 people and 8 exercises", () => {
           ).length,
       );
     expect(cutOff).toBe(0);
+    const audit = new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]);
+    expect((await audit.analyze()).violations).toEqual([]);
   });
 });
 

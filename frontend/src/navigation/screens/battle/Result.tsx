@@ -8,6 +8,7 @@ import { Stats } from "@/components/Stats";
 import { Text } from "@/components/Text";
 import { ShareVictoryButton } from "@/components/victory/ShareVictoryButton";
 import { scoreFormatter, showRank } from "@/format/score";
+import { totalAmountOf } from "@/format/sets";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useToday } from "@/hooks/useClockValue";
 import { useNewBattle } from "@/navigation/screens/wizard/useNewBattle";
@@ -91,7 +92,12 @@ export function Result({ battle }: Props): ReactElement {
             },
             {
               label: "Your score",
-              value: scoreFormatter(battle, leaderboard, user.unit)(own),
+              value: [
+                scoreFormatter(battle, leaderboard, user.unit)(own),
+                totalAmountOf(battle, own.reps),
+              ]
+                .filter(Boolean)
+                .join(" · "),
             },
           ]}
         />

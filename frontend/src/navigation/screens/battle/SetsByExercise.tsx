@@ -1,11 +1,11 @@
 import {
   type Battle,
+  countingSets,
   meetsTarget,
   type ScoredSet,
 } from "@workout-battle/core/rules";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Badge } from "@/components/Badge";
 import { describeExercise } from "@/components/exercises/describeExercise";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
@@ -15,8 +15,8 @@ import { showMoment } from "@/format/time";
 import { useToday } from "@/hooks/useClockValue";
 import { useUser } from "@/state";
 import { useTheme } from "@/theme/ThemeProvider";
-import { SPACE } from "@/theme/metrics";
 import { FoldToggle } from "./FoldToggle";
+import { SetLine } from "./SetLine";
 
 const FIRST_PAGE = 10;
 const NEXT_PAGES = 50;
@@ -29,16 +29,14 @@ export interface ListedSet extends ScoredSet {
 /** In the order of their places, oldest first. */
 type Props = { battle: Battle; sets: readonly ListedSet[] };
 
-/** The heaviest. Of equals, the one that scores in Heaviest lift is the first; elsewhere, the one with the most reps. */
+/** The set that scores in Heaviest lift. Elsewhere the heaviest, and of equals the one with the most reps. */
 function bestOf({ battle, sets }: Props): ListedSet | undefined {
-  const repsCount = (set: ListedSet): boolean =>
-    battle.mode !== "heaviest_lift" || set.weightKg === 0;
-  return [...sets].sort(
-    (a, b) =>
-      b.weightKg - a.weightKg ||
-      (repsCount(a) ? b.reps - a.reps : 0) ||
-      a.loggedAt - b.loggedAt,
-  )[0];
+  const [scoring] =
+    battle.mode === "heaviest_lift" ? countingSets(battle, sets) : [];
+  return (
+    scoring ??
+    [...sets].sort((a, b) => b.weightKg - a.weightKg || b.reps - a.reps)[0]
+  );
 }
 
 function ExerciseSets({
@@ -76,24 +74,18 @@ function ExerciseSets({
             accessible
             style={[styles.row, border.separator]}
           >
-            <Text variant="compact" tone="muted" style={styles.number}>
-              {number}
-            </Text>
-            <View style={styles.figures}>
-              <Text variant="rowTitle">{showRivalSet(set, unit)}</Text>
-              <View style={styles.marks}>
-                {set === best && <Badge label="best" tone="gold" />}
-                {target && !meetsTarget(set, target) && (
-                  <Badge label="didn't count" />
-                )}
-                {set.marks.map((mark) => (
-                  <Badge key={mark} label={mark} />
-                ))}
-                <Text variant="caption" tone="muted">
-                  {showMoment(set.loggedAt, today)}
-                </Text>
-              </View>
-            </View>
+            <SetLine
+              number={number}
+              words={showRivalSet(set, unit)}
+              time={showMoment(set.loggedAt, today)}
+              isBest={set === best}
+              marks={set.marks}
+              note={
+                target && !meetsTarget(set, target)
+                  ? "Didn't count: under the target"
+                  : undefined
+              }
+            />
           </View>
         ))}
       </View>
@@ -132,28 +124,5 @@ export function SetsByExercise({ battle, sets }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "baseline",
-    gap: SPACE.sm,
-    paddingVertical: SPACE.sm,
-    borderTopWidth: StyleSheet.hairlineWidth,
-  },
-  number: { minWidth: 20 },
-  figures: {
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: SPACE.sm,
-    rowGap: SPACE.xs,
-  },
-  marks: {
-    flexShrink: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    gap: 6,
-  },
+  row: { borderTopWidth: StyleSheet.hairlineWidth },
 });
