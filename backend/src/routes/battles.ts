@@ -18,6 +18,7 @@ import { reportSynced } from "../services/reports";
 import { actOnBattle, cancelBattle, startBattle } from "../services/running";
 import { freeSeatOf, joinBattle, readInvite } from "../services/seats";
 import { type Api, idParams, noContent, refusals } from "./api";
+import { sendWithSets } from "./setList";
 
 const pageQuery = z.object({
   cursor: z
@@ -96,7 +97,10 @@ export function addBattleRoutes(api: Api, context: Context): void {
         response: { 200: battleDetailSchema, ...refusals },
       },
     },
-    ({ caller, params }) => readBattleDetail(context, caller.userId, params.id),
+    async ({ caller, params }, reply) => {
+      const detail = await readBattleDetail(context, caller.userId, params.id);
+      await sendWithSets(reply, detail.standings, detail.setsJson);
+    },
   );
 
   api.patch(

@@ -9,9 +9,10 @@ import {
 import { z } from "zod";
 import { type Context } from "../services/context";
 import { createSetLogger } from "../services/logging";
-import { readSetsOf } from "../services/reading";
+import { readSetsJson } from "../services/reading";
 import { deleteSet } from "../services/revising";
 import { type Api, idParams, refusals } from "./api";
+import { sendWithSets } from "./setList";
 
 const ownerQuery = z.object({
   userId: idSchema.optional().describe("The caller, if left out"),
@@ -50,14 +51,14 @@ export function addSetRoutes(api: Api, context: Context): void {
         response: { 200: setListSchema, ...refusals },
       },
     },
-    async ({ caller, params, query }) => ({
-      sets: await readSetsOf(
-        context,
-        caller.userId,
-        params.id,
-        query.userId ?? caller.userId,
-      ),
-    }),
+    async ({ caller, params, query }, reply) => {
+      const ownerId = query.userId ?? caller.userId;
+      await sendWithSets(
+        reply,
+        {},
+        await readSetsJson(context, caller.userId, params.id, ownerId),
+      );
+    },
   );
 
   api.delete(

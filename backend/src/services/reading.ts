@@ -1,8 +1,7 @@
 import {
-  type BattleDetail,
   type BattlePage,
   LIMITS,
-  type SetEntry,
+  type Standings,
   summaryFor,
 } from "@workout-battle/core";
 import { ApiError, invalidField } from "../errors";
@@ -31,26 +30,26 @@ export async function readBattleDetail(
   { setLists, clock }: Context,
   userId: string,
   battleId: string,
-): Promise<BattleDetail> {
-  const { battle, sets } = await setLists.read(battleId, (found) =>
+): Promise<{ standings: Standings; setsJson: Buffer }> {
+  const { battle, setsJson } = await setLists.read(battleId, (found) =>
     seatIn(found, userId),
   );
-  return { ...standingsOf(battle, clock()), sets };
+  return { standings: standingsOf(battle, clock()), setsJson };
 }
 
-export async function readSetsOf(
+export async function readSetsJson(
   { setLists }: Context,
   callerId: string,
   battleId: string,
   userId: string,
-): Promise<SetEntry[]> {
-  const { sets } = await setLists.read(battleId, (found) => {
+): Promise<Buffer> {
+  const { setsJson } = await setLists.read(battleId, (found) => {
     const { battle } = seatIn(found, callerId);
     const member = findMember(battle, userId);
     if (!member) throw new ApiError("participant_not_found");
     return { battle, member };
   });
-  return sets;
+  return setsJson;
 }
 
 function readCursor(cursor: string): ListPlace {

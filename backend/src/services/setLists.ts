@@ -1,14 +1,13 @@
-import { type SetEntry } from "@workout-battle/core";
 import { LRUCache } from "lru-cache";
 import { type Db } from "../db/tables";
 import { type BattleRecord, findMember, type Seat } from "../model/battle";
-import { withJson } from "../model/json";
 import { setEntryOf } from "../model/views";
 import { findSurvivingSets } from "../repositories/sets";
 import { type BattleStore } from "./battleStore";
 
-/** About 30 MB. */
-const CACHED_SETS = 30_000;
+const CACHED_BYTES = 20_000_000;
+/** Bounds the cache when it holds mostly empty lists. */
+const BYTES_PER_ENTRY = 500;
 
 /** Names one state of a participant's sets: a new set raises the count, and a delete lowers the reps. */
 function keyOf({ battle, member }: Seat): string {
@@ -16,14 +15,15 @@ function keyOf({ battle, member }: Seat): string {
 }
 
 export interface SeatWithSets extends Seat {
-  sets: SetEntry[];
+  /** The JSON of a SetEntry[]. */
+  setsJson: Buffer;
 }
 
 /** Participants' sets, ready to send, so that rereading a long list costs next to nothing. */
 export class SetLists {
-  private readonly cache = new LRUCache<string, SetEntry[], Seat>({
-    maxSize: CACHED_SETS,
-    sizeCalculation: (sets) => sets.length + 1,
+  private readonly cache = new LRUCache<string, Buffer, Seat>({
+    maxSize: CACHED_BYTES,
+    sizeCalculation: (json) => json.length + BYTES_PER_ENTRY,
     // Readers that miss together share one load, which finishes even if its entry is evicted.
     fetchMethod: (_key, _stale, { context }) => this.load(context),
     ignoreFetchAbort: true,
@@ -45,19 +45,19 @@ export class SetLists {
     for (;;) {
       const [battle] = await this.store.read([battleId]);
       const seat = choose(battle);
-      const sets = await this.cache.fetch(keyOf(seat), { context: seat });
-      if (sets) return { ...seat, sets };
+      const setsJson = await this.cache.fetch(keyOf(seat), { context: seat });
+      if (setsJson) return { ...seat, setsJson };
     }
   }
 
   /** Undefined if the seat has changed meanwhile, since the sets may then be newer than its score. */
-  private async load(seat: Seat): Promise<SetEntry[] | undefined> {
+  private async load(seat: Seat): Promise<Buffer | undefined> {
     const { userId } = seat.member;
     const stored = await findSurvivingSets(this.db, seat.battle.id, userId);
     const [battle] = await this.store.read([seat.battle.id]);
     const member = battle && findMember(battle, userId);
     return member && keyOf({ battle, member }) === keyOf(seat)
-      ? withJson(stored.map(setEntryOf))
+      ? Buffer.from(JSON.stringify(stored.map(setEntryOf)))
       : undefined;
   }
 }
