@@ -107,6 +107,8 @@ export class Account {
       this.api.auth.health(),
       this.session.loadConfig(),
     ]);
+    // The answers may have put the clock right, and so brought a battle's end forward.
+    await sendQueue(this);
   }
 
   /** Stops all requests, sockets and timers. The queue stays on the device. */

@@ -1,3 +1,4 @@
+import { DAY_MS } from "@workout-battle/core/rules";
 import { z } from "zod";
 import { type Device } from "./device";
 import { slot } from "./storage";
@@ -41,9 +42,13 @@ export function createClock(
     const jumpMs = reading.time - last.time - (reading.uptime - last.uptime);
     last = reading;
     // A jump ahead is usually sleep, unless it is just what a slow phone needed to be right.
+    const slackMs = Math.max(JITTER_MS, offsetMs / 1000);
     const wasPutRight =
-      offsetMs > 2 * JITTER_MS && Math.abs(jumpMs - offsetMs) < JITTER_MS;
-    if (jumpMs < -JITTER_MS || wasPutRight) setOffset(offsetMs - jumpMs);
+      offsetMs > 2 * JITTER_MS && Math.abs(jumpMs - offsetMs) < slackMs;
+    if (jumpMs < -JITTER_MS || wasPutRight)
+      setOffset(
+        wasPutRight ? Math.max(0, offsetMs - jumpMs) : offsetMs - jumpMs,
+      );
     latest = Math.max(latest, reading.time + offsetMs);
     if (latest - savedAt >= SAVE_EVERY_MS) setOffset(offsetMs);
     return latest;
@@ -67,12 +72,16 @@ export function createClock(
       };
     },
     async restore() {
-      const { offsetMs: measured = 0, seenAt = 0 } =
-        (await stored.read()) ?? {};
-      // Set back while the app was closed: carry on from the latest time that it can have shown.
-      const wasSetBack = device.now() + measured < seenAt - JITTER_MS;
+      const saved = await stored.read();
+      offsetMs = saved?.offsetMs ?? 0;
       last = { time: device.now(), uptime: device.uptime() };
-      setOffset(wasSetBack ? seenAt + SAVE_EVERY_MS - device.now() : measured);
+      const seenAt = saved?.seenAt ? saved.seenAt - offsetMs : last.time;
+      // Set back while the app was closed: carry on from the latest time that it can have shown.
+      // A clock that was years behind, as after a flat battery, may have been put right meanwhile.
+      if (last.time < seenAt - JITTER_MS) last.time = seenAt + SAVE_EVERY_MS;
+      else if (offsetMs > DAY_MS) last.time = seenAt;
+      now();
+      setOffset(offsetMs);
     },
   };
 }

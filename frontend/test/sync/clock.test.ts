@@ -146,3 +146,19 @@ test.each([false, true])(
     expect(phone.battle(id).battle.winnerId).toBe(ann.id);
   },
 );
+
+test.each([false, true])(
+  "a phone whose clock falls to 1970 and is then put right stamps the true time (restarted: %s)",
+  async (isRestarted) => {
+    const { phone, now, setTime } = await liveGym();
+    phone.link.cut();
+    phone.clockErrorMs = -now();
+    await phone.restart();
+    setTime("18:10");
+    phone.clockErrorMs = 0;
+    if (isRestarted) await phone.restart();
+    expect(Math.abs(phone.session.clock.now() - now())).toBeLessThanOrEqual(
+      5000,
+    );
+  },
+);

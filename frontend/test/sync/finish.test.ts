@@ -226,6 +226,20 @@ describe("the report that nothing more is coming", () => {
     expect(phone.rows(id)).toEqual(["400x1 saved"]);
   });
 
+  test("is made as soon as an answer puts a slow clock right", async () => {
+    const gym = await onePhoneGym();
+    const { phone, id } = gym;
+    phone.link.weather = only(REPORT, NO_SIGNAL);
+    gym.setTime("18:46");
+    await phone.refresh(id);
+    phone.kill();
+    phone.disk.values.delete("clock");
+    phone.clockErrorMs = -3_600_000;
+    phone.link.mend();
+    await phone.restart();
+    await expect.poll(() => hasBoReported(gym)).toBe(true);
+  });
+
   test("is not made because the device's time jumped ahead", async () => {
     const { phone, now } = await liveGym();
     phone.clockErrorMs = 3_600_000;

@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { encode } from "@/state/storage";
 // What a released app left on a phone. It is never edited: a new format adds a file beside it.
 import device010 from "./fixtures/device-0.1.0.json";
+import device020 from "./fixtures/device-0.2.0.json";
 import queueV1 from "./fixtures/queue-v1.json";
 import { Disk } from "./support/Disk";
 import { at, liveGym, scores } from "./support/gym";
@@ -47,6 +48,34 @@ test("everything that release 0.1.0 stored opens without signal", async () => {
     recentPicks: ["deadlift"],
     lastSets: { bench_press: { weightKg: 100, reps: 5 } },
   });
+});
+
+test("everything that release 0.2.0 stored opens without signal", async () => {
+  const phone = await openWithoutSignal(device020);
+  expect(phone.session.state.user).toMatchObject({
+    displayName: "Bo",
+    unit: "lb",
+  });
+  expect(phone.list).toMatchObject([
+    { name: "Friday bench" },
+    {
+      name: "Wrong room",
+      repsOnly: true,
+      removal: REASONS.removed_from_battle,
+    },
+    { name: "Called off" },
+  ]);
+  expect(scores(phone.battle(FIXTURE_BATTLE))).toEqual(["Bo 920", "Ann 600"]);
+  expect(phone.rows(FIXTURE_BATTLE)).toEqual([
+    "100x5 saved",
+    "145x3 pending",
+    "90x8 pending",
+  ]);
+  expect(phone.sets(FIXTURE_BATTLE).map(({ isEdited }) => isEdited)).toEqual([
+    true,
+    true,
+    false,
+  ]);
 });
 
 test("a queue stored in format 1 opens and syncs", async () => {
