@@ -77,7 +77,6 @@ export function searchField(page: Page): Locator {
   return page.getByRole("textbox", { name: "Search exercises" });
 }
 
-/** The picker's cards. The list recycles them, so their order in the page says nothing. */
 export function pickerCard(page: Page, name: string): Locator {
   return page.getByRole("checkbox", { name, exact: true });
 }

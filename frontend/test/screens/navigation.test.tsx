@@ -81,6 +81,8 @@ describe("an app link", () => {
     await openApp(server);
     await act(signOut);
 
+    // In development React Navigation warns of the link that it then keeps for later.
+    jest.spyOn(console, "error").mockImplementationOnce(() => undefined);
     await receiveLink(`workoutbattle://app/battle/${battle.id}`);
     await signIn();
     await expectBattleOverHome();

@@ -4,24 +4,6 @@ import { configure } from "@testing-library/react-native";
 // Fake time, so a busy machine changes nothing.
 configure({ asyncUtilTimeout: 3000 });
 
-// A phone's renderer gives a hidden Activity `display: none`; the test renderer does not.
-jest.mock("react", () => {
-  const React = jest.requireActual<typeof import("react")>("react");
-  return {
-    ...React,
-    Activity: (props: import("react").ActivityProps) =>
-      React.createElement(
-        React.Activity,
-        props,
-        React.createElement(
-          "View",
-          { style: { display: props.mode === "hidden" ? "none" : "contents" } },
-          props.children,
-        ),
-      ),
-  };
-});
-
 jest.mock("react-native/Libraries/Modal/Modal", () =>
   jest.requireActual("./FakeModal"),
 );

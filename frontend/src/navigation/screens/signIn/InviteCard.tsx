@@ -14,6 +14,7 @@ import { useRemote } from "@/hooks/useRemote";
 import { howToGetIn } from "@/navigation/screens/join/inviteWords";
 import { api } from "@/state";
 import { SPACE } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeProvider";
 
 function lookUp(code: string): Promise<Invite | "unknown"> {
   return api.battles.invite(code).catch((failure: unknown) => {
@@ -64,6 +65,7 @@ type Props = { code: string };
 
 /** Who invites, to what, and whether there is still a way in. Signing in never waits for it. */
 export function InviteCard({ code }: Props): ReactElement {
+  const { ground } = useTheme();
   const { data: invite } = useRemote(() => lookUp(code), code);
   if (invite === "unknown")
     return (
@@ -86,8 +88,9 @@ export function InviteCard({ code }: Props): ReactElement {
       <View style={styles.lines}>
         <Text tone="muted">{`${isolate(invite.hostName)} invites you to`}</Text>
         <SerifTitle title={invite.name} inset={SPACE.lg} />
-        <Text variant="compact">{MODE_INFO[invite.mode].name}</Text>
+        <Text tone="muted">{MODE_INFO[invite.mode].name}</Text>
       </View>
+      <View style={[styles.rule, ground.separator]} />
       <Prospects invite={invite} />
     </Card>
   );
@@ -95,5 +98,6 @@ export function InviteCard({ code }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   lines: { gap: SPACE.xs },
+  rule: { height: StyleSheet.hairlineWidth },
   when: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
 });
