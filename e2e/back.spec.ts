@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import { trainAlone } from "./support/alone";
 import {
   button,
@@ -17,7 +17,12 @@ async function goBack(page: Page): Promise<void> {
   await page.goBack();
 }
 
-function sheet(page: Page): ReturnType<Page["getByRole"]> {
+/** Tells the entries of the browser's history apart, also those of one address. */
+function entryOf(page: Page): Promise<unknown> {
+  return page.evaluate(() => history.state);
+}
+
+function sheet(page: Page): Locator {
   return page.getByRole("dialog");
 }
 
@@ -98,19 +103,36 @@ test("on Progress, Back closes the sheet, then the picker, then leaves the tab",
   await expect(heading(page, "Battles")).toBeVisible();
 });
 
+test("a sheet and its picker that close together cost no extra Back", async ({
+  gym,
+}) => {
+  const { page } = await gym.arrive("Ann");
+  await page.getByRole("tab", { name: "Progress" }).click();
+  await expect(page).toHaveURL("/app/progress");
+  const progressEntry = await entryOf(page);
+  await button(page, "Pick an exercise").click();
+  await openExerciseSheet(page);
+
+  await button(page, "Pick this exercise").click();
+
+  await expect.poll(() => entryOf(page)).toEqual(progressEntry);
+  await goBack(page);
+  await expect(heading(page, "Battles")).toBeVisible();
+});
+
 test("a sheet closed by its button, or passed by Forward, costs no extra Back", async ({
   gym,
 }) => {
   const { page } = await gym.arrive("Ann");
   await page.getByRole("tab", { name: "Profile" }).click();
-  const entry = (): Promise<unknown> => page.evaluate(() => history.state);
-  const profileEntry = await entry();
+  await expect(page).toHaveURL("/app/profile");
+  const profileEntry = await entryOf(page);
 
   await button(page, "Delete account").click();
   await button(page, "Keep my account").click();
-  await expect.poll(entry).toEqual(profileEntry);
+  await expect.poll(() => entryOf(page)).toEqual(profileEntry);
   await page.goForward();
-  await expect.poll(entry).toEqual(profileEntry);
+  await expect.poll(() => entryOf(page)).toEqual(profileEntry);
   await expect(sheet(page)).toBeHidden();
 
   await goBack(page);

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import { type BattlePage, HOUR_MS } from "@workout-battle/core/rules";
 import { trainAlone } from "./support/alone";
 import { doubleTap } from "./support/doubleTap";
@@ -19,16 +19,32 @@ import { expect, test } from "./support/test";
 
 const RIGHT_END = 0.94;
 
-function step(page: Page, name: string): ReturnType<typeof shownText> {
+function step(page: Page, name: string): Locator {
   return shownText(page, new RegExp(`^Step \\d of 4 · ${name}$`));
+}
+
+/** Makes the phone just so tall that a sheet's button lies over a control on the page. */
+async function layOver(sheetButton: Locator, control: Locator): Promise<void> {
+  const page = control.page();
+  const screen = page.viewportSize();
+  const [over, under] = await Promise.all(
+    [sheetButton, control].map((part) => part.boundingBox()),
+  );
+  if (!screen || !over || !under) throw new Error("Both must be on screen.");
+  const height = screen.height + Math.round(under.y - over.y);
+  await page.setViewportSize({ ...screen, height });
 }
 
 test("Delete account leaves its question waiting", async ({ gym }) => {
   const { page, api } = await gym.arrive("Ann");
   await page.getByRole("tab", { name: "Profile" }).click();
   const question = heading(page, "Delete your account?");
+  const deleteAccount = button(page, "Delete account");
+  await deleteAccount.click();
+  await layOver(button(page, "Delete my account"), deleteAccount);
+  await button(page, "Keep my account").click();
 
-  await doubleTap(button(page, "Delete account"), { brings: question });
+  await doubleTap(deleteAccount, { brings: question });
 
   await expect(question).toBeVisible();
   expect(await api.call("GET", "/me")).toMatchObject({ displayName: "Ann" });
@@ -84,6 +100,7 @@ test("the right end of “Yes, save it” leaves the sets beneath the sheet alon
     [40, 5],
   ]);
   await typeSet(page, 400, 5);
+  await layOver(button(page, "Yes, save it"), setRows(page).last());
 
   await doubleTap(button(page, "Yes, save it"), {
     across: RIGHT_END,

@@ -1,11 +1,11 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import { DAY_MS } from "@workout-battle/core/rules";
 import { button, heading, shownText } from "./support/screens";
 import { expect, test } from "./support/test";
 
 const PAST_A_SESSION_MS = 31 * DAY_MS;
 
-function appLink(page: Page): ReturnType<Page["getByRole"]> {
+function appLink(page: Page): Locator {
   return page.getByRole("link", { name: "Open in the app" });
 }
 

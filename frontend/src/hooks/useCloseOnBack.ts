@@ -1,6 +1,6 @@
 import { useNavigation, useRoutePath } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useId } from "react";
-import { onceAddressIs } from "@/platform/addressBar";
+import { asOwnStep, onceAddressIs } from "@/platform/addressBar";
 import { closeOverlay, openOverlay, overlaysOf } from "./overlayHistory";
 
 /** Has the browser's and Android's Back close a sheet or picker before they leave its screen. */
@@ -30,7 +30,9 @@ export function useCloseOnBack(isOpen: boolean, onClose: () => void): void {
     return () => {
       stopWaiting();
       subscriptions.forEach((unsubscribe) => unsubscribe());
-      if (isInHistory()) navigation.dispatch(closeOverlay(id));
+      asOwnStep(() => {
+        if (isInHistory()) navigation.dispatch(closeOverlay(id));
+      });
     };
   }, [isOpen, navigation, path, id]);
 }

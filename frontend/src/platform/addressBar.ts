@@ -6,3 +6,8 @@ export function onceAddressIs(
   callback();
   return () => undefined;
 }
+
+/** Makes a change to the history apart from any other. On a phone none gets in another's way. */
+export function asOwnStep(change: () => void): void {
+  change();
+}

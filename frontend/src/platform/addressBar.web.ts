@@ -15,3 +15,19 @@ export function onceAddressIs(
   check();
   return () => cancelAnimationFrame(frame);
 }
+
+let hasStepped = false;
+
+/**
+ * Makes a change to the history in a frame of its own. When a sheet and its picker close
+ * together, React Navigation would go back one entry for both, and leave a Back that does nothing.
+ */
+export function asOwnStep(change: () => void): void {
+  if (hasStepped) {
+    requestAnimationFrame(() => asOwnStep(change));
+    return;
+  }
+  hasStepped = true;
+  requestAnimationFrame(() => (hasStepped = false));
+  change();
+}
