@@ -1,5 +1,6 @@
 import { type Battle } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Dock } from "@/components/Dock";
 import { FieldError } from "@/components/FieldError";
@@ -9,6 +10,7 @@ import { useAction } from "@/hooks/useAction";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useToastAction } from "@/hooks/useToastAction";
 import { forgetBattle, joinBattle, useRefusedCount } from "@/state";
+import { SPACE } from "@/theme/metrics";
 import { UncountedSets } from "./UncountedSets";
 
 type Props = {
@@ -51,17 +53,24 @@ export function Removed({ battle, reason }: Props): ReactElement {
         </>
       }
     >
-      <Heading
-        serif
-        label={battle.name}
-        title={reason}
-        hint={
-          hasUnsentSets
-            ? "These sets had not been sent. They count if you join again, and are lost if you dismiss this."
-            : `You can join again with the code ${battle.code}.`
-        }
-      />
-      <UncountedSets battleId={battle.id} />
+      <View style={styles.body}>
+        <Heading
+          serif
+          label={battle.name}
+          title={reason}
+          hint={
+            hasUnsentSets
+              ? "These sets had not been sent. They count if you join again, and are lost if you dismiss this."
+              : `You can join again with the code ${battle.code}.`
+          }
+        />
+        <UncountedSets battleId={battle.id} />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Centred, clear of the toast that brings the same news.
+  body: { flexGrow: 1, justifyContent: "center", gap: SPACE.xl },
+});
