@@ -291,6 +291,19 @@ test("namesakes are told apart, and a right-to-left name leaves the headline in 
   expect(name).toBeLessThan(verb!);
 });
 
+test("a long name is cut short before the number that tells it from its namesake's", async ({
+  gym,
+}) => {
+  const name = "Bartholomew Featherstone";
+  const { page, api } = await gym.arrive(name, {
+    viewport: { width: 320, height: 568 },
+  });
+  await openBattle(page, await api.hostLiveBattle([await gym.register(name)]));
+
+  const number = await shownText(standings(page).last(), "(2)").boundingBox();
+  expect(number?.width).toBeGreaterThan(number?.height ?? Infinity);
+});
+
 test("Run it again makes a guest the host of a new lobby in two taps, within the free limit", async ({
   gym,
 }) => {

@@ -16,7 +16,11 @@ export function RowName({ name, ...look }: Props): ReactElement {
       <Text {...look} numberOfLines={1} style={styles.name}>
         {name.replace(NAMESAKE_NUMBER, "")}
       </Text>
-      {number && <Text {...look}>{number}</Text>}
+      {number && (
+        <Text {...look} style={styles.number}>
+          {number}
+        </Text>
+      )}
     </View>
   );
 }
@@ -24,4 +28,5 @@ export function RowName({ name, ...look }: Props): ReactElement {
 const styles = StyleSheet.create({
   line: { flexDirection: "row", flexShrink: 1 },
   name: { flexShrink: 1 },
+  number: { flexShrink: 0 },
 });
