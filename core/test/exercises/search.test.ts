@@ -88,7 +88,17 @@ const FIRST_HITS: Record<string, [query: string, name: string][]> = {
     ["sissy squat smith", "Sissy squat"],
     ["step-up with knee raise", "Dumbbell step-up"],
   ],
+  "a movement of two words, whatever is typed around it": [
+    ["single arm face pull", "Cable face pull"],
+    ["wide grip upright row", "Barbell upright row"],
+    ["band wrist curl", "Dumbbell wrist curl"],
+    ["dumbbell leg raise", "Lying leg raise"],
+    ["leg press calf", "Leg press calf raise"],
+    ["smith machine step up", "Dumbbell step-up"],
+  ],
   "anatomy and nicknames": [
+    ["shoulder abduction dumbbell", "Dumbbell lateral raise"],
+    ["trx ys", "Suspension Y fly"],
     ["rhomboids", "Bent-over barbell row"],
     ["gastroc raise seated", "Seated machine calf raise"],
     ["butt", "Barbell hip thrust"],
@@ -103,6 +113,8 @@ const FIRST_HITS: Record<string, [query: string, name: string][]> = {
   ],
   "another word or a brand for the equipment": [
     ["tube row", "Seated band row"],
+    ["medx row", "Seated machine row"],
+    ["physio ball superman", "Superman"],
     ["nautilus lateral raise", "Machine lateral raise"],
     ["hammer high row", "Iso-lateral machine high row"],
   ],
@@ -124,6 +136,7 @@ const FIRST_HITS: Record<string, [query: string, name: string][]> = {
   ],
   "a slip in a short or plural word": [
     ["rwo", "Bent-over barbell row"],
+    ["rwos", "Bent-over barbell row"],
     ["burpies", "Burpee"],
     ["peck dec", "Machine chest fly"],
   ],

@@ -18,6 +18,7 @@ export type QueryWord = {
 
 export type Query = {
   words: QueryWord[];
+
   /** The text as plain words, for the names that start with it. */
   spelling: string;
   /** The terms that it rules out, as "standing" does "seated". */
@@ -129,11 +130,12 @@ export function readQuery(
     !isWhole ||
     last.length === 1 ||
     lookUp(toTerms([singular(last)])).length === 0;
-  const isHalfTyped =
+  // The "up" of "step up" is finished, and no start of "upright".
+  const mayGoOn =
     isStillTyping &&
-    isStart &&
-    lookUp(endings).length + joined.length > 0 &&
     !(isWhole && endsPhrase(typed.slice(0, -1).map(singular), last));
+  const isHalfTyped =
+    mayGoOn && isStart && lookUp(endings).length + joined.length > 0;
 
   const finished = isHalfTyped ? typed.slice(0, -1) : typed;
   const { known, spelledOut, hasUnknownWords } = spell(
@@ -150,11 +152,7 @@ export function readQuery(
   const words = found.map((term): QueryWord => {
     const role =
       main.includes(term) || term.role === "equipment" ? term.role : "aside";
-    const word: QueryWord = {
-      role,
-
-      readings: new Map([[term, 1]]),
-    };
+    const word: QueryWord = { role, readings: new Map([[term, 1]]) };
     addReadings(word, term.relatives, CERTAINTY.relative);
     return word;
   });
@@ -162,27 +160,21 @@ export function readQuery(
     addReadings(words.at(-1), joined, CERTAINTY.completion);
     words.push({ role: "detail", readings: new Map() });
     // "le" starts "leverage", which means "machine", but far more often "leg".
-    addReadings(
-      words.at(-1),
-      [...lookUp(endings.filter((it) => it.startsWith(last))), ...joined],
-      CERTAINTY.completion,
-    );
+    const likely = lookUp(endings.filter((it) => it.startsWith(last)));
+    addReadings(words.at(-1), [...likely, ...joined], CERTAINTY.completion);
   } else if (texts.at(-1) === last) {
     // With or without its space, "push" may be half of "push up".
-    addReadings(
-      words.at(-1),
-      lookUp(completions.filter((it) => lexicon.pairs.has(it))),
-      CERTAINTY.completion,
-    );
+    const compounds = completions.filter((it) => lexicon.pairs.has(it));
+    addReadings(words.at(-1), lookUp(compounds), CERTAINTY.completion);
   }
-  if (isStillTyping)
-    addReadings(words.at(-1), lookUp(endings), CERTAINTY.synonym);
+  if (mayGoOn) addReadings(words.at(-1), lookUp(endings), CERTAINTY.synonym);
 
   const hasGymWord = lookUp(toTerms(spelledOut)).some(({ role }) =>
     ["movement", "equipment", "muscle"].includes(role),
   );
   return {
     words,
+
     spelling: plain.join(" "),
     opposed: found
       .flatMap((it) => it.opposites)

@@ -77,17 +77,8 @@ function matchName(
 /** Whether even the best match is chance ("hello world") or another exercise ("calf stretch"). */
 function isWrong({ fits, unasked }: Match, query: Query): boolean {
   const { words, isDoubtful } = query;
-  const missed = weigh(
-    words,
-    fits.map((fit) => (fit ? 0 : 1)),
-  );
-  const isPoor =
-    missed >
-    CUT.mostMissed *
-      weigh(
-        words,
-        fits.map(() => 1),
-      );
+  const all = words.reduce((sum, { role }) => sum + WEIGHT[role], 0);
+  const isPoor = weigh(words, fits.map(Math.ceil)) < CUT.leastAnswered * all;
   // A whole name stands, whatever is typed around it, as in "dragon flag hold".
   if (unasked === 0) return isDoubtful && missesMovement(query, fits);
   return isDoubtful || isPoor || missesMovement(query, fits);
@@ -117,6 +108,7 @@ export function rank(
   const { words, spelling, bodyPart } = query;
   const asked: Asked = new Map();
   const answered = new Float32Array(entries.length);
+  let most = 0;
   const fitsByWord = words.map(({ readings, role }, at) => {
     const weight = WEIGHT[role];
     const fits = new Float32Array(entries.length);
@@ -125,14 +117,16 @@ export function rank(
         asked.set(term, { at, certainty });
       term.places.forEach((place, use) => {
         const fit = (term.fits[use] ?? 0) * certainty;
-        const gain = Math.max(fit - (fits[place] ?? 0), 0);
-        fits[place] = (fits[place] ?? 0) + gain;
+        const gain = fit - (fits[place] ?? 0);
+        if (gain <= 0) return;
+        fits[place] = fit;
         answered[place] = (answered[place] ?? 0) + weight * gain;
+        most = Math.max(most, answered[place]);
       });
     });
     return fits;
   });
-  const least = CUT.listed * answered.reduce((a, b) => Math.max(a, b), 0);
+  const least = CUT.listed * most;
   // However little its words say so far, a name that starts with the text is listed.
   const started = new Set<Name>();
   for (const { name, place } of initials.get(spelling.charAt(0)) ?? []) {
@@ -143,11 +137,17 @@ export function rank(
   const isAsked = (name: Name): boolean =>
     started.has(name) || name.terms.some((term) => asked.has(term));
 
+  const isTyped = (term: Term): boolean =>
+    term.role !== "equipment" && asked.get(term)?.certainty === 1;
+
   const called = words.map((word) => familiesCalled(word, entries));
   const matches: Match[] = [];
   entries.forEach((entry, place) => {
-    if ((answered[place] ?? 0) <= least) return;
-    const { names, exercise } = entry;
+    if (!answered[place]) return;
+    const { names, exercise, family } = entry;
+    // "Single-arm face pull" is a face pull before it is anything done with one arm.
+    const isNamed = family.length > 1 && family.every(isTyped);
+    if (!isNamed && answered[place] <= least) return;
     const recordFits = words.map(
       (_, at) =>
         fitsByWord[at]?.[place] ||
@@ -160,6 +160,7 @@ export function rank(
         matchName(name, entry, started.has(name), recordFits, query, asked),
       )
       .reduce((a, b) => (b.score > a.score ? b : a));
+    if (isNamed) best.score += SCORE.family;
     // A body part asks for its everyday lifts, and "ham" may still become "hammer".
     const works = bodyPart?.has(place);
     if (works || (bodyPart && names[0]?.spelling.includes(spelling))) {

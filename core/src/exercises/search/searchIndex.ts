@@ -20,8 +20,8 @@ export type Term = {
 
 export type Name = { terms: Term[]; spelling: string };
 
-/** A record with its name, then its aliases. */
-export type Entry = { exercise: Exercise; names: Name[] };
+/** A record with its name, then its aliases, and its family's words, such as "face pull". */
+export type Entry = { exercise: Exercise; names: Name[]; family: Term[] };
 
 export type SearchIndex = {
   entries: Entry[];
@@ -70,7 +70,7 @@ function relate(terms: Map<string, Term>): void {
 
 /** Records that tie in a search keep the order in which they come here. */
 export function buildIndex(records: readonly Exercise[]): SearchIndex {
-  const phrases = [...shorthandPhrases(), termsOf(wording.NOT_HELD)];
+  const phrases = shorthandPhrases();
   const terms = new Map<string, Term>();
   const namesBySource = new Map<string, Name>();
   const initials: SearchIndex["initials"] = new Map();
@@ -122,8 +122,8 @@ export function buildIndex(records: readonly Exercise[]): SearchIndex {
     const { id, name, aliases, equipment, category, unit } = exercise;
     describe(place, equipment, FIT.exact);
     describe(place, category, FIT.loose);
-    const similar = wording.SIMILAR_EQUIPMENT[equipment];
-    if (similar) describe(place, similar, FIT.loose);
+    describe(place, wording.SIMILAR_EQUIPMENT[equipment] ?? "", FIT.loose);
+    const family = describe(place, exercise.family, FIT.family).terms;
     if (unit)
       describe(place, wording.UNIT_CLUES[unit.measure] ?? "", FIT.loose);
     if (exercise.perSide) describe(place, wording.ONE_SIDED, FIT.perSide);
@@ -145,11 +145,9 @@ export function buildIndex(records: readonly Exercise[]): SearchIndex {
     names.forEach((it) =>
       append(initials, it.spelling.charAt(0), { name: it, place }),
     );
-    return { exercise, names };
+    return { exercise, names, family };
   });
-  termsOf(wording.NOT_HELD)
-    .filter((it) => !terms.has(it))
-    .forEach(addTerm);
+  read(wording.NOT_HELD);
   const bodyParts = new Map(
     [...parts].map(([part, places]) => [termsOf(part).join(), places]),
   );

@@ -116,7 +116,7 @@ export function guessWords(
   const isSafe = (word: string): boolean =>
     singular(typed).length >= SHORTEST_CORRECTED ||
     (word[0] === typed[0] && fitsBeside(word)) ||
-    swaps(typed).includes(word);
+    (word.length > 2 && swaps(typed).map(singular).includes(word));
   return (
     pick(
       completionsOf(stem, lexicon).filter((word) => stemOf(word) === stem),

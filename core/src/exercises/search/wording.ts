@@ -15,12 +15,12 @@ export const SHORTHAND: Record<string, string> = {
   kettlebell: "kb, kettle bell, kettle, kettleball, girya, kbell",
   "double kettlebell": "2 kb, 2 kettlebell, two kettlebell, dkb",
   cable:
-    "pulley, cable machine, cable station, functional trainer, freemotion, free motion, keiser, bowflex, tonal, cable tower, cable column",
+    "pulley, cable machine, cable station, functional trainer, freemotion, free motion, keiser, bowflex, tonal, cable tower, cable column, d handle, stirrup handle, cable stack",
   machine:
-    "mach, mc, lever machine, leverage, selectorized, pin loaded, cybex, technogym, life fitness, precor, matrix, hoist, panatta, nautilus, paramount, icarian, arsenal, atlantis, prime, gym 80, star trac, lifefitness, stack",
+    "mach, mc, lever machine, leverage, selectorized, pin loaded, cybex, technogym, life fitness, precor, matrix, hoist, panatta, nautilus, paramount, icarian, arsenal, atlantis, prime, gym 80, star trac, lifefitness, stack, medx, egym, watson, gym leco, gymleco, hoist roc it, body solid, legend fitness",
   "plateloaded machine": "plate loaded, hammer strength, hammer machine, hs",
   // Beside these movements "hammer" is the brand of machine, not the grip.
-  "plateloaded machine row": "hammer row",
+  "plateloaded machine row": "hammer row, plate row",
   "plateloaded machine chest": "hammer chest",
   "plateloaded machine pulldown": "hammer pulldown, hammer pull down",
   "plateloaded machine high": "hammer high",
@@ -52,6 +52,8 @@ export const SHORTHAND: Record<string, string> = {
   landmine: "land mine, lm, long bar",
   bosu: "bosu ball, balance trainer",
   sled: "prowler",
+  "sandbag lunge": "bag lunge",
+  sandbag: "sand bag, sack, power bag, core bag, weight bag",
   erg: "c2, concept 2, concept ii",
   sliding: "slider, glider, valslide",
   "captain chair": "power tower, vkr",
@@ -77,6 +79,8 @@ export const SHORTHAND: Record<string, string> = {
     "abductor, abd, glute med, glute medius, gluteus medius, outer thigh, bad girl",
   adduction: "adductor, inner thigh, groin, good girl",
   "upper back": "rhomboid, mid back, middle back, teres",
+  "lower chest": "costal",
+  "upper chest": "clavicular",
   "lower back": "low back, erector, spinal erector, erector spinae, lumbar",
   "front delt": "anterior delt, anterior deltoid",
   "side delt": "medial delt, middle delt, mid delt, medial deltoid",
@@ -119,7 +123,8 @@ export const SHORTHAND: Record<string, string> = {
   paused: "pause, ct, count, pausing",
   power: "pwr",
   assisted: "assist, asst, assistance, counterweight",
-  weighted: "wtd, with weight, added weight",
+  weighted:
+    "wtd, with weight, added weight, weight vest, weighted vest, dip belt, ankle weight",
   plyometric: "plyo, explosive",
   atg: "ass to grass, ass to the grass",
   side: "lateral, sideways",
@@ -139,9 +144,10 @@ export const SHORTHAND: Record<string, string> = {
 
   // Movements
   extension: "ext, exten, extention, extn",
-  fly: "flye",
+  fly: "flye, flie",
   deadlift: "dl, dead lift",
   squat: "sq",
+  lunge: "lung",
   snatch: "sn",
   clean: "cl",
   pallof: "paloff",
@@ -163,7 +169,10 @@ export const SHORTHAND: Record<string, string> = {
   cycling: "bicycling, bicycle ride",
   "chest deck": "pec dec, peck dec, pecdeck, pecdec",
   "skull crusher": "skullie, skully",
-  "y t w": "ytw, ytwl, ity, iyt, tyi, yti, wyt, twy, ywt, i y t",
+  "y t w": "ytw, ytwl, ity, iyt, tyi, yti, wyt, twy, ywt, i y t, i t, i ts",
+  w: "ws",
+  t: "ts",
+  y: "ys",
   "external rotation": "ext rotation, ext rot",
   "knee raise": "knee up",
   // On its own, "rowing" is the cardio machine.
@@ -189,6 +198,11 @@ export const SHORTHAND: Record<string, string> = {
   "handstand pushup": "hspu, hs push up, hs pushup",
 
   "good morning": "gm",
+  "calf raise": "plantar flexion, plantarflexion, ankle extension, cal raise",
+  "side raise": "shoulder abduction, arm abduction",
+  "front raise": "shoulder flexion",
+  "bicep curl": "elbow flexion, arm flexion",
+  "leg curl": "knee flexion, leg flexion",
   "hanging knee raise": "hkr",
   "hanging leg raise": "hlr",
   "wall ball": "wb, wallball",
@@ -249,18 +263,22 @@ export const ROLES: [Role, string][] = [
   [
     "equipment",
     `barbell dumbbell kettlebell cable machine smith plateloaded isolateral bodyweight band ez trapbar
-    landmine plate medicine stability ball bosu rings suspension sled strongman`,
+    landmine plate ball bosu rings suspension sled strongman`,
   ],
-  // "Back" is more often a direction.
+  // "Back" is more often a direction, and "calf" sets a calf raise apart from every other raise.
   [
     "muscle",
     `chest shoulder delt cuff lat trap neck bicep tricep forearm ab oblique core leg quad hamstring glute
-    flexor calf tibialis cardio`,
+    flexor tibialis cardio`,
   ],
+  // The one number that names an exercise.
+  ["signature", "21s"],
+  // These vary an exercise less than its grip, angle or equipment does.
+  ["posture", "seated lying kneeling single vertical"],
   // Lifters add these or leave them out without meaning another exercise.
   [
     "minor",
-    "standing flat grip stance bar straightbar handle weighted overhand arm body conventional",
+    "standing flat grip stance bar straightbar handle weighted overhand arm body conventional medicine stability",
   ],
   // One family happens to have these, but they are plain English.
   [
@@ -291,6 +309,8 @@ export const NEAR_SYNONYMS = [
   "negative eccentric tempo slow",
   "hyperextension extension",
   "bike cycling",
+  "down downward",
+  "lying prone",
 ];
 
 /** Words of which an exercise can be only one. */
@@ -302,12 +322,13 @@ export const OPPOSITES = [
   "lowtohigh hightolow",
   "single double",
   "internal external",
+  "medicine stability",
 ];
 
 /** What lifters loosely call each kind of equipment. */
 export const SIMILAR_EQUIPMENT: Partial<Record<Equipment, string>> = {
   barbell: "bar",
-  cable: "machine",
+  cable: "machine rope",
   machine: "lever",
   "smith machine": "machine barbell",
   "ez bar": "barbell",
