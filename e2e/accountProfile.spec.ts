@@ -91,7 +91,9 @@ test("Progress lists the best set and each battle's volume, newest first, in the
   await button(page, "Pick an exercise").click();
   await expect(shownText(page, "Logged by you").first()).toBeVisible();
   await pickExercise(page, "Pull-up");
-  await expect(shownText(page, "12 reps")).toBeVisible();
+  await expect(page.getByRole("listitem")).toHaveText([
+    /^Monday12 reps.*Best 12 reps$/,
+  ]);
 
   await button(page, "Pick an exercise").click();
   await pickExercise(page, "Barbell deadlift");

@@ -181,6 +181,26 @@ test("the smallest phone opens a battle of 20 with the leader, the user and Add 
   await expect(button(page, "Add set")).toBeInViewport({ ratio: 1 });
 });
 
+test("on a small phone, Live opens with Add set in view above the strip and the unit question", async ({
+  gym,
+}) => {
+  const { page, api } = await gym.arrive("Ann", {
+    viewport: { width: 320, height: 568 },
+  });
+  const battle = await api.hostLiveBattle(await gym.registerRivals(3), {
+    exerciseIds: [
+      "dumbbell_bulgarian_split_squat",
+      "bench_press",
+      "squat",
+      "deadlift",
+      "plank",
+    ],
+  });
+  await page.goto(`/app/battle/${battle.id}`);
+
+  await expect(button(page, "Add set").first()).toBeInViewport({ ratio: 1 });
+});
+
 for (const [reducedMotion, slides] of [
   ["no-preference", 2],
   ["reduce", 0],

@@ -2,6 +2,7 @@ import { type RefCallback, type RefObject, useRef, useState } from "react";
 import { type ScrollViewProps, type View, type ViewProps } from "react-native";
 import { type Scroller } from "@/platform/keyboard";
 import { useScrollAnchor } from "@/platform/useScrollAnchor";
+import { SPACE } from "@/theme/metrics";
 
 /** Room under the thumb line for the newest sets. */
 const ROOM_BELOW = 104;
@@ -74,10 +75,18 @@ export function useThumbLine(
     });
   }
 
+  /** On a small phone the first Add set may lie below the screen, so the page opens scrolled to it. */
+  function takeHeight(height: number): void {
+    const hidden = (measure().bottoms[0] ?? 0) + SPACE.xs - height;
+    if (pageHeight === 0 && height > 0 && hidden > 0 && hidden < Infinity)
+      scroller.current?.scrollTo({ y: hidden, animated: false });
+    setPageHeight(height);
+  }
+
   return {
     scrollProps: {
       ...anchorProps,
-      onLayout: ({ nativeEvent }) => setPageHeight(nativeEvent.layout.height),
+      onLayout: ({ nativeEvent }) => takeHeight(nativeEvent.layout.height),
       onScroll: ({ nativeEvent }) => followScroll(nativeEvent.contentOffset.y),
     },
     headProps: {
