@@ -36,7 +36,6 @@ export type Session = z.infer<typeof sessionSchema>;
 export const rememberedSchema = z.object({
   displayName: z.string().nullable(),
 });
-export type Remembered = z.infer<typeof rememberedSchema>;
 
 export const battleSchema = z.object({
   id: z.string(),

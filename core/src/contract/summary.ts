@@ -1,6 +1,11 @@
 import { withDistinctNames } from "../battle/names";
 import type { BattleSummary, Standings } from "./answers";
 
+/** Until somebody has logged a set, the order is only that of joining, and is no rank. */
+export function hasSets(leaderboard: readonly { reps: number }[]): boolean {
+  return leaderboard.some(({ reps }) => reps > 0);
+}
+
 /** A battle's row in one user's list. Undefined if they are not in it. */
 export function summaryFor(
   { battle, leaderboard, version }: Omit<Standings, "now">,
@@ -20,7 +25,7 @@ export function summaryFor(
     synced,
     finishedAt,
     winnerName: winner?.displayName ?? null,
-    hasSets: leaderboard.some((row) => row.reps > 0),
+    hasSets: hasSets(leaderboard),
     participantCount: leaderboard.length,
     version,
   };

@@ -10,7 +10,7 @@ import {
 import { count } from "./plural";
 import { showElapsed } from "./time";
 
-type Scored = Pick<Participant, "score" | "reps" | "finishedAt">;
+export type Scored = Pick<Participant, "score" | "reps" | "finishedAt">;
 export type ScoreFormatter = (scored: Scored) => string;
 
 /** "82.5 kg", "12,000 lb". */

@@ -29,6 +29,16 @@ export function totalAmountOf(
   return others.every((amount) => amount === first) ? first : null;
 }
 
+/** A total of reps, or a gap between two: "8 reps", or "6 reps · 60 s". */
+export function showTotalReps(
+  battle: Pick<Battle, "exerciseIds" | "repsOnly">,
+  reps: number,
+): string {
+  return [count(reps, "rep"), totalAmountOf(battle, reps)]
+    .filter(Boolean)
+    .join(" · ");
+}
+
 function withAmount(words: string, exerciseId: string, reps: number): string {
   const amount = amountOf(exerciseId, reps);
   return amount ? `${words} · ${amount}` : words;

@@ -13,7 +13,7 @@ import {
   refreshUser,
   restorePreferences,
 } from "./preferences";
-import { sendQueue } from "./queue/send";
+import { sendQueue, sendQueueSoon } from "./queue/send";
 import { EMPTY_QUEUE, QueueStore, type QueueState } from "./queue/store";
 import { type Session } from "./session";
 import { folder } from "./storage";
@@ -87,7 +87,7 @@ export class Account {
           ([id, { battle }]) => battle !== previous.battles[id]?.battle,
         )
       )
-        this.tasks.after("send", 0, () => sendQueue(this));
+        sendQueueSoon(this);
     });
     this.poll();
   }

@@ -16,7 +16,6 @@ import * as setActions from "./queue/actions";
 export type { ListedBattle } from "./battles/list";
 export { type OwnSet, willCount } from "./battles/sets";
 export * from "./hooks";
-export type { LastSet } from "./preferences";
 export { showToast } from "./toast";
 
 /** For what a screen fetches for itself and nothing keeps. */

@@ -14,7 +14,7 @@ const lastSetSchema = z.object({
   reps: z.number(),
   loggedAt: z.number(),
 });
-export type LastSet = z.infer<typeof lastSetSchema>;
+type LastSet = z.infer<typeof lastSetSchema>;
 
 const preferencesSchema = z.object({
   /** The newest confirmed set of each exercise, newest first. */
@@ -130,7 +130,7 @@ function setLastSets(
     lastSets[id] ??= keepIfEqual(held.lastSets[id], set);
   changePreferences(account, {
     lastSets,
-    unitAsked: held.unitAsked || sets.length > 0,
+    unitAsked: held.unitAsked || sets.some(({ weightKg }) => weightKg > 0),
   });
 }
 

@@ -105,8 +105,10 @@ export class Session {
 
   /** The network may be back, or the app in front again. */
   wake(): void {
-    void this.state.account?.wake();
+    const { account } = this.state;
     void this.sendSignOuts();
+    if (account)
+      void Promise.all([account.wake(), this.checkDeletion(account)]);
   }
 
   /** Stops all activity, as closing the app does. */
@@ -210,10 +212,13 @@ export class Session {
     const unit = account.state.preferences.unsentUnit ?? user.unit;
     this.store.setState({ account, user: { ...user, unit } });
     account.start();
-    // An account that still answers at a later launch was not deleted after all.
+  }
+
+  /** An account that still answers was not deleted after all. */
+  private async checkDeletion(account: Account): Promise<void> {
     const mark = deletionMark(account);
-    if (await mark.read())
-      account.api.me.get().then(mark.clear, () => undefined);
+    if (!this.isDeleting && (await mark.read()))
+      await account.api.me.get().then(mark.clear, () => undefined);
   }
 
   private noteOutcome(isReachable: boolean): void {

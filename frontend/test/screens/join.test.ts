@@ -8,11 +8,11 @@ import {
   type PermissionResponse,
 } from "expo-camera";
 import { openSettings } from "expo-linking";
-import { FakeServer } from "./support/FakeServer";
+import { TestServer } from "./support/TestServer";
 import { expectText, openApp, tap, type } from "./support/phone";
 
 async function scanWithPermission(granted: boolean): Promise<string> {
-  const server = new FakeServer();
+  const server = new TestServer();
   const { battle } = server.hostLiveBattle({}, "Bo");
   jest
     .mocked(Camera.requestCameraPermissionsAsync)

@@ -4,14 +4,14 @@ import * as Haptics from "expo-haptics";
 import { AccessibilityInfo, Platform, ScrollView } from "react-native";
 import { Swipeable } from "@/platform/Swipeable";
 import { disguiseExercise } from "./support/backend";
-import { FakeServer } from "./support/FakeServer";
+import { TestServer } from "./support/TestServer";
 import { FakeSocket } from "./support/FakeSocket";
 import { expectText, openBattle, pass, tap, type } from "./support/phone";
 
 const UNDO_WINDOW_MS = 5000;
 
-async function openLive(change?: Partial<NewBattle>): Promise<FakeServer> {
-  const server = new FakeServer();
+async function openLive(change?: Partial<NewBattle>): Promise<TestServer> {
+  const server = new TestServer();
   server.hostLiveBattle(change);
   await openBattle(server);
   return server;
@@ -141,7 +141,7 @@ test("First to finish says when a set is short of the target", async () => {
 });
 
 test("an exercise from a newer library can still be logged", async () => {
-  const server = new FakeServer();
+  const server = new TestServer();
   disguiseExercise("leg_press", "moon_press");
   server.hostLiveBattle({ exerciseIds: ["moon_press"] });
   await openBattle(server);
@@ -230,4 +230,41 @@ test("the page holds the card that was last touched, or the leaderboard", async 
   expect(heldChild()).toEqual([2]);
   fireEvent(screen.getByLabelText("Leaderboard"), "touchStart");
   expect(heldChild()).toEqual([0]);
+});
+
+test("a set in a battle without weights leaves the unit question for the first one with them", async () => {
+  const server = new TestServer({ isPremium: true });
+  const pullUps = server.hostLiveBattle({
+    exerciseIds: ["pull_up"],
+    repsOnly: true,
+    name: "Pull-ups",
+  });
+  pullUps.log(server.user.id, { exerciseId: "pull_up", weightKg: 0, reps: 8 });
+  server.hostLiveBattle();
+  await openBattle(server);
+  await expectText("kg or lb?");
+});
+
+test("a card without a weight field advises no weight", async () => {
+  await openLive({
+    mode: "heaviest_lift",
+    exerciseIds: ["bench_press", "burpee"],
+  });
+  const card = within(screen.getByLabelText("Burpee"));
+  expect(card.getByText("Reps only rank people on 0")).toBeOnTheScreen();
+  expect(card.queryByText(/takes the lead/)).toBeNull();
+});
+
+test("a battle of holds gives its gaps in time as well as in reps", async () => {
+  const { battle } = await openLive({ exerciseIds: ["plank"], repsOnly: true });
+  await act(async () =>
+    battle.log(battle.join("Bo"), {
+      exerciseId: "plank",
+      weightKg: 0,
+      reps: 6,
+    }),
+  );
+  await expectText("6 reps · 60 s behind Bo");
+  await act(async () => battle.finish());
+  await expectText("By 6 reps · 60 s over Ann.");
 });

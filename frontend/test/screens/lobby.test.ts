@@ -1,13 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { LOBBY_MINUTES, MINUTE_MS } from "@workout-battle/core/rules";
 import { Share } from "react-native";
-import { FakeServer } from "./support/FakeServer";
+import { TestServer } from "./support/TestServer";
 import { expectText, openBattle, pass, tap } from "./support/phone";
 
 const share = jest.spyOn(Share, "share");
 
-async function openLobby(startInMinutes?: number): Promise<FakeServer> {
-  const server = new FakeServer();
+async function openLobby(startInMinutes?: number): Promise<TestServer> {
+  const server = new TestServer();
   server.hostLobby({
     startAt: startInMinutes
       ? new Date(Date.now() + startInMinutes * MINUTE_MS).toISOString()
@@ -58,7 +58,7 @@ test("Start now asks when the start is over 15 minutes away", async () => {
 });
 
 test("a guest leaves after a question, and the battle goes from their list", async () => {
-  const server = new FakeServer();
+  const server = new TestServer();
   const lobby = server.hostLobby({}, "Bo");
   server.joinAsAnn();
   await openBattle(server);
@@ -71,7 +71,7 @@ test("a guest leaves after a question, and the battle goes from their list", asy
 });
 
 test("the host removes the second of two guests of one name", async () => {
-  const server = new FakeServer();
+  const server = new TestServer();
   const lobby = server.hostLobby();
   const first = lobby.join("Sam");
   await pass(1000);

@@ -3,7 +3,7 @@ import { BackHandler, Platform } from "react-native";
 import { App } from "@/App";
 import { signOut } from "@/state";
 import { FADE_MS } from "./support/FakeModal";
-import { FakeServer } from "./support/FakeServer";
+import { TestServer } from "./support/TestServer";
 import { connectTo } from "./support/network";
 import {
   expectText,
@@ -25,8 +25,8 @@ const TAB = IS_ANDROID ? "tab" : "button";
 const exitApp = jest.spyOn(BackHandler, "exitApp");
 
 /** Bo's live battle, which Ann is not in. */
-function inviteFromBo(): { server: FakeServer; link: string } {
-  const server = new FakeServer();
+function inviteFromBo(): { server: TestServer; link: string } {
+  const server = new TestServer();
   const { battle } = server.hostLiveBattle({}, "Bo");
   return { server, link: `workoutbattle://join/${battle.code}` };
 }
@@ -76,7 +76,7 @@ describe("an app link", () => {
   });
 
   test("to one's own battle that arrives on Sign-in leads there, over Home", async () => {
-    const server = new FakeServer();
+    const server = new TestServer();
     const { battle } = server.hostLiveBattle();
     await openApp(server);
     await act(signOut);
@@ -102,7 +102,7 @@ describe("an app link", () => {
 });
 
 test("Back closes a sheet, and only then leaves its screen", async () => {
-  const server = new FakeServer();
+  const server = new TestServer();
   server.hostLiveBattle();
   await openBattle(server);
   await tap("Cancel battle");

@@ -4,7 +4,7 @@ import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 import { captureRef } from "react-native-view-shot";
 import { VictoryCard } from "@/components/victory/VictoryCard";
-import { FakeServer } from "./support/FakeServer";
+import { TestServer } from "./support/TestServer";
 import { expectText, openBattle, pass, tap } from "./support/phone";
 
 const HIDDEN = { includeHiddenElements: true };
@@ -19,7 +19,7 @@ beforeEach(() => {
 
 /** Ann has beaten Bo. Unless the result is final, his phone has not reported. */
 async function openVictory({ isFinal = true } = {}): Promise<void> {
-  const server = new FakeServer();
+  const server = new TestServer();
   const battle = server.hostLiveBattle();
   battle.join("Bo");
   battle.log(server.user.id, {

@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { PREMIUM_PLAN } from "@workout-battle/core/rules";
-import { FakeServer } from "./support/FakeServer";
+import { TestServer } from "./support/TestServer";
 import { expectText, openBattle, tap, type } from "./support/phone";
 import { openSheets, pressBack } from "./support/system";
 import {
@@ -130,7 +130,7 @@ test("a free host at the limit sees the Paywall, and comes back to the draft", a
 });
 
 test("a premium host at the limit gets a message instead", async () => {
-  const server = await openReview(new FakeServer({ isPremium: true }));
+  const server = await openReview(new TestServer({ isPremium: true }));
   for (let open = 0; open < PREMIUM_PLAN.openBattles; open++)
     server.hostLobby();
   await expectText("This battle holds you and 19 others.");
@@ -162,7 +162,7 @@ test("an untouched wizard closes without a question", async () => {
 });
 
 test("in an edit the system's back leads to Review, then asks, and the lobby is unchanged", async () => {
-  const server = new FakeServer();
+  const server = new TestServer();
   server.hostLobby();
   await openBattle(server);
   await tap("Edit");
@@ -181,7 +181,7 @@ test("in an edit the system's back leads to Review, then asks, and the lobby is 
 });
 
 test("an edit opens a duration that is no preset in its fields, and keeps what it does not touch", async () => {
-  const server = new FakeServer();
+  const server = new TestServer();
   const { battle: before } = server.hostLobby({
     durationMinutes: 100,
     exerciseIds: ["pull_up"],
@@ -212,4 +212,14 @@ test("the system's back closes the exercise sheet before it leaves the step", as
   await pressBack();
   expect(openSheets()).toEqual([]);
   await expectText("Step 2 of 4 · Exercises");
+});
+
+test("switching to a race on Review opens its targets", async () => {
+  await openPicker();
+  await pick("Pull-up");
+  await pick("Bench press");
+  await tap("Next");
+  await tap("Next");
+  await tap("Switch to First to finish");
+  expect(await screen.findByLabelText("Sets for Pull-up")).toBeOnTheScreen();
 });

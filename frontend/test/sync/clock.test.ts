@@ -162,3 +162,14 @@ test.each([false, true])(
     );
   },
 );
+
+test("a set made in the lobby by a clock that was set ahead is refused, and does not wait for the start", async () => {
+  const { phone, id } = await lobbyGym();
+  phone.link.cut();
+  phone.clockErrorMs = 20 * MINUTE_MS;
+  await phone.log(id, 100, 5);
+  await phone.regainSignal();
+  expect(phone.sets(id)).toMatchObject([
+    { status: "refused", reason: REASONS.not_started },
+  ]);
+});

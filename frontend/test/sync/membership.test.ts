@@ -1,6 +1,7 @@
 import { REASONS } from "@workout-battle/core";
 import { expect, test } from "vitest";
 import { forgetBattle, joinBattle, leaveBattle } from "@/state/battles/actions";
+import { UNDO_MS } from "@/state/queue/entries";
 import { at, type Gym, liveGym, lobbyGym, scores } from "./support/gym";
 import { LOSES_ANSWERS, only } from "./support/Link";
 
@@ -101,3 +102,30 @@ test.each([
     ]);
   },
 );
+
+test("leaving inside an undo window still deletes the set", async () => {
+  const { phone, id, code, advance } = await liveGym();
+  const setId = await phone.log(id, 100, 5);
+  await phone.sendAll();
+  await phone.swipe(id, setId);
+  advance(UNDO_MS - 200);
+  const left = leaveBattle(phone.account, id);
+  advance(200);
+  await left;
+
+  await joinBattle(phone.account, code);
+  await phone.refresh(id);
+  expect(phone.rows(id)).toEqual([]);
+});
+
+test("the socket follows a battle again when the user is back in it", async () => {
+  const { phone, id, code, ann } = await removedWithASetWaiting();
+  phone.watch(id);
+  await phone.refresh(id);
+  await joinBattle(phone.account, code);
+  await ann.log(id, 100, 10);
+  await expect.poll(() => scores(phone.battle(id))[0]).toBe("Ann 1000");
+  await expect
+    .poll(() => phone.account.feeds.get(id)?.feed.isConnected())
+    .toBe(true);
+});

@@ -70,3 +70,18 @@ test("an app that is closed just as it learns of a restore still ends on the ser
   await phone.refresh(id);
   expect(phone.rows(id)).toEqual(["60x10 saved"]);
 });
+
+test("someone removed after the backup is in the battle again", async () => {
+  const { phone, id, ann, bo, backUp } = await liveGym(
+    {},
+    { isRestorable: true },
+  );
+  const restore = await backUp();
+  await ann.send("DELETE", `/battles/${id}/participants/${bo.id}`);
+  await phone.refresh(id);
+  expect(phone.battle(id).removal).toBeDefined();
+  await restore();
+
+  await phone.refreshList();
+  await expect.poll(() => phone.battle(id).removal).toBeUndefined();
+});

@@ -115,3 +115,18 @@ test("a dead link that comes back is noticed without any event", async () => {
   await expect.poll(() => phone.account.state.listError).toBeNull();
   expect(phone.session.state.reconnects).toBeGreaterThan(reconnects);
 });
+
+test("a deletion that never arrived is forgotten once the account answers", async () => {
+  const { phone, server } = await liveGym();
+  phone.link.cut();
+  await expect(phone.session.deleteAccount()).rejects.toThrow();
+  await phone.regainSignal();
+  await expect.poll(() => userKeys(phone).join()).not.toContain("deleting");
+
+  await new Client(server.url, phone.account.token).post("/auth/sign-out");
+  await phone.refreshList();
+  await expect
+    .poll(() => phone.messages)
+    .toEqual([expect.stringMatching(/signed out/)]);
+  expect(userKeys(phone)).not.toEqual([]);
+});

@@ -129,3 +129,21 @@ test("damaged caches are fetched again", async () => {
   await phone.restart();
   await expect.poll(() => phone.rows(id)).toEqual(["100x5 saved"]);
 });
+
+test("a battle that an older app stored at the server's present version is fetched again", async () => {
+  const { phone, id, bo } = await liveGym({
+    exerciseIds: ["pull_up"],
+    repsOnly: true,
+  });
+  phone.kill();
+  const key = `user/${bo.id}/standings/${id}`;
+  phone.disk.values.set(
+    key,
+    phone.disk.values.get(key)!.replace('"repsOnly":true,', ""),
+  );
+  phone.link.cut();
+  await phone.restart();
+  expect(phone.battle(id).battle.repsOnly).toBe(false);
+  await phone.regainSignal();
+  await expect.poll(() => phone.battle(id).battle.repsOnly).toBe(true);
+});

@@ -7,6 +7,7 @@ import {
 } from "@workout-battle/core/rules";
 import { isRefusal } from "@/api/errors";
 import { type Account } from "@/state/account";
+import { undoTimeLeft } from "@/state/queue/entries";
 import { sendQueue } from "@/state/queue/send";
 import { askAbout, meansRemoval, refreshBattle } from "./fetch";
 import { refreshBattleList } from "./list";
@@ -97,7 +98,14 @@ export async function leaveBattle(
   account: Account,
   battleId: string,
 ): Promise<void> {
-  // The server keeps the sets that it has for a return, so they go first.
+  // The server keeps the sets that it has for a return, so waiting sets and deletes go first.
+  const undos = account.state.undoable.filter(
+    (entry) => entry.battleId === battleId,
+  );
+  for (const entry of undos)
+    await new Promise((resolve) =>
+      setTimeout(resolve, undoTimeLeft(entry, account.clock.now())),
+    );
   await sendQueue(account);
   await account.api.battles
     .removeParticipant(battleId, account.userId)

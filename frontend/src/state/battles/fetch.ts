@@ -27,7 +27,8 @@ export async function askAbout<Answer extends Standings>(
   battleId: string,
   request: () => Promise<Answer>,
 ): Promise<Answer> {
-  const versionAsked = account.state.battles[battleId]?.version ?? 0;
+  const before = account.state.battles[battleId];
+  const versionAsked = before?.version ?? 0;
   const answer = await request().catch(async (error: unknown) => {
     if (meansRemoval(error))
       await takeRemoval(account, battleId, error, versionAsked);
@@ -43,10 +44,9 @@ export async function askAbout<Answer extends Standings>(
     setReported(account, battleId, false);
     void refreshBattle(account, battleId);
   }
-  const held = account.state.battles[battleId];
-  if (held?.removal && answer.version > held.version)
-    changeBattle(account, battleId, { removal: undefined });
   takeStandings(account, answer);
+  if (before?.removal) changeBattle(account, battleId, { removal: undefined });
+  if (!before || before.removal) account.feeds.get(battleId)?.feed.retryNow();
   await saveStandings(account, battleId);
   return answer;
 }
@@ -63,6 +63,8 @@ async function takeRemoval(
   // This refusal may have crossed the answer to joining again.
   if (held && held.version > versionAsked)
     return void refreshBattle(account, battleId);
+  // The server would refuse every new socket.
+  account.feeds.get(battleId)?.feed.close();
   const wasRemoved = hasCode(error, "removed_from_battle");
   if (
     !held ||

@@ -1,13 +1,15 @@
 import {
   type BattlePage,
   type BattleSummary,
+  battleSummarySchema,
   isOpen,
   summaryFor,
 } from "@workout-battle/core/rules";
 import { messageOf } from "@/api/errors";
 import { type Account } from "@/state/account";
+import { keepIfEqual } from "@/state/storage";
 import { refreshBattle } from "./fetch";
-import { awaitsThisDevice, type BattlesState } from "./store";
+import { awaitsThisDevice, type BattlesState, type HeldBattle } from "./store";
 import { listSlot } from "./stored";
 
 export type ListedBattle = BattleSummary & { removal?: string };
@@ -36,6 +38,16 @@ export function listBattles(
   return [...rows, ...Object.values(summaries)].sort(inListOrder);
 }
 
+/** Versions alone can't tell: a restored server uses them again, and an older app stores fewer fields. */
+function readsAs(
+  row: BattleSummary,
+  held: HeldBattle,
+  userId: string,
+): boolean {
+  const ownRow = battleSummarySchema.safeParse(summaryFor(held, userId)).data;
+  return !held.removal && keepIfEqual(ownRow, row) === ownRow;
+}
+
 function takePage(account: Account, page: BattlePage): void {
   const { battles } = account.state;
   const summaries = { ...account.state.summaries };
@@ -43,7 +55,11 @@ function takePage(account: Account, page: BattlePage): void {
     const held = battles[row.id];
     if (!held) summaries[row.id] = row;
     // Open battles are fetched ahead, so that they open in a gym without signal.
-    if (held ? held.version !== row.version : awaitsThisDevice(account, row))
+    if (
+      held
+        ? !readsAs(row, held, account.userId)
+        : awaitsThisDevice(account, row)
+    )
       void refreshBattle(account, row.id);
   }
   account.store.setState({ summaries, isListKnown: true, listError: null });

@@ -1,10 +1,11 @@
 // What the user does with sets. Each action only writes to the queue, online or not.
+import { type Lift } from "@workout-battle/core/rules";
 import { ExplainedError } from "@/api/errors";
 import { type Account } from "@/state/account";
-import { type OwnSet, ownSets, willCount } from "@/state/battles/sets";
+import { ownSets, willCount } from "@/state/battles/sets";
 import { changePreferences } from "@/state/preferences";
 import { isDelete, isUnsent, type QueuedSet, undoTimeLeft } from "./entries";
-import { sendQueue } from "./send";
+import { sendQueueSoon } from "./send";
 
 const SET_NOT_SAVED =
   "Couldn't save the set on this device. Free some space and try again.";
@@ -12,7 +13,6 @@ const CHANGE_NOT_SAVED =
   "Couldn't save the change on this device. Free some space and try again.";
 const SET_GONE = "That set is no longer there to edit.";
 
-export type Lift = Pick<OwnSet, "weightKg" | "reps">;
 /** `loggedAt` is now, unless the set waited behind a question. */
 export type SetToLog = Lift & {
   battleId: string;
@@ -41,8 +41,7 @@ async function sendAfter(
   } catch (cause) {
     throw new ExplainedError(failure, { cause });
   } finally {
-    // A turn later, so that the new row is painted before its request is built.
-    account.tasks.after("send", 0, () => sendQueue(account));
+    sendQueueSoon(account);
   }
 }
 
@@ -70,7 +69,8 @@ export async function logSet(
     account.queue.add({ kind: "set", ...set, ...nextInQueue(account) }),
     SET_NOT_SAVED,
   );
-  changePreferences(account, { unitAsked: true });
+  // A battle without weights does not ask "kg or lb?", so its sets don't answer it.
+  if (weightKg > 0) changePreferences(account, { unitAsked: true });
 }
 
 export async function correctSet(
@@ -167,6 +167,6 @@ export function holdFinishReport(
   account.undecided.add(hold);
   return () => {
     account.undecided.delete(hold);
-    account.tasks.after("send", 0, () => sendQueue(account));
+    sendQueueSoon(account);
   };
 }

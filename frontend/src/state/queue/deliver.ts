@@ -87,9 +87,9 @@ async function reasonFor(
   if (!hasCode(error, "not_started")) return error.reason;
   // The device's clock may just have run a moment ahead of the server's.
   const startAt = account.state.battles[entry.battleId]?.battle.startAt;
-  if (startAt && entry.loggedAt < Date.parse(startAt) - EARLY_GRACE_MS)
-    return START_MOVED;
-  throw error;
+  const afterStartMs = startAt ? entry.loggedAt - Date.parse(startAt) : 0;
+  if (Math.abs(afterStartMs) <= EARLY_GRACE_MS) throw error;
+  return afterStartMs < 0 ? START_MOVED : error.reason;
 }
 
 export async function deliverSet(

@@ -71,6 +71,11 @@ async function sendBattle(account: Account, battleId: string): Promise<number> {
   return Infinity;
 }
 
+/** A turn later, so that a new row is painted before its request is built. */
+export function sendQueueSoon(account: Account): void {
+  account.tasks.after("send", 0, () => sendQueue(account));
+}
+
 /** Empties the queue and reports ended battles, retrying without limit. Tries now, whatever the backoff. Never throws. */
 export function sendQueue(account: Account): Promise<void> {
   const { queue, tasks } = account;

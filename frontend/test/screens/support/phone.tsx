@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { App } from "@/App";
 import { signInLocally, signOut } from "@/state";
-import { FakeServer } from "./FakeServer";
+import { TestServer } from "./TestServer";
 import { connectTo } from "./network";
 
 afterEach(async () => {
@@ -15,7 +15,7 @@ export async function pass(ms: number): Promise<void> {
 }
 
 /** The whole app, signed in to `server` and showing Home. */
-export async function openApp(server = new FakeServer()): Promise<FakeServer> {
+export async function openApp(server = new TestServer()): Promise<TestServer> {
   connectTo(server);
   await signInLocally(server.user.displayName);
   render(<App />);
@@ -25,7 +25,7 @@ export async function openApp(server = new FakeServer()): Promise<FakeServer> {
 }
 
 /** Opens the battle that `server` holds from the list on Home. */
-export async function openBattle(server: FakeServer): Promise<void> {
+export async function openBattle(server: TestServer): Promise<void> {
   await openApp(server);
   fireEvent.press(await screen.findByText(server.battle.battle.name));
   await pass(100);

@@ -1,13 +1,13 @@
-import { type FakeServer } from "./FakeServer";
+import { type TestServer } from "./TestServer";
 import { openApp, tap, type } from "./phone";
 
-export async function openWizard(server?: FakeServer): Promise<FakeServer> {
+export async function openWizard(server?: TestServer): Promise<TestServer> {
   const opened = await openApp(server);
   await tap("New battle");
   return opened;
 }
 
-export async function openPicker(server?: FakeServer): Promise<FakeServer> {
+export async function openPicker(server?: TestServer): Promise<TestServer> {
   const opened = await openWizard(server);
   await type("Battle name", "Push day");
   await tap("Next");
@@ -19,7 +19,7 @@ export async function pick(name: string): Promise<void> {
   await tap(name, "checkbox");
 }
 
-export async function openReview(server?: FakeServer): Promise<FakeServer> {
+export async function openReview(server?: TestServer): Promise<TestServer> {
   const opened = await openPicker(server);
   await pick("Bench press");
   await tap("Next");

@@ -38,12 +38,7 @@ export function Battle({ route }: Props): ReactElement {
   const goBack = useGoBack();
   const battle = useBattle(battleId);
   const error = useBattleError(battleId);
-  // The server refuses the socket of someone who is out of the battle.
-  const isMember = useRemoval(battleId) === undefined;
-  useEffect(
-    () => (isMember ? watchBattle(battleId) : undefined),
-    [battleId, isMember],
-  );
+  useEffect(() => watchBattle(battleId), [battleId]);
 
   if (battle)
     return (

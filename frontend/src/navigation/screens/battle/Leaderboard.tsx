@@ -1,5 +1,6 @@
 import {
   type Battle,
+  hasSets,
   type Participant,
   type Unit,
 } from "@workout-battle/core/rules";
@@ -12,7 +13,7 @@ import { useLeaderboard, useUnsentCount, useUser } from "@/state";
 import { useTextScale } from "@/theme/useTextScale";
 import { FoldToggle } from "./FoldToggle";
 import { LeaderboardRow } from "./LeaderboardRow";
-import { hasSets, leadersAnd } from "./standings";
+import { leadersAnd } from "./standings";
 import { OfflineNote } from "./OfflineNote";
 import { RivalSheet } from "./RivalSheet";
 

@@ -1,13 +1,9 @@
-import {
-  type Battle,
-  type Participant,
-  scoreOf,
-  type Unit,
-} from "@workout-battle/core/rules";
+import { type Battle, scoreOf, type Unit } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
 import { Text } from "@/components/Text";
 import { count } from "@/format/plural";
-import { scoreFormatter, showLoadGap } from "@/format/score";
+import { type Scored, scoreFormatter, showLoadGap } from "@/format/score";
+import { showTotalReps } from "@/format/sets";
 import {
   type OwnSet,
   useLeaderboard,
@@ -16,8 +12,6 @@ import {
   useUndoableDeletes,
   useUser,
 } from "@/state";
-
-type Scored = Pick<Participant, "score" | "reps" | "finishedAt">;
 
 function pendingWords(
   battle: Battle,
@@ -34,7 +28,7 @@ function pendingWords(
     return `will be ${scoreFormatter(battle, [saved, coming], unit)(coming)}`;
   // The board is ahead by a set from another device, which the phone is about to fetch.
   if (gain < 0 || moreReps < 0) return null;
-  if (battle.repsOnly) return `+${count(moreReps, "rep")} pending`;
+  if (battle.repsOnly) return `+${showTotalReps(battle, moreReps)} pending`;
   return battle.mode === "first_to_finish" || gain === 0
     ? `${count(waiting.length, "set")} pending`
     : `+${showLoadGap(gain, unit)} pending`;

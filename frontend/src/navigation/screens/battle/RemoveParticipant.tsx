@@ -35,7 +35,11 @@ export function RemoveParticipant({
   const label = `Remove ${isolate(displayName)}`;
 
   if (battle.hostId !== user.id || userId === user.id) return null;
-  if (!isOpen(state) || reps > 0) return null;
+  if (!isOpen(state) || reps > 0) {
+    // Or the question would come back by itself if they deleted their set.
+    if (isAsking) setAsking(false);
+    return null;
+  }
   return (
     <>
       {inRow ? (

@@ -1,4 +1,4 @@
-import { type Battle } from "@workout-battle/core/rules";
+import { type Battle, isOpen } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
@@ -7,6 +7,7 @@ import { FieldError } from "@/components/FieldError";
 import { Heading } from "@/components/Heading";
 import { Screen } from "@/components/Screen";
 import { useAction } from "@/hooks/useAction";
+import { useBattleState } from "@/hooks/useBattleState";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useToastAction } from "@/hooks/useToastAction";
 import { forgetBattle, joinBattle, useRefusedCount } from "@/state";
@@ -22,7 +23,11 @@ type Props = {
 /** What someone sees of a battle that they left or were removed from. */
 export function Removed({ battle, reason }: Props): ReactElement {
   const goBack = useGoBack();
-  const hasUnsentSets = useRefusedCount(battle.id) > 0;
+  const canRejoin = isOpen(useBattleState(battle));
+  const offersRejoin = useRefusedCount(battle.id) > 0 && canRejoin;
+  const wayBack = offersRejoin
+    ? "These sets had not been sent. They count if you join again, and are lost if you dismiss this."
+    : `You can join again with the code ${battle.code}.`;
   const rejoin = useAction(() => joinBattle(battle.code));
 
   const dismiss = useToastAction(async () => {
@@ -38,11 +43,11 @@ export function Removed({ battle, reason }: Props): ReactElement {
           <FieldError message={rejoin.error} />
           <Dock>
             <Button
-              kind={hasUnsentSets ? "quiet" : "primary"}
+              kind={offersRejoin ? "quiet" : "primary"}
               label="Dismiss"
               onPress={dismiss.run}
             />
-            {hasUnsentSets && (
+            {offersRejoin && (
               <Button
                 label="Join again"
                 busy={rejoin.busy}
@@ -58,11 +63,7 @@ export function Removed({ battle, reason }: Props): ReactElement {
           serif
           label={battle.name}
           title={reason}
-          hint={
-            hasUnsentSets
-              ? "These sets had not been sent. They count if you join again, and are lost if you dismiss this."
-              : `You can join again with the code ${battle.code}.`
-          }
+          hint={canRejoin ? wayBack : "The battle has ended since."}
         />
         <UncountedSets battleId={battle.id} />
       </View>

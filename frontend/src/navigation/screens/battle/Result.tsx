@@ -1,4 +1,4 @@
-import { type Battle, isOpen } from "@workout-battle/core/rules";
+import { type Battle, isOpen, hasSets } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
@@ -18,7 +18,6 @@ import { Leaderboard } from "./Leaderboard";
 import { ExerciseTable } from "./result/ExerciseTable";
 import { Verdict } from "./result/Verdict";
 import { lateSetsLine, tieLines, waitingLine } from "./result/verdictWords";
-import { hasSets } from "./standings";
 import { UncountedSets } from "./UncountedSets";
 import { UndoToasts } from "./UndoToasts";
 

@@ -1,10 +1,3 @@
-import { type Participant } from "@workout-battle/core/rules";
-
-/** Until somebody has logged a set, the order is only that of joining, and is no rank. */
-export function hasSets(leaderboard: readonly Participant[]): boolean {
-  return leaderboard.some(({ reps }) => reps > 0);
-}
-
 /**
  * The first `size` of a ranked list, with the user in the last place if they are further down.
  * Its length never changes with the ranks. A list with only one more is left whole, since the

@@ -95,7 +95,14 @@ export function ReviewStep({
       </RowCard>
       <Section label={count(plan.exerciseIds.length, "exercise")}>
         <PlanExercises plan={plan} />
-        <ScoringNotice draft={draft} onChange={onChange} />
+        <ScoringNotice
+          draft={draft}
+          onChange={(change) => {
+            onChange(change);
+            // A race has targets, which the host has yet to see.
+            if (change.mode === "first_to_finish") onOpen("Targets");
+          }}
+        />
       </Section>
       <View style={styles.row}>
         <Icon name="people-outline" tone="muted" />

@@ -1,7 +1,9 @@
 import { type Battle, type Unit } from "@workout-battle/core/rules";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { describeExercise } from "@/components/exercises/describeExercise";
 import { Text } from "@/components/Text";
+import { RowName } from "@/navigation/screens/battle/RowName";
 import { SPACE } from "@/theme/metrics";
 import { TYPE } from "@/theme/type";
 import { useTextScale } from "@/theme/useTextScale";
@@ -26,7 +28,11 @@ export function LiftStanding({
   const outlook = useOutlook(battle);
   const textScale = useTextScale();
   const { own, rival } = liftScores(outlook, exerciseId, unit);
-  const advice = liftAdvice(outlook, exerciseId, unit, weightKg);
+  const scoresNothing =
+    !battle.repsOnly && describeExercise(exerciseId).load === "none";
+  const advice = scoresNothing
+    ? null
+    : liftAdvice(outlook, exerciseId, unit, weightKg);
   const isLargeText = textScale > 1.15;
   const lines = isLargeText ? 2 : 1;
   const lineHeight = TYPE.body.lineHeight * textScale;
@@ -47,7 +53,8 @@ export function LiftStanding({
         numberOfLines={lines}
         style={[styles.advice, { height: lines * lineHeight }]}
       >
-        {advice ?? howItScores(battle)}
+        {advice ??
+          (scoresNothing ? "Reps only rank people on 0" : howItScores(battle))}
       </Text>
     </View>
   );
@@ -58,9 +65,7 @@ type FigureProps = { name: string; score: string; isRival?: boolean };
 function Figure({ name, score, isRival = false }: FigureProps): ReactElement {
   return (
     <View accessible style={[styles.figure, isRival && styles.shrinks]}>
-      <Text tone="muted" numberOfLines={1} style={styles.shrinks}>
-        {name}
-      </Text>
+      <RowName name={name} variant="body" tone="muted" />
       <Text numberOfLines={1} style={styles.score}>
         {score}
       </Text>

@@ -54,7 +54,7 @@ export function LoggingCard({
         exercise={exercise}
         set={set}
         number={number}
-        history={history}
+        history={history.filter((earlier) => earlier !== set)}
         onClose={() => show(null)}
       />,
     );

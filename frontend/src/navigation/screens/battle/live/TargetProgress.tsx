@@ -11,6 +11,7 @@ import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { showTargetOf } from "@/components/exercises/targetWords";
 import { Text } from "@/components/Text";
+import { RowName } from "@/navigation/screens/battle/RowName";
 import { useTheme } from "@/theme/ThemeProvider";
 import { SPACE } from "@/theme/metrics";
 import { TYPE } from "@/theme/type";
@@ -41,14 +42,7 @@ export function TargetProgress({
         ))}
         {rival && (
           <View accessible style={[styles.row, styles.rival]}>
-            <Text
-              variant="caption"
-              tone="muted"
-              numberOfLines={1}
-              style={styles.name}
-            >
-              {rival.displayName}
-            </Text>
+            <RowName name={rival.displayName} variant="caption" tone="muted" />
             <Text variant="caption">{`${scoreOn(rival, exercise.id).score}/${target.sets}`}</Text>
           </View>
         )}
@@ -63,5 +57,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
   bar: { flex: 1, height: 6, borderRadius: 3 },
   rival: { maxWidth: "45%", marginLeft: SPACE.sm },
-  name: { flexShrink: 1 },
 });

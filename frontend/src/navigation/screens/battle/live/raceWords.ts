@@ -1,14 +1,16 @@
 import {
   type Contestant,
+  hasSets,
   marginOver,
   neighboursOf,
-  type Outlook,
   totalTargetSets,
   type Unit,
 } from "@workout-battle/core/rules";
 import { isolate } from "@/format/names";
 import { count } from "@/format/plural";
 import { showLoadGap } from "@/format/score";
+import { showTotalReps } from "@/format/sets";
+import { type BattleOutlook } from "./useOutlook";
 
 export interface RaceWords {
   own: string;
@@ -16,15 +18,19 @@ export interface RaceWords {
 }
 
 /** How far apart the user and a neighbour are; null when only a tie-break parts them. */
-function gapTo(outlook: Outlook, rival: Contestant, unit: Unit): string | null {
+function gapTo(
+  outlook: BattleOutlook,
+  rival: Contestant,
+  unit: Unit,
+): string | null {
   const gap = Math.abs(marginOver(outlook, rival));
   if (gap === 0) return null;
   const isInReps = rival.score === 0 && outlook.tally.points === 0n;
-  return isInReps ? count(gap, "rep") : showLoadGap(gap, unit);
+  return isInReps ? showTotalReps(outlook.rules, gap) : showLoadGap(gap, unit);
 }
 
 function levelWith(
-  outlook: Outlook,
+  outlook: BattleOutlook,
   rival: Contestant,
   whoWins: string,
 ): string {
@@ -39,11 +45,9 @@ function levelWith(
   return `${level}, ${whoWins} ${wasReached ? "got there first" : "joined first"}`;
 }
 
-function gapLine(outlook: Outlook, unit: Unit): string {
+function gapLine(outlook: BattleOutlook, unit: Unit): string {
   const { ahead, behind } = neighboursOf(outlook);
-  const isUntouched =
-    outlook.tally.reps === 0 &&
-    outlook.leaderboard.every(({ reps }) => reps === 0);
+  const isUntouched = outlook.tally.reps === 0 && !hasSets(outlook.leaderboard);
   if (isUntouched) return "The first set takes the lead";
   if (ahead) {
     const gap = gapTo(outlook, ahead, unit);
@@ -57,7 +61,7 @@ function gapLine(outlook: Outlook, unit: Unit): string {
 }
 
 /** The one line that says what the user needs now. */
-export function raceWords(outlook: Outlook, unit: Unit): RaceWords {
+export function raceWords(outlook: BattleOutlook, unit: Unit): RaceWords {
   if (outlook.rules.mode !== "first_to_finish")
     return { own: gapLine(outlook, unit) };
   const total = totalTargetSets(outlook.rules);

@@ -7,6 +7,7 @@ import {
 import { isolate } from "@/format/names";
 import { count } from "@/format/plural";
 import { showLoadGap } from "@/format/score";
+import { showTotalReps } from "@/format/sets";
 import { showElapsed, showMoment } from "@/format/time";
 
 export interface Outcome {
@@ -47,7 +48,7 @@ function gapBetween(
   }
   if (isTie(ahead, behind)) return null;
   const gap = ahead.score - behind.score;
-  if (gap === 0) return count(ahead.reps - behind.reps, "rep");
+  if (gap === 0) return showTotalReps(battle, ahead.reps - behind.reps);
   return battle.mode === "first_to_finish"
     ? count(gap, "set")
     : showLoadGap(gap, unit);

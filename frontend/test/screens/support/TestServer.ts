@@ -10,7 +10,7 @@ import { askBackend, call, resetBackend } from "./backend";
 import { signUp, TestBattle } from "./TestBattle";
 
 /** The real backend with an empty database and Ann's account, over a link that a test can cut. */
-export class FakeServer {
+export class TestServer {
   readonly user: User;
   /** The body of every attempt to create a battle. */
   readonly createAttempts: NewBattle[] = [];
