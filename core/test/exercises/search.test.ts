@@ -75,6 +75,8 @@ const FIRST_HITS: Record<string, [query: string, name: string][]> = {
     ["bench 225x5", "Bench press"],
     ["squats 5x5 @ RPE 8", "Barbell back squat"],
     ["lunges (each side)", "Bodyweight lunge"],
+    ["squat, no belt", "Barbell back squat"],
+    ["deadlift without straps", "Barbell deadlift"],
     ["grandpa's deadlift", "Barbell deadlift"],
   ],
   "equipment and muscle words": [

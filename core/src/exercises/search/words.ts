@@ -3,11 +3,11 @@ const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'`\u2019]/g;
 const SETS_AND_LOADS =
   /\d+ ?[x×] ?\d+|\bx ?\d+|\d+ ?(?:kgs?|lbs?|reps?|sets?|secs?|mins?|x)\b/g;
 const COUNTING_NOTES =
-  /\b(?:(?:each|per) (?:side|arm|leg|hand)|singles|doubles|triples|e\d+mom)\b/g;
+  /\b(?:(?:each|per) (?:side|arm|leg|hand)|(?:no|without) (?:belt|straps|sleeves|wraps)|singles|doubles|triples|e\d+mom)\b/g;
 /** In "row 500m" the unit tells the rowing machine from the barbell. */
 const DISTANCE = /\d ?(?:k|km|m|mi|yds?)\b/g;
 /** Spares the index that work for most names. */
-const NEEDS_TIDYING = /[^a-z -]|each|per |les\b/i;
+const NEEDS_TIDYING = /[^a-z -]|each|per |no |without|les\b/i;
 const WORD = /[a-z]+|\d+(?:s\b)?/g;
 
 /** The words of a text, without case, accents or punctuation. */
