@@ -6,11 +6,7 @@ import {
   useContext,
   useState,
 } from "react";
-import {
-  type ScrollViewProps,
-  StyleSheet,
-  View,
-} from "react-native";
+import { type ScrollViewProps, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
   KeyboardAvoidingView,
