@@ -17,13 +17,25 @@ export function openSheets(): string[] {
     .map((props) => props["aria-label"] ?? "");
 }
 
+/** On a screen that guards against leaving, iOS puts the screen back and tells the app. */
+function swipeFromEdge(): void {
+  const top = screen.UNSAFE_root.findAll(
+    ({ props }) => props.onNativeDismissCancelled,
+  ).at(-1)!;
+  act(() =>
+    top.props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } }),
+  );
+}
+
 /**
  * Android's Back, which a sheet's window hears before the app does. An iPhone has
- * no such button; its counterpart for a sheet is VoiceOver's escape gesture.
+ * no such button; its counterparts are the edge swipe and, for a sheet, VoiceOver's
+ * escape gesture.
  */
 export async function pressBack(): Promise<void> {
   const sheet = screen.UNSAFE_queryAllByType(Modal).at(-1);
-  if (!sheet) act(() => void DeviceEventEmitter.emit("hardwareBackPress"));
+  if (!sheet && Platform.OS === "ios") swipeFromEdge();
+  else if (!sheet) act(() => void DeviceEventEmitter.emit("hardwareBackPress"));
   else if (Platform.OS === "android") fireEvent(sheet, "requestClose");
   else
     fireEvent(
