@@ -251,7 +251,9 @@ test("a guest runs a battle again in two taps, and its host meets the free limit
   const { ann, bo, boLink, battle } = await meet(gym, plan);
   await bo.api.call("PATCH", "/me", { unit: "lb" });
   await ann.api.cancel(battle);
+  const unitHeard = bo.page.waitForResponse("**/me");
   await bo.page.reload();
+  await (await unitHeard).finished();
   await expect(button(bo.page, "Run it again")).toBeVisible();
 
   boLink.set("cut");

@@ -53,5 +53,5 @@ function projectFor(platform) {
 module.exports = {
   projects: ["ios", "android"].map(projectFor),
   // The first test of a file compiles React Native.
-  testTimeout: 180_000,
+  testTimeout: 300_000,
 };
