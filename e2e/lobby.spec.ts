@@ -264,7 +264,10 @@ test("a guest runs a battle again in two taps, and its host meets the free limit
   await button(bo.page, "Create").click();
 
   await expect(button(bo.page, "Start now")).toBeVisible();
-  await bo.page.waitForURL(/\/app\/battle\//);
+  await bo.page.waitForURL(
+    ({ pathname }) =>
+      pathname.startsWith("/app/battle/") && !pathname.endsWith(battle.id),
+  );
   const id = String(bo.page.url().split("/").pop());
   const { battle: again } = await bo.api.read({ ...battle, id });
   expect(again).toMatchObject({ ...plan, name: battle.name, state: "lobby" });
