@@ -41,15 +41,17 @@ export function readWeight(
   return { ok: true, weightKg: quanta / QUANTA_PER_KG };
 }
 
-/**
- * The figure alone, in the device's locale; a set's weight can be typed back.
- * It has `decimals` places at most, and below five digits up to two in any case.
- */
-export function showWeight(weightKg: number, unit: Unit, decimals = 0): string {
+/** To `decimals` places, and below five digits to two at the least. */
+function roundedWeight(weightKg: number, unit: Unit, decimals: number): number {
   const kgPerUnit = (QUANTA_PER_HUNDREDTH[unit] * 100) / QUANTA_PER_KG;
   const figure = weightKg / kgPerUnit;
   const usualDecimals = figure < GROUPED_FROM ? TYPED_DECIMALS : 0;
-  return showNumber(figure, Math.max(decimals, usualDecimals));
+  return Number(figure.toFixed(Math.max(decimals, usualDecimals)));
+}
+
+/** The rounded figure alone, in the device's locale; a set's weight can be typed back. */
+export function showWeight(weightKg: number, unit: Unit, decimals = 0): string {
+  return showNumber(roundedWeight(weightKg, unit, decimals), EXACT_DECIMALS);
 }
 
 /** The fewest decimals for `showWeight` at which no two different weights read alike. */
@@ -59,7 +61,9 @@ export function decimalsToTellApart(
 ): number {
   const distinct = [...new Set(weightsKg)];
   for (let decimals = 0; decimals < EXACT_DECIMALS; decimals++) {
-    const shown = new Set(distinct.map((kg) => showWeight(kg, unit, decimals)));
+    const shown = new Set(
+      distinct.map((kg) => roundedWeight(kg, unit, decimals)),
+    );
     if (shown.size === distinct.length) return decimals;
   }
   return EXACT_DECIMALS;

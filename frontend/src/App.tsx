@@ -7,6 +7,7 @@ import { type ReactElement, useEffect, useState } from "react";
 import { ErrorBoundary, useErrorBoundary } from "react-error-boundary";
 import { StyleSheet, View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import iconFont from "@/assets/icons.ttf";
 import { ToastHost } from "./components/ToastHost";
 import { Navigation } from "./navigation";
 import { preloadLibraryScreens } from "./navigation/onDemand";
@@ -19,7 +20,7 @@ import { startApp } from "@/state";
 import { DARK } from "./theme/colors";
 import { ThemeProvider, useTheme } from "./theme/ThemeProvider";
 import { COLUMN_WIDTH } from "./theme/metrics";
-import { SERIF } from "./theme/type";
+import { ICONS, SERIF } from "./theme/type";
 
 const LINKING = {
   enabled: true,
@@ -41,6 +42,7 @@ function Screens(): ReactElement | null {
   const [isStarted, setStarted] = useState(false);
   const [fontsLoaded, fontError] = useFonts({
     [SERIF]: LibreCaslonText_400Regular,
+    [ICONS]: iconFont,
   });
 
   useEffect(() => {

@@ -1,15 +1,12 @@
-import createIconSet from "@expo/vector-icons/createIconSet";
 import { type ReactElement } from "react";
-import { type StyleProp, type TextStyle } from "react-native";
+import { type StyleProp, StyleSheet, Text, type TextStyle } from "react-native";
 import glyphs from "@/assets/icons.json";
-import font from "@/assets/icons.ttf";
 import { type ColorName } from "@/theme/colors";
 import { useTheme } from "@/theme/ThemeProvider";
+import { ICONS } from "@/theme/type";
 
 /** To use another Ionicon, write its name and run `npm run icons`. */
 export type IconName = keyof typeof glyphs;
-
-const Ionicons = createIconSet<IconName, "icons">(glyphs, "icons", font);
 
 type Props = {
   name: IconName;
@@ -24,14 +21,18 @@ export function Icon({
   tone = "text",
   style,
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { ink } = useTheme();
   return (
-    <Ionicons
+    <Text
       aria-hidden
-      name={name}
-      size={size}
-      color={colors[tone]}
-      style={style}
-    />
+      allowFontScaling={false}
+      style={[styles.glyph, ink[tone], { fontSize: size }, style]}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: ICONS, userSelect: "none" },
+});

@@ -1,15 +1,16 @@
+import { NavigationContext } from "@react-navigation/native";
 import {
   type Battle,
   type Participant,
   type Tally,
   type User,
-  withDistinctNames,
 } from "@workout-battle/core/rules";
-import { useState } from "react";
+import { useContext, useState, useSyncExternalStore } from "react";
 import { createStore, useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { type AccountState, EMPTY_ACCOUNT } from "./account";
 import { listBattles, type ListedBattle } from "./battles/list";
+import { shownLeaderboard } from "./battles/names";
 import { type OwnSet, ownSets, ownStanding } from "./battles/sets";
 import { session } from "./instance";
 import { type Preferences } from "./preferences";
@@ -25,11 +26,21 @@ export function useSession<Value>(
   return useStore(session.store, select);
 }
 
+/** A screen that is out of sight, such as Battles under a live battle, is not redrawn until it is back. */
 function useAccount<Value>(select: (state: AccountState) => Value): Value {
-  return useStore(
-    useSession(({ account }) => account?.store ?? SIGNED_OUT),
-    select,
-  );
+  const store = useSession(({ account }) => account?.store ?? SIGNED_OUT);
+  const screen = useContext(NavigationContext);
+  const subscribe = (redraw: () => void): (() => void) => {
+    const stopOnFocus = screen?.addListener("focus", redraw);
+    const stopOnChange = store.subscribe(() => {
+      if (screen?.isFocused() !== false) redraw();
+    });
+    return () => {
+      stopOnFocus?.();
+      stopOnChange();
+    };
+  };
+  return useSyncExternalStore(subscribe, () => select(store.getState()));
 }
 
 export function useToast<Value>(
@@ -112,24 +123,16 @@ export function useHasReported(battleId: string): boolean {
   return useAccount(({ reported }) => reported[battleId] ?? false);
 }
 
-/** With names as they are shown: no two alike, and the user's own as it is now. */
 export function useLeaderboard(battleId: string): Participant[] {
-  const { id, displayName } = useUser();
-  const leaderboard = useAccount(
-    ({ battles }) => battles[battleId]?.leaderboard,
-  );
-  return withDistinctNames(
-    (leaderboard ?? []).map((row) =>
-      row.userId === id ? { ...row, displayName } : row,
-    ),
+  const user = useUser();
+  return useAccount(({ battles }) =>
+    shownLeaderboard(battles[battleId]?.leaderboard, user),
   );
 }
 
 /** Redraws only when one of these rows changes. */
 export function useOwnSets(battleId: string, exerciseId?: string): OwnSet[] {
-  return useAccount(
-    useShallow((state) => ownSets(state, battleId, exerciseId)),
-  );
+  return useAccount((state) => ownSets(state, battleId, exerciseId));
 }
 
 /** The user's standing once everything waiting is sent. */

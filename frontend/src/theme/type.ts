@@ -1,6 +1,7 @@
 import { StyleSheet, type TextStyle } from "react-native";
 
 export const SERIF = "LibreCaslonText_400Regular";
+export const ICONS = "icons";
 
 const fixedDigits: TextStyle = { fontVariant: ["tabular-nums"] };
 

@@ -217,7 +217,7 @@ describe("what screens draw from", () => {
     expect(phone.battle(id).sets).toHaveLength(2);
     expect(phone.battle(id).battle).toBe(battle);
     expect(benchRows()).toHaveLength(1);
-    expect(benchRows()[0]).toBe(rows[0]);
+    expect(benchRows()).toBe(rows);
   });
 
   test("the list keeps its later pages when it is refreshed", async () => {

@@ -3,7 +3,7 @@ import {
   type ExerciseFilter,
   findExercises,
 } from "@workout-battle/core";
-import { type ReactElement, useEffect, useRef } from "react";
+import { type ReactElement, useState } from "react";
 import { FlatList, Keyboard, StyleSheet, View } from "react-native";
 import { Text } from "@/components/Text";
 import { SPACE } from "@/theme/metrics";
@@ -13,13 +13,12 @@ import {
   type GroupHeading,
   isHeading,
   keyOf,
-  type PickerRow,
 } from "./pickerRows";
 import { SearchNotice } from "./SearchNotice";
 
 const FIRST_ROWS = 7;
-/** Screenfuls kept drawn: room for a fling while browsing, and few while each key may replace them all. */
-const WINDOW_SIZES = { browsing: 7, searching: 3 };
+/** Screenfuls kept drawn: few at the top, where each key may replace them all, then room for a fling. */
+const WINDOW_SIZES = { atTop: 2, scrolled: 7 };
 
 export type Listing = {
   selectedIds: readonly string[];
@@ -36,6 +35,8 @@ type Props = Listing & {
   onChangeFilter: (filter: ExerciseFilter) => void;
   onInspect: (exercise: Exercise) => void;
 };
+
+type Scrolled = { key: number; query?: string; filter?: ExerciseFilter };
 
 function HeadingRow({ title, size }: GroupHeading): ReactElement {
   return (
@@ -58,22 +59,17 @@ export function ExerciseList({
   onInspect,
   onChangeFilter,
 }: Props): ReactElement {
-  const list = useRef<FlatList<PickerRow>>(null);
   const matches = findExercises(query, filter);
-  const activity = query.trim() === "" ? "browsing" : "searching";
   const rows =
-    activity === "browsing"
-      ? browsingRows(matches, firstIds, firstLabel)
-      : matches;
-
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, filter]);
+    query.trim() === "" ? browsingRows(matches, firstIds, firstLabel) : matches;
+  // Once a list has been scrolled, the next results get a new one, which starts at the top.
+  const [scrolled, setScrolled] = useState<Scrolled>({ key: 0 });
+  const isScrolled = scrolled.query === query && scrolled.filter === filter;
+  const key = isScrolled ? scrolled.key : scrolled.key + 1;
 
   return (
     <FlatList
-      key={activity}
-      ref={list}
+      key={key}
       data={rows}
       keyExtractor={keyOf}
       renderItem={({ item }) =>
@@ -97,7 +93,10 @@ export function ExerciseList({
         />
       }
       initialNumToRender={FIRST_ROWS}
-      windowSize={WINDOW_SIZES[activity]}
+      windowSize={isScrolled ? WINDOW_SIZES.scrolled : WINDOW_SIZES.atTop}
+      onScroll={() => {
+        if (!isScrolled) setScrolled({ key, query, filter });
+      }}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
     />

@@ -28,19 +28,17 @@ export function ExercisePicker({
   const height = useVisibleHeight();
   // A pick empties the field for the next search, but its results stay until
   // the next key, so that the tick is seen and a second one can be picked.
-  const [typed, setTyped] = useState("");
-  const [query, setQuery] = useState("");
+  const [{ typed, query }, setSearch] = useState({ typed: "", query: "" });
   const [filter, setFilter] = useState<ExerciseFilter>({});
   const [hasSearched, setHasSearched] = useState(false);
   const [inspected, setInspected] = useState<Exercise | null>(null);
 
-  function search(text: string): void {
-    setTyped(text);
-    setQuery(text);
+  function type(text: string): void {
+    setSearch({ typed: text, query: text });
   }
 
   function pick(exercise: Exercise): void {
-    setTyped("");
+    setSearch((search) => ({ ...search, typed: "" }));
     onPick(exercise);
   }
 
@@ -58,7 +56,7 @@ export function ExercisePicker({
         <SearchField
           typed={typed}
           query={query}
-          onChange={search}
+          onChange={type}
           onFocus={() => setHasSearched(true)}
         />
         {height >= MIN_HEIGHT_FOR_FILTERS && (
@@ -66,7 +64,7 @@ export function ExercisePicker({
             filter={filter}
             onChange={(changed) => {
               setFilter(changed);
-              setQuery(typed);
+              setSearch((search) => ({ ...search, query: search.typed }));
             }}
           />
         )}

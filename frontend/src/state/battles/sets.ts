@@ -4,7 +4,6 @@ import {
   type Tally,
   tallySets,
 } from "@workout-battle/core/rules";
-import { shallow } from "zustand/vanilla/shallow";
 import { type AccountState } from "@/state/account";
 import { type QueueEntry } from "@/state/queue/entries";
 
@@ -100,8 +99,22 @@ export function willCount({ status }: OwnSet): boolean {
   return status === "saved" || status === "pending";
 }
 
-type OwnStanding = { inputs: unknown[]; sets: OwnSet[]; tally: Tally };
+interface OwnStanding {
+  inputs: unknown[];
+  sets: OwnSet[];
+  byExercise: Record<string, OwnSet[]>;
+  tally: Tally;
+}
 const standings = new Map<string, OwnStanding>();
+const NO_SETS: OwnSet[] = [];
+
+/** Screens redraw what changes identity, so a list of the same items keeps the old one. */
+function keepIfSame<Item>(held: Item[] | undefined, next: Item[]): Item[] {
+  return held?.length === next.length &&
+    held.every((item, at) => item === next[at])
+    ? held
+    : next;
+}
 
 /** The user's confirmed and queued sets as one list, each set once, and their tally. Every card asks, so it is worked out once. */
 export function ownStanding(
@@ -109,19 +122,23 @@ export function ownStanding(
   battleId: string,
 ): OwnStanding {
   const { battle, sets: saved, removal } = battles[battleId] ?? {};
-  const inputs = [battle, saved, removal, entries];
   const known = standings.get(battleId);
-  if (known && shallow(known.inputs, inputs)) return known;
-  const sets = merge(
-    saved ?? [],
-    entries.filter((entry) => entry.battleId === battleId),
-    removal,
-  );
+  const inputs = keepIfSame(known?.inputs, [battle, saved, removal, entries]);
+  if (inputs === known?.inputs) return known;
+  const queued = entries.filter((entry) => entry.battleId === battleId);
+  const sets = keepIfSame(known?.sets, merge(saved ?? [], queued, removal));
+  const byExercise: OwnStanding["byExercise"] = {};
+  for (const id of battle?.exerciseIds ?? [])
+    byExercise[id] = keepIfSame(
+      known?.byExercise[id],
+      sets.filter(({ exerciseId }) => exerciseId === id),
+    );
   const tally = battle
     ? tallySets(battle, sets.filter(willCount))
     : EMPTY_TALLY;
-  standings.set(battleId, { inputs, sets, tally });
-  return { inputs, sets, tally };
+  const standing = { inputs, sets, byExercise, tally };
+  standings.set(battleId, standing);
+  return standing;
 }
 
 export function ownSets(
@@ -129,8 +146,6 @@ export function ownSets(
   battleId: string,
   exerciseId?: string,
 ): OwnSet[] {
-  const { sets } = ownStanding(state, battleId);
-  return exerciseId
-    ? sets.filter((set) => set.exerciseId === exerciseId)
-    : sets;
+  const { sets, byExercise } = ownStanding(state, battleId);
+  return exerciseId ? (byExercise[exerciseId] ?? NO_SETS) : sets;
 }

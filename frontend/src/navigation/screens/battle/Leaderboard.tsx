@@ -9,7 +9,7 @@ import { useWindowDimensions, View } from "react-native";
 import { Section } from "@/components/Section";
 import { scoreFormatter, showOtherUnit } from "@/format/score";
 import { totalAmountOf } from "@/format/sets";
-import { useLeaderboard, useUnsentCount, useUser } from "@/state";
+import { useLeaderboard, useUser } from "@/state";
 import { useTextScale } from "@/theme/useTextScale";
 import { FoldToggle } from "./FoldToggle";
 import { LeaderboardRow } from "./LeaderboardRow";
@@ -47,7 +47,6 @@ export function Leaderboard({
 }: Props): ReactElement {
   const user = useUser();
   const leaderboard = useLeaderboard(battle.id);
-  const unsentCount = useUnsentCount(battle.id);
   const textScale = useTextScale();
   const pitch = ROW_PITCH * textScale;
   const { width } = useWindowDimensions();
@@ -90,17 +89,17 @@ export function Leaderboard({
             <LeaderboardRow
               key={participant.userId}
               battle={battle}
+              userId={participant.userId}
               name={participant.displayName}
               rank={isRanked ? participant.rank : null}
               score={showScore(participant)}
               scoreNote={scoreInOtherWords(battle, participant, user.unit)}
               isOwn={participant.userId === user.id}
               isWinner={participant.userId === battle.winnerId}
-              isPending={participant.userId === user.id && unsentCount > 0}
               isStacked={isStacked}
               position={position}
               pitch={pitch}
-              onOpen={() => setOpenUserId(participant.userId)}
+              onOpen={setOpenUserId}
             />
           ))}
         </View>

@@ -15,31 +15,30 @@ const OVERTAKE_MS = 280;
 
 type Props = {
   battle: Battle;
+  userId: string;
   name: string;
   rank: number | null;
   score: string;
   scoreNote: string | null;
   isOwn: boolean;
   isWinner: boolean;
-  /** What waits to be sent takes the place of the note. */
-  isPending: boolean;
   /** The score goes under the name. */
   isStacked: boolean;
   position: number;
   pitch: number;
-  onOpen: () => void;
+  onOpen: (userId: string) => void;
 };
 
 /** The winner's row is gold. The user's own is only outlined, so that it never passes for first place. */
 export function LeaderboardRow({
   battle,
+  userId,
   name,
   rank,
   score,
   scoreNote,
   isOwn,
   isWinner,
-  isPending,
   isStacked,
   position,
   pitch,
@@ -68,7 +67,7 @@ export function LeaderboardRow({
     >
       <Touchable
         accessibilityHint={isOwn ? "Shows your sets" : "Shows their sets"}
-        onPress={onOpen}
+        onPress={() => onOpen(userId)}
         style={[styles.row, isWinner ? ground.gold : ground.card, outline]}
       >
         <Text
@@ -87,7 +86,11 @@ export function LeaderboardRow({
         </View>
         <View style={[styles.scores, isStacked && styles.narrow]}>
           {!isStacked && scoreText}
-          {isPending && !isWinner ? <PendingScore battle={battle} /> : note}
+          {isOwn && !isWinner ? (
+            <PendingScore battle={battle} otherwise={note} />
+          ) : (
+            note
+          )}
         </View>
         <Icon
           name="chevron-forward"

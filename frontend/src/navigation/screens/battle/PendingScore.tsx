@@ -1,5 +1,5 @@
 import { type Battle, scoreOf, type Unit } from "@workout-battle/core/rules";
-import { type ReactElement } from "react";
+import { type ReactNode } from "react";
 import { Text } from "@/components/Text";
 import { count } from "@/format/plural";
 import { type Scored, scoreFormatter, showLoadGap } from "@/format/score";
@@ -34,10 +34,14 @@ function pendingWords(
     : `+${showLoadGap(gain, unit)} pending`;
 }
 
-type Props = { battle: Battle };
+type Props = {
+  battle: Battle;
+  /** Shown while nothing waits. */
+  otherwise: ReactNode;
+};
 
 /** What the score becomes once everything waiting is sent. It stands beside the server's score, never inside it. */
-export function PendingScore({ battle }: Props): ReactElement | null {
+export function PendingScore({ battle, otherwise }: Props): ReactNode {
   const user = useUser();
   const saved = useLeaderboard(battle.id).find(
     ({ userId }) => userId === user.id,
@@ -48,7 +52,7 @@ export function PendingScore({ battle }: Props): ReactElement | null {
     ({ status }) => status === "pending" || status === "deleting",
   );
   // A delete changes no score while it can still be undone.
-  if (!saved || waiting.length <= undoable.length) return null;
+  if (!saved || waiting.length <= undoable.length) return otherwise;
 
   const coming = {
     score: scoreOf(battle.mode, points),
@@ -56,7 +60,7 @@ export function PendingScore({ battle }: Props): ReactElement | null {
     finishedAt: null,
   };
   const words = pendingWords(battle, saved, coming, waiting, user.unit);
-  if (words === null) return null;
+  if (words === null) return otherwise;
   return (
     <Text variant="fieldLabel" tone="muted">
       {words}

@@ -17,14 +17,13 @@ import { correctSet, type OwnSet, serverNow } from "@/state";
 import { LiftForm } from "./LiftForm";
 import { type DoubtfulSet, SlipQuestion, slipTitle } from "./SlipQuestion";
 import { useExerciseUnit } from "./useExerciseUnit";
+import { useLiftHistory } from "./useLiftHistory";
 
 type Props = {
   battle: Battle;
   exercise: Exercise;
   set: OwnSet;
   number: number;
-  /** The user's sets of this exercise, to tell a slip by. */
-  history: readonly Lift[];
   onClose: () => void;
 };
 
@@ -33,11 +32,13 @@ export function EditSetSheet({
   exercise,
   set,
   number,
-  history,
   onClose,
 }: Props): ReactElement {
   const isLive = useBattleNow(battle).state === "live";
   const unit = useExerciseUnit(exercise.id);
+  const history = useLiftHistory(battle.id, exercise.id).filter(
+    ({ id }) => id !== set.id,
+  );
   const [doubtful, setDoubtful] = useState<DoubtfulSet | null>(null);
 
   async function correct(

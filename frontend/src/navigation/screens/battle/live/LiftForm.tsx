@@ -27,6 +27,8 @@ import { NumberBox } from "./NumberBox";
 import { type Field, readEntry, type Typed } from "./readEntry";
 import { useExerciseUnit } from "./useExerciseUnit";
 
+const NONE = {};
+
 type Props = {
   battle: Battle;
   exercise: Exercise;
@@ -52,9 +54,9 @@ export function LiftForm({
   const unit = useExerciseUnit(exercise.id);
   const weightField = useRef<TextInput>(null);
   const repsField = useRef<TextInput>(null);
-  const [typed, setTyped] = useState<Typed>({});
+  const [typed, setTyped] = useState<Typed>(NONE);
   // Only which fields were refused is kept: 600 stops being an error once the unit is lb.
-  const [refused, setRefused] = useState<Partial<Record<Field, boolean>>>({});
+  const [refused, setRefused] = useState<Partial<Record<Field, boolean>>>(NONE);
   const [failure, setFailure] = useState<string | null>(null);
 
   const load = takesWeight(battle, exercise.load) ? exercise.load : "none";
@@ -72,14 +74,17 @@ export function LiftForm({
   }
 
   function submit(): void {
-    setRefused({ weight: !weight.ok, reps: !reps.ok });
+    setRefused(
+      weight.ok && reps.ok ? NONE : { weight: !weight.ok, reps: !reps.ok },
+    );
     setFailure(null);
     if (!weight.ok) return weightField.current?.focus();
     if (!reps.ok) return repsField.current?.focus();
     onLift({ weightKg: weight.weightKg, reps: reps.value }).then(
       (isSaved) => {
         // The next set may be half typed by now.
-        if (isSaved) setTyped((current) => (current === typed ? {} : current));
+        if (isSaved)
+          setTyped((current) => (current === typed ? NONE : current));
       },
       (error: unknown) => setFailure(messageOf(error)),
     );

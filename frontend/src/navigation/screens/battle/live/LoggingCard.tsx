@@ -6,7 +6,7 @@ import { entryRuleOf, zeroScoreWarning } from "@/components/exercises/counting";
 import { describeExercise } from "@/components/exercises/describeExercise";
 import { Text } from "@/components/Text";
 import { useLastingSheet } from "@/navigation/screens/battle/LastingSheet";
-import { type OwnSet, useOwnSets, usePreferences, willCount } from "@/state";
+import { type OwnSet, useOwnSets } from "@/state";
 import { RADIUS, SPACE } from "@/theme/metrics";
 import { CardHeader } from "./CardHeader";
 import { EditSetSheet } from "./EditSetSheet";
@@ -16,6 +16,7 @@ import { prefillOf } from "./prefill";
 import { SetList } from "./SetList";
 import { TargetProgress } from "./TargetProgress";
 import { useExerciseUnit } from "./useExerciseUnit";
+import { useLiftHistory } from "./useLiftHistory";
 import { useLogLift } from "./useLogLift";
 
 type Props = { battle: Battle; exerciseId: string; addSetRef: Ref<View> };
@@ -30,14 +31,7 @@ export function LoggingCard({
   const exercise = describeExercise(exerciseId);
   const unit = useExerciseUnit(exerciseId);
   const sets = useOwnSets(battle.id, exerciseId);
-  const lastEverSet = usePreferences(({ lastSets }) => lastSets[exerciseId]);
-  const surviving = sets.filter(willCount);
-  // The server's last set may be one that was just swiped away or corrected.
-  const isLastEverGone = sets.some(
-    ({ placedAt }) => placedAt <= (lastEverSet?.loggedAt ?? 0),
-  );
-  const history =
-    lastEverSet && !isLastEverGone ? [lastEverSet, ...surviving] : surviving;
+  const history = useLiftHistory(battle.id, exerciseId);
   const logLift = useLogLift(battle, exercise, history);
   const target = battle.targets[exerciseId];
   const rule = [
@@ -54,7 +48,6 @@ export function LoggingCard({
         exercise={exercise}
         set={set}
         number={number}
-        history={history.filter((earlier) => earlier !== set)}
         onClose={() => show(null)}
       />,
     );
