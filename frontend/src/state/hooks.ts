@@ -1,6 +1,7 @@
 import { NavigationContext } from "@react-navigation/native";
 import {
   type Battle,
+  type Lift,
   type Participant,
   type Tally,
   type User,
@@ -11,7 +12,7 @@ import { useShallow } from "zustand/react/shallow";
 import { type AccountState, EMPTY_ACCOUNT } from "./account";
 import { listBattles, type ListedBattle } from "./battles/list";
 import { shownLeaderboard } from "./battles/names";
-import { type OwnSet, ownSets, ownStanding } from "./battles/sets";
+import { liftHistory, type OwnSet, ownSets, ownStanding } from "./battles/sets";
 import { session } from "./instance";
 import { type Preferences } from "./preferences";
 import { countUnsent, type QueuedDelete } from "./queue/entries";
@@ -133,6 +134,18 @@ export function useLeaderboard(battleId: string): Participant[] {
 /** Redraws only when one of these rows changes. */
 export function useOwnSets(battleId: string, exerciseId?: string): OwnSet[] {
   return useAccount((state) => ownSets(state, battleId, exerciseId));
+}
+
+export function useLastLift(
+  battleId: string,
+  exerciseId: string,
+): Lift | undefined {
+  return useAccount(
+    useShallow((state) => {
+      const last = liftHistory(state, battleId, exerciseId).at(-1);
+      return last && { weightKg: last.weightKg, reps: last.reps };
+    }),
+  );
 }
 
 /** The user's standing once everything waiting is sent. */

@@ -1,5 +1,8 @@
 // What screens use. Each action is the function of the same name, called for whoever is signed in.
-import { type GoogleSignInRequest } from "@workout-battle/core/rules";
+import {
+  type GoogleSignInRequest,
+  type Lift,
+} from "@workout-battle/core/rules";
 import { type Api } from "@/api/client";
 import { type Billing } from "@/billing/contract";
 import { createLocalBilling } from "@/billing/localBilling";
@@ -9,6 +12,7 @@ import * as battleActions from "./battles/actions";
 import * as battleFetch from "./battles/fetch";
 import * as list from "./battles/list";
 import * as live from "./battles/live";
+import * as sets from "./battles/sets";
 import { session } from "./instance";
 import * as preferences from "./preferences";
 import * as setActions from "./queue/actions";
@@ -68,6 +72,17 @@ function ifSignedIn<Args extends unknown[], Result>(
 ): (...args: Args) => Result | undefined {
   return (...args) =>
     session.state.account ? action(session.state.account, ...args) : undefined;
+}
+
+/** To tell a slip by. A set that is being corrected says nothing of its correction. */
+export function earlierLifts(
+  battleId: string,
+  exerciseId: string,
+  exceptSetId?: string,
+): Lift[] {
+  return sets
+    .liftHistory(session.account.state, battleId, exerciseId)
+    .filter(({ id }) => !id || id !== exceptSetId);
 }
 
 export const logSet = userAction(setActions.logSet);

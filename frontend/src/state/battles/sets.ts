@@ -1,5 +1,6 @@
 import {
   EMPTY_TALLY,
+  type Lift,
   type SetEntry,
   type Tally,
   tallySets,
@@ -148,4 +149,19 @@ export function ownSets(
 ): OwnSet[] {
   const { sets, byExercise } = ownStanding(state, battleId);
   return exerciseId ? (byExercise[exerciseId] ?? NO_SETS) : sets;
+}
+
+/** The user's sets of an exercise that stand, oldest first, after their last one from an earlier battle. */
+export function liftHistory(
+  state: AccountState,
+  battleId: string,
+  exerciseId: string,
+): (Lift & { id?: string })[] {
+  const sets = ownSets(state, battleId, exerciseId);
+  const last = state.preferences.lastSets[exerciseId];
+  const surviving = sets.filter(willCount);
+  // The server's last set may be one of this battle, just swiped away or corrected.
+  return last && sets.every(({ placedAt }) => placedAt > last.loggedAt)
+    ? [last, ...surviving]
+    : surviving;
 }

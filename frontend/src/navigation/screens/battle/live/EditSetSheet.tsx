@@ -13,11 +13,10 @@ import { showSet } from "@/format/sets";
 import { useBattleNow } from "@/navigation/screens/battle/LastingSheet";
 import { TooLate } from "@/navigation/screens/battle/TooLate";
 import { lightHaptic } from "@/platform/haptics";
-import { correctSet, type OwnSet, serverNow } from "@/state";
+import { correctSet, earlierLifts, type OwnSet, serverNow } from "@/state";
 import { LiftForm } from "./LiftForm";
 import { type DoubtfulSet, SlipQuestion, slipTitle } from "./SlipQuestion";
 import { useExerciseUnit } from "./useExerciseUnit";
-import { useLiftHistory } from "./useLiftHistory";
 
 type Props = {
   battle: Battle;
@@ -36,9 +35,6 @@ export function EditSetSheet({
 }: Props): ReactElement {
   const isLive = useBattleNow(battle).state === "live";
   const unit = useExerciseUnit(exercise.id);
-  const history = useLiftHistory(battle.id, exercise.id).filter(
-    ({ id }) => id !== set.id,
-  );
   const [doubtful, setDoubtful] = useState<DoubtfulSet | null>(null);
 
   async function correct(
@@ -53,7 +49,8 @@ export function EditSetSheet({
   async function submit(lift: Lift): Promise<boolean> {
     Keyboard.dismiss();
     const loggedAt = serverNow();
-    const slip = likelySlip(exercise, lift, history);
+    const others = earlierLifts(battle.id, exercise.id, set.id);
+    const slip = likelySlip(exercise, lift, others);
     if (slip) setDoubtful({ ...lift, exerciseId: exercise.id, loggedAt, slip });
     else await correct(lift, loggedAt);
     return slip === null;

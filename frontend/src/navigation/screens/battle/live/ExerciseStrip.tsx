@@ -15,6 +15,58 @@ import { shortNames } from "./shortNames";
 const LEAST_TAB_WIDTH = 64;
 const MOST_ROWS = 2;
 
+type TabProps = {
+  index: number;
+  name: string;
+  shortName: string | undefined;
+  done: number;
+  needed: number | undefined;
+  isCurrent: boolean;
+  columns: number;
+  nameLines: number;
+  onPick: (index: number) => void;
+};
+
+function Tab({
+  index,
+  name,
+  shortName,
+  done,
+  needed,
+  isCurrent,
+  columns,
+  nameLines,
+  onPick,
+}: TabProps): ReactElement {
+  const { ground } = useTheme();
+  const inWords = needed
+    ? `${done} of ${count(needed, "set")}`
+    : count(done, "set");
+  return (
+    <Touchable
+      aria-label={`Go to ${name}, ${inWords}`}
+      onPress={() => onPick(index)}
+      style={[
+        styles.tab,
+        isCurrent && ground.panel,
+        { width: `${Math.floor(1000 / columns) / 10}%` },
+      ]}
+    >
+      <Text variant="compact" tone={done === needed ? "muted" : "text"}>
+        {needed ? `${done}/${needed}` : done}
+      </Text>
+      <Text
+        variant="labelNote"
+        tone={isCurrent ? "text" : "muted"}
+        numberOfLines={nameLines}
+        style={styles.name}
+      >
+        {shortName}
+      </Text>
+    </Touchable>
+  );
+}
+
 type Props = {
   battle: Battle;
   current: number;
@@ -27,7 +79,6 @@ export function ExerciseStrip({
   current,
   onPick,
 }: Props): ReactElement {
-  const { ground } = useTheme();
   const sets = useOwnSets(battle.id).filter(willCount);
   const { byExercise } = useOwnTally(battle);
   const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
@@ -44,39 +95,23 @@ export function ExerciseStrip({
     <View role="navigation" aria-label="Exercises" style={styles.strip}>
       {exercises.map(({ id, name }, index) => {
         const target = battle.targets[id];
-        const done = target
-          ? Number(byExercise[id]?.points ?? 0)
-          : sets.filter(({ exerciseId }) => exerciseId === id).length;
-        const inWords = target
-          ? `${done} of ${count(target.sets, "set")}`
-          : count(done, "set");
-        const isCurrent = index === current;
         return (
-          <Touchable
+          <Tab
             key={id}
-            aria-label={`Go to ${name}, ${inWords}`}
-            onPress={() => onPick(index)}
-            style={[
-              styles.tab,
-              isCurrent && ground.panel,
-              { width: `${Math.floor(1000 / columns) / 10}%` },
-            ]}
-          >
-            <Text
-              variant="compact"
-              tone={done === target?.sets ? "muted" : "text"}
-            >
-              {target ? `${done}/${target.sets}` : done}
-            </Text>
-            <Text
-              variant="labelNote"
-              tone={isCurrent ? "text" : "muted"}
-              numberOfLines={rows === 1 ? 2 : 1}
-              style={styles.name}
-            >
-              {names[index]}
-            </Text>
-          </Touchable>
+            index={index}
+            name={name}
+            shortName={names[index]}
+            done={
+              target
+                ? Number(byExercise[id]?.points ?? 0)
+                : sets.filter(({ exerciseId }) => exerciseId === id).length
+            }
+            needed={target?.sets}
+            isCurrent={index === current}
+            columns={columns}
+            nameLines={rows === 1 ? 2 : 1}
+            onPick={onPick}
+          />
         );
       })}
     </View>

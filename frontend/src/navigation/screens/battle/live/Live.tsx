@@ -87,7 +87,7 @@ export function Live({ battle }: Props): ReactElement {
             <LoggingCard
               battle={battle}
               exerciseId={exerciseId}
-              addSetRef={page.addSetRef(card)}
+              addSetRef={page.addSetRefs[card]}
             />
             {card === lastCard && (
               <>

@@ -6,7 +6,7 @@ import { entryRuleOf, zeroScoreWarning } from "@/components/exercises/counting";
 import { describeExercise } from "@/components/exercises/describeExercise";
 import { Text } from "@/components/Text";
 import { useLastingSheet } from "@/navigation/screens/battle/LastingSheet";
-import { type OwnSet, useOwnSets } from "@/state";
+import { type OwnSet, useLastLift } from "@/state";
 import { RADIUS, SPACE } from "@/theme/metrics";
 import { CardHeader } from "./CardHeader";
 import { EditSetSheet } from "./EditSetSheet";
@@ -16,10 +16,9 @@ import { prefillOf } from "./prefill";
 import { SetList } from "./SetList";
 import { TargetProgress } from "./TargetProgress";
 import { useExerciseUnit } from "./useExerciseUnit";
-import { useLiftHistory } from "./useLiftHistory";
 import { useLogLift } from "./useLogLift";
 
-type Props = { battle: Battle; exerciseId: string; addSetRef: Ref<View> };
+type Props = { battle: Battle; exerciseId: string; addSetRef?: Ref<View> };
 
 /** Nothing above Add set comes or goes, so that the button stays under the thumb. */
 export function LoggingCard({
@@ -30,9 +29,8 @@ export function LoggingCard({
   const show = useLastingSheet();
   const exercise = describeExercise(exerciseId);
   const unit = useExerciseUnit(exerciseId);
-  const sets = useOwnSets(battle.id, exerciseId);
-  const history = useLiftHistory(battle.id, exerciseId);
-  const logLift = useLogLift(battle, exercise, history);
+  const lastLift = useLastLift(battle.id, exerciseId);
+  const logLift = useLogLift(battle, exercise);
   const target = battle.targets[exerciseId];
   const rule = [
     entryRuleOf(exercise, battle.repsOnly),
@@ -59,7 +57,7 @@ export function LoggingCard({
       <LiftForm
         battle={battle}
         exercise={exercise}
-        prefill={prefillOf(history.at(-1), target, unit)}
+        prefill={prefillOf(lastLift, target, unit)}
         onLift={logLift}
         renderGuide={(weightKg) => (
           <View style={styles.guide}>
@@ -86,13 +84,7 @@ export function LoggingCard({
         action="add"
         addSetRef={addSetRef}
       />
-      {sets.length === 0 ? (
-        <Text variant="caption" tone="muted" style={styles.repRule}>
-          {exercise.repRule}
-        </Text>
-      ) : (
-        <SetList battle={battle} sets={sets} unit={unit} onEdit={edit} />
-      )}
+      <SetList battle={battle} exercise={exercise} unit={unit} onEdit={edit} />
     </Card>
   );
 }
@@ -100,5 +92,4 @@ export function LoggingCard({
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACE.xs, borderRadius: RADIUS.card },
   guide: { gap: SPACE.xs },
-  repRule: { paddingVertical: SPACE.sm + 2 },
 });

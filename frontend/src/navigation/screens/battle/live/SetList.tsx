@@ -1,9 +1,10 @@
-import { type Battle, type Unit } from "@workout-battle/core/rules";
+import { type Battle, type Exercise, type Unit } from "@workout-battle/core";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { Text } from "@/components/Text";
 import { count } from "@/format/plural";
 import { FoldToggle } from "@/navigation/screens/battle/FoldToggle";
-import { type OwnSet } from "@/state";
+import { type OwnSet, useOwnSets } from "@/state";
 import { SPACE } from "@/theme/metrics";
 import { notesOn } from "./setNotes";
 import { SetRow } from "./SetRow";
@@ -23,13 +24,27 @@ function numbered(
 
 type Props = {
   battle: Battle;
-  sets: readonly OwnSet[];
+  exercise: Exercise;
   unit: Unit;
   onEdit: (set: OwnSet, number: number) => void;
 };
 
-export function SetList({ battle, sets, unit, onEdit }: Props): ReactElement {
+/** The user's sets of one exercise. Until the first, its rule stands in their place. */
+export function SetList({
+  battle,
+  exercise,
+  unit,
+  onEdit,
+}: Props): ReactElement {
   const [shownCount, setShownCount] = useState(NEWEST);
+  const sets = useOwnSets(battle.id, exercise.id);
+  if (sets.length === 0)
+    return (
+      <Text variant="caption" tone="muted" style={styles.repRule}>
+        {exercise.repRule}
+      </Text>
+    );
+
   const { bestId, misses } = notesOn(battle, sets, unit);
   // Without signal a deleted row stays a while, and should not crowd out the others.
   const deletingCount = sets.filter(
@@ -80,6 +95,7 @@ export function SetList({ battle, sets, unit, onEdit }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  repRule: { paddingVertical: SPACE.sm + 2 },
   block: { paddingTop: SPACE.xs },
   fold: { paddingBottom: SPACE.sm },
 });

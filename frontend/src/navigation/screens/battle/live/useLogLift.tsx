@@ -8,7 +8,7 @@ import { Keyboard } from "react-native";
 import { Sheet } from "@/components/Sheet";
 import { useLastingSheet } from "@/navigation/screens/battle/LastingSheet";
 import { lightHaptic } from "@/platform/haptics";
-import { logSet, serverNow } from "@/state";
+import { earlierLifts, logSet, serverNow } from "@/state";
 import { SlipQuestion, slipTitle } from "./SlipQuestion";
 import { useExerciseUnit } from "./useExerciseUnit";
 
@@ -16,7 +16,6 @@ import { useExerciseUnit } from "./useExerciseUnit";
 export function useLogLift(
   battle: Battle,
   exercise: Exercise,
-  history: readonly Lift[],
 ): (lift: Lift) => Promise<boolean> {
   const show = useLastingSheet();
   const unit = useExerciseUnit(exercise.id);
@@ -26,7 +25,11 @@ export function useLogLift(
     const set = { ...lift, exerciseId: exercise.id, loggedAt: serverNow() };
     const save = (): Promise<void> =>
       logSet({ ...set, battleId: battle.id }).then(lightHaptic);
-    const slip = likelySlip(exercise, lift, history);
+    const slip = likelySlip(
+      exercise,
+      lift,
+      earlierLifts(battle.id, exercise.id),
+    );
     if (!slip) return save().then(() => true);
 
     const doubtful = { ...set, slip };

@@ -1,4 +1,5 @@
-import { type RefCallback, type RefObject, useRef, useState } from "react";
+import { LIMITS } from "@workout-battle/core/rules";
+import { createRef, type RefObject, useState } from "react";
 import { type ScrollViewProps, type View, type ViewProps } from "react-native";
 import { type Scroller } from "@/platform/keyboard";
 import { useScrollAnchor } from "@/platform/useScrollAnchor";
@@ -13,7 +14,7 @@ interface ThumbLine {
   scrollProps: ScrollViewProps;
   headProps: ViewProps;
   cardProps: (card: number) => ViewProps;
-  addSetRef: (card: number) => RefCallback<View>;
+  addSetRefs: RefObject<View | null>[];
   /** The card that the user last touched or scrolled to. */
   current: number;
   bringUnderThumb: (card: number) => void;
@@ -29,7 +30,10 @@ export function useThumbLine(
   scroller: RefObject<Scroller | null>,
   head: RefObject<View | null>,
 ): ThumbLine {
-  const buttons = useRef<(View | null)[]>([]);
+  // Made once, since a card that is given a new ref is drawn again.
+  const [addSetRefs] = useState(() =>
+    Array.from({ length: LIMITS.exercises.max }, createRef<View>),
+  );
   const [current, setCurrent] = useState(0);
   // Someone who unfolds the leaderboard wants the cards to move, not the board.
   const [isHeadHeld, setHeadHeld] = useState(false);
@@ -45,7 +49,7 @@ export function useThumbLine(
   /** How far down the page each Add set ends, and how far down the screen the thumb expects one. */
   function measure(): { bottoms: number[]; thumbLine: number } {
     const top = head.current?.getBoundingClientRect().top ?? 0;
-    const bottoms = buttons.current.map((button) =>
+    const bottoms = addSetRefs.map(({ current: button }) =>
       button ? button.getBoundingClientRect().bottom - top : Infinity,
     );
     const lowest = Math.max(
@@ -102,9 +106,7 @@ export function useThumbLine(
       onTouchStart: () => hold(card),
       onFocus: () => hold(card),
     }),
-    addSetRef: (card) => (button) => {
-      buttons.current[card] = button;
-    },
+    addSetRefs,
     current,
     bringUnderThumb,
     tailHeight: Math.max(0, pageHeight - leastHeadHeight),
