@@ -69,9 +69,9 @@ describe("ids", () => {
 
 describe("names", () => {
   const PROPER_NOUNS = new Set(
-    `Anderson Arnold Bradford Bulgarian Cuban Hatfield Helms Jefferson Kas Kelso Kroc Ladder
-    Larsen Lu Meadows Nordic Pallof Pendlay Romanian Russian Smith Sots Spanish Spoto Svend
-    Tate Turkish Viking Yates Zercher Zottman`.split(/\s+/),
+    `Anderson Arnold Bradford Bulgarian California Cuban Hatfield Helms Jefferson Kang Kas Keenan
+    Kelso Kirk Kroc Ladder Larsen Lu Meadows Nordic Pallof Pendlay Poliquin Romanian Russian Smith Sots
+    Spanish Spoto Svend Tate Turkish Viking Yates Zercher Zottman`.split(/\s+/),
   );
   const NAMED_EQUIPMENT: Partial<Record<Equipment, RegExp>> = {
     barbell: /barbell|(swiss|safety) bar|^bench press$/i,
