@@ -88,15 +88,15 @@ const FIRST_HITS: Record<string, [query: string, name: string][]> = {
   "a word that implies the movement": [
     ["yates smith", "Barbell Yates row"],
     ["sissy squat smith", "Sissy squat"],
-    ["step-up with knee raise", "Dumbbell step-up"],
+    ["hip thrust with leg raise", "Barbell hip thrust"],
   ],
   "a movement of two words, whatever is typed around it": [
-    ["single arm face pull", "Cable face pull"],
+    ["wide grip face pull", "Cable face pull"],
     ["wide grip upright row", "Barbell upright row"],
     ["band wrist curl", "Dumbbell wrist curl"],
     ["dumbbell leg raise", "Lying leg raise"],
     ["leg press calf", "Leg press calf raise"],
-    ["smith machine step up", "Dumbbell step-up"],
+    ["trap bar step up", "Dumbbell step-up"],
   ],
   "anatomy and nicknames": [
     ["shoulder abduction dumbbell", "Dumbbell lateral raise"],

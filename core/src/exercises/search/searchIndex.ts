@@ -1,9 +1,9 @@
 import type { Exercise } from "../schema";
 import { CATEGORIES, MUSCLES } from "../vocabulary";
 import { append } from "./append";
-import { shorthandPhrases, toTerms } from "./shorthand";
+import { rewrites, toTerms } from "./shorthand";
 import { buildLexicon, type Lexicon } from "./spelling";
-import { CUT, FIT, type Role } from "./weights";
+import { FIT, MOST_SIGNATURE_USES, type Role } from "./weights";
 import * as wording from "./wording";
 import { singular, singularWords, splitWords, stemOf } from "./words";
 
@@ -14,22 +14,20 @@ export type Term = {
   places: number[];
   fits: number[];
   /** Its other forms and near synonyms. */
-  relatives: Term[];
-  opposites: Term[];
+  relatives?: Term[];
+  opposites?: Term[];
 };
 
 export type Name = { terms: Term[]; spelling: string };
 
-/** A record with its name, then its aliases, and its family's words, such as "face pull". */
-export type Entry = { exercise: Exercise; names: Name[]; family: Term[] };
+/** A record with its name, then its aliases, and the terms of its own name. */
+export type Entry = { exercise: Exercise; names: Name[]; own: Term[] };
 
 export type SearchIndex = {
   entries: Entry[];
   terms: Map<string, Term>;
-  /** The places of the records for each muscle and category, by its terms. */
-  bodyParts: Map<string, Set<number>>;
-  /** Every name and alias, by its first letter. */
-  initials: Map<string, { name: Name; place: number }[]>;
+  /** Each muscle and category, by its terms. */
+  bodyParts: Map<string, string>;
   lexicon: Lexicon;
 };
 
@@ -37,19 +35,17 @@ function termsOf(text: string): string[] {
   return toTerms(singularWords(text));
 }
 
-function assignRoles(
-  terms: Map<string, Term>,
-  records: readonly Exercise[],
-): void {
+function assignRoles(terms: Map<string, Term>, entries: Entry[]): void {
   terms.forEach((term, text) => {
+    const family = entries[term.places[0] ?? 0]?.exercise.family;
     const isRare =
-      term.places.length <= CUT.mostSignatureUses &&
-      new Set(term.places.map((place) => records[place]?.family)).size === 1;
+      term.places.length <= MOST_SIGNATURE_USES &&
+      term.places.every((place) => entries[place]?.exercise.family === family);
     if (/^\d/.test(text)) term.role = "minor";
     else if (isRare) term.role = "signature";
   });
   for (const [role, words] of wording.ROLES) {
-    for (const text of words.split(/\s+/).flatMap(termsOf)) {
+    for (const text of singularWords(words)) {
       const term = terms.get(text);
       if (term) term.role = role;
     }
@@ -59,10 +55,10 @@ function assignRoles(
 function relate(terms: Map<string, Term>): void {
   const link = (kind: "relatives" | "opposites", texts: string[]): void => {
     const group = texts.flatMap((text) => terms.get(text) ?? []);
-    for (const term of group) term[kind].push(...group);
+    for (const term of group) (term[kind] ??= []).push(...group);
   };
   const forms = new Map<string, string[]>();
-  for (const text of terms.keys()) append(forms, stemOf(text), text);
+  terms.forEach((_, text) => append(forms, stemOf(text), text));
   forms.forEach((texts) => texts.length > 1 && link("relatives", texts));
   wording.NEAR_SYNONYMS.forEach((text) => link("relatives", termsOf(text)));
   wording.OPPOSITES.forEach((text) => link("opposites", termsOf(text)));
@@ -70,94 +66,69 @@ function relate(terms: Map<string, Term>): void {
 
 /** Records that tie in a search keep the order in which they come here. */
 export function buildIndex(records: readonly Exercise[]): SearchIndex {
-  const phrases = shorthandPhrases();
+  const phrases: string[][] = [];
+  rewrites().forEach((all) =>
+    all.forEach((it) => phrases.push(it.from, it.to)),
+  );
   const terms = new Map<string, Term>();
   const namesBySource = new Map<string, Name>();
-  const initials: SearchIndex["initials"] = new Map();
   const themes = new Map<string, string[]>();
   for (const [theme, ids] of Object.entries(wording.THEMES))
     ids.split(/\s+/).forEach((id) => append(themes, id, theme));
-  const parts = new Map(
-    [...MUSCLES, ...CATEGORIES].map((it) => [it, new Set<number>()]),
-  );
 
-  function addTerm(text: string): Term {
-    const term: Term = {
-      role: "detail",
-      places: [],
-      fits: [],
-      relatives: [],
-      opposites: [],
-    };
-    terms.set(text, term);
+  function termFor(text: string): Term {
+    let term = terms.get(text);
+    if (!term)
+      terms.set(text, (term = { role: "detail", places: [], fits: [] }));
     return term;
   }
 
   function read(source: string): Name {
     const spelled = splitWords(source);
     const words = spelled.map(singular);
-    const texts = toTerms(words);
+    const spelling = spelled.join(" ");
+    const name = { terms: toTerms(words).map(termFor), spelling };
     phrases.push(words);
-    if (texts.some((text, at) => text !== words[at])) phrases.push(texts);
-    const name = {
-      terms: texts.map((text) => terms.get(text) ?? addTerm(text)),
-      spelling: spelled.join(" "),
-    };
     namesBySource.set(source, name);
     return name;
   }
 
-  function describe(place: number, source: string, fit: number): Name {
+  /** Called with a record's best fits first, since a term keeps the first that it gets. */
+  function describe(place: number, fit: number, source = ""): Name {
     const name = namesBySource.get(source) ?? read(source);
     name.terms.forEach(({ places, fits }) => {
-      const last = places.length - 1;
-      if (last < 0 || places[last] !== place)
-        fits[places.push(place) - 1] = fit;
-      else fits[last] = Math.max(fits[last] ?? 0, fit);
+      if (places.at(-1) !== place) fits[places.push(place) - 1] = fit;
     });
     return name;
   }
 
   const entries = records.map((exercise, place): Entry => {
-    const { id, name, aliases, equipment, category, unit } = exercise;
-    describe(place, equipment, FIT.exact);
-    describe(place, category, FIT.loose);
-    describe(place, wording.SIMILAR_EQUIPMENT[equipment] ?? "", FIT.loose);
-    const family = describe(place, exercise.family, FIT.family).terms;
-    if (unit)
-      describe(place, wording.UNIT_CLUES[unit.measure] ?? "", FIT.loose);
-    if (exercise.perSide) describe(place, wording.ONE_SIDED, FIT.perSide);
-    themes.get(id)?.forEach((theme) => describe(place, theme, FIT.exact));
-    exercise.secondaryMuscles.forEach((it) =>
-      describe(place, it, FIT.secondaryMuscle),
+    const { id, aliases, equipment, category, unit } = exercise;
+    describe(place, 1, equipment);
+    themes.get(id)?.forEach((theme) => describe(place, 1, theme));
+    const name = describe(place, FIT.name, exercise.name);
+    const names = [name].concat(
+      aliases.map((it) => describe(place, FIT.name, it)),
     );
-    // Whoever types "quads" wants a squat sooner than a run or a burpee.
-    const isGeneral = category === "cardio" || category === "full_body";
+    const isGeneral = wording.GENERAL.includes(category);
     const mainFit = isGeneral ? FIT.secondaryMuscle : FIT.primaryMuscle;
-    exercise.primaryMuscles.forEach((muscle) => {
-      describe(place, muscle, mainFit);
-      if (!isGeneral) parts.get(muscle)?.add(place);
-    });
-    parts.get(category)?.add(place);
-    const names = [name, ...aliases].map((text) =>
-      describe(place, text, FIT.name),
+    exercise.primaryMuscles.forEach((it) => describe(place, mainFit, it));
+    describe(place, FIT.implied, wording.FAMILY_WORDS[exercise.family]);
+    describe(place, FIT.loose, category);
+    describe(place, FIT.similar, wording.SIMILAR_EQUIPMENT[equipment]);
+    if (unit) describe(place, FIT.loose, wording.UNIT_CLUES[unit.measure]);
+    if (exercise.perSide) describe(place, FIT.perSide, wording.ONE_SIDED);
+    describe(place, FIT.family, exercise.family);
+    exercise.secondaryMuscles.forEach((it) =>
+      describe(place, FIT.secondaryMuscle, it),
     );
-    names.forEach((it) =>
-      append(initials, it.spelling.charAt(0), { name: it, place }),
-    );
-    return { exercise, names, family };
+    return { exercise, own: name.terms, names };
   });
   read(wording.NOT_HELD);
-  const bodyParts = new Map(
-    [...parts].map(([part, places]) => [termsOf(part).join(), places]),
-  );
-  assignRoles(terms, records);
+  assignRoles(terms, entries);
   relate(terms);
-  return {
-    entries,
-    terms,
-    bodyParts,
-    initials,
-    lexicon: buildLexicon(phrases),
-  };
+  const bodyParts = new Map(
+    [...MUSCLES, ...CATEGORIES].map((part) => [termsOf(part).join(), part]),
+  );
+  return { entries, terms, bodyParts, lexicon: buildLexicon(phrases) };
 }

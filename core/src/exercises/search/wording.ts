@@ -1,5 +1,5 @@
 /** What the search knows of lifters' English.  */
-import type { Equipment, Measure } from "../vocabulary";
+import type { Category, Equipment, Measure } from "../vocabulary";
 import type { Role } from "./weights";
 
 /**
@@ -10,15 +10,17 @@ import type { Role } from "./weights";
 export const SHORTHAND: Record<string, string> = {
   // Equipment
   barbell:
-    "bb, olympic bar, bar bell, oly bar, cambered bar, buffalo bar, duffalo bar, fixed bar",
-  dumbbell: "db, dumbell, dumbel, dbell, dumb bell, hand weight",
+    "bb, olympic bar, bar bell, oly bar, cambered bar, buffalo bar, duffalo bar, fixed bar, straight barbell, free bar, free weight bar, brb, barb, bbell, deadlift bar, power bar, stiff bar, camber bar, bow bar, earthquake bar, bamboo bar, back rack",
+  dumbbell:
+    "db, dumbell, dumbel, dbell, dumb bell, hand weight, dumb, dmb, dbbl, dumbbel, dumball, dumble, free weight, powerblock",
   kettlebell: "kb, kettle bell, kettle, kettleball, girya, kbell",
   "double kettlebell": "2 kb, 2 kettlebell, two kettlebell, dkb",
   cable:
-    "pulley, cable machine, cable station, functional trainer, freemotion, free motion, keiser, bowflex, tonal, cable tower, cable column, d handle, stirrup handle, cable stack",
+    "pulley, cable machine, cable station, functional trainer, freemotion, free motion, keiser, bowflex, tonal, cable tower, cable column, d handle, stirrup handle, cable stack, cbl, ez bar cable, ez cable, cable ez bar, cable ez, cable crossover machine, dual pulley, ankle strap, ankle cuff, free motion station, pully",
   machine:
-    "mach, mc, lever machine, leverage, selectorized, pin loaded, cybex, technogym, life fitness, precor, matrix, hoist, panatta, nautilus, paramount, icarian, arsenal, atlantis, prime, gym 80, star trac, lifefitness, stack, medx, egym, watson, gym leco, gymleco, hoist roc it, body solid, legend fitness",
-  "plateloaded machine": "plate loaded, hammer strength, hammer machine, hs",
+    "mach, mc, lever machine, leverage, selectorized, pin loaded, cybex, technogym, life fitness, precor, matrix, hoist, panatta, nautilus, paramount, icarian, arsenal, atlantis, prime, gym 80, star trac, lifefitness, stack, medx, egym, watson, gym leco, gymleco, hoist roc it, body solid, legend fitness, maschine, machne, mch, selectorised, pin select, weight stack, machine plate, nitro, nitro plus, hammer select, hammer strength select, rogers, primal, pulse fitness, flex fitness, bodymaster, body master, magnum, strive, newtech, mchn, selector, selectorized machine",
+  "plateloaded machine":
+    "plate loaded, hammer strength, hammer machine, hs, hammerstrength, hammer str, plate load, plate machine, pure strength",
   // Beside these movements "hammer" is the brand of machine, not the grip.
   "plateloaded machine row": "hammer row, plate row",
   "plateloaded machine chest": "hammer chest",
@@ -30,25 +32,29 @@ export const SHORTHAND: Record<string, string> = {
   "plateloaded machine decline": "hammer decline",
   "plateloaded machine lat": "hammer lat",
   "plateloaded machine isolateral": "hammer iso",
-  isolateral: "iso lateral, iso lat, iso, mts",
-  smith: "smith machine, sm, multipower, guided bar",
-  ez: "ez bar, ezbar, e z bar, z bar, w bar, easy bar, curl bar, ez curl bar, sz bar, sz, ez barbell, zigzag bar, easy curl bar",
-  trapbar: "trap bar, hex bar, hexbar",
+  isolateral: "iso lateral, iso lat, iso, mts, independent arm",
+  smith:
+    "smith machine, sm, multipower, guided bar, smithmachine, smyth, smith rack, smith bar, multi power",
+  ez: "ez bar, ezbar, e z bar, z bar, w bar, easy bar, curl bar, ez curl bar, sz bar, sz, ez barbell, zigzag bar, easy curl bar, wavy bar, bent bar, curved bar, ezy bar, ezy, e z, curly bar, super curl bar, cambered curl bar",
+  trapbar: "trap bar, hex bar, hexbar, diamond bar, open bar",
   "trapbar deadlift": "hex deadlift, tbdl",
   tbar: "t bar",
-  vbar: "v bar, v grip, v handle, triangle grip, triangle handle, v attachment, v shaped bar, triangle attachment, triangle bar",
+  vbar: "v bar, v grip, v handle, triangle grip, triangle handle, v attachment, v shaped bar, triangle attachment, triangle bar, v shape, double d, close grip handle, triangle row handle",
   straightbar: "straight bar, flat bar",
-  "safety bar barbell": "safety bar, ssb, safety squat bar",
-  band: "resistance band, banded, mini band, theraband, elastic, tube, tubing, resistance tube, loop band, miniband, superband, bungee, with resistance, handle band, mini loop band",
-  bodyweight: "bw, body weight, unweighted, no weight, calisthenic, freehand",
+  "safety bar barbell":
+    "safety bar, ssb, safety squat bar, ss bar, transformer bar, yoke bar",
+  band: "resistance band, banded, mini band, theraband, elastic, tube, tubing, resistance tube, loop band, miniband, superband, bungee, with resistance, handle band, mini loop band, thera band, power band, hip circle, booty band, glute band, rubber band, resistance loop, anchored resistance",
+  bodyweight:
+    "bw, body weight, unweighted, no weight, calisthenic, freehand, bodywt, body wt, no added weight, body only, own weight",
   "medicine ball": "med ball, medball, mb",
   "stability ball":
-    "swiss ball, exercise ball, physio ball, yoga ball, gym ball, fitball, fit ball, balance ball, pilates ball",
+    "swiss ball, exercise ball, physio ball, yoga ball, gym ball, fitball, fit ball, balance ball, pilates ball, physioball, swissball, gymball, big ball",
   suspension:
-    "trx, suspended, suspension trainer, sling trainer, suspension strap",
+    "trx, suspended, suspension trainer, sling trainer, suspension strap, trx strap, suspension training, jungle gym",
   tire: "tyre",
   ghd: "ghb, glute ham developer",
-  "swiss bar": "football bar, multi grip bar, kadillac bar",
+  swissbar:
+    "swiss bar, football bar, neutral bar, multigrip bar, multi grip bar, kadillac bar",
   landmine: "land mine, lm, long bar",
   bosu: "bosu ball, balance trainer",
   sled: "prowler",
@@ -56,63 +62,76 @@ export const SHORTHAND: Record<string, string> = {
   sandbag: "sand bag, sack, power bag, core bag, weight bag",
   erg: "c2, concept 2, concept ii",
   sliding: "slider, glider, valslide",
-  "captain chair": "power tower, vkr",
+  "captain chair":
+    "power tower, vkr, dip station, knee raise station, captain seat",
+  "double dumbbell": "two dumbbell, 2 dumbbell, 2 db, two db",
 
   // Muscles
-  bicep: "bi, gun, bicep brachii, brachialis",
-  tricep: "tri, tricep brachii",
-  ab: "abdominal, six pack, 6 pack, sixpack, belly, tummy, rectus abdominis, midsection, stomach",
+  bicep: "bi, gun, bicep brachii, brachialis, bizep, bic, biscep",
+  tricep: "tri, tricep brachii, trizep, tric",
+  ab: "abdominal, six pack, 6 pack, sixpack, belly, tummy, rectus abdominis, midsection, stomach, abdomen, abdominis",
   chest: "pec, pectoral, pectoralis, peck",
   delt: "deltoid",
-  "rear delt": "posterior delt, rear shoulder, back delt, posterior deltoid",
-  shoulder: "shldr",
+  "rear delt":
+    "posterior delt, rear shoulder, back delt, posterior deltoid, post delt, reardelt, rear deltoid, r delt",
+  shoulder: "shldr, shld, sholder",
   lat: "latissimus, latissimus dorsi, wing",
   trap: "trapezius",
   quad: "quadricep, vmo, vastus, rectus femoris",
-  hamstring: "ham, hammy, hammie,  biceps femoris, posterior chain",
+  hamstring: "ham, hammy, hammie,  biceps femoris, posterior chain, hamstr",
   glute:
     "gluteus, booty, butt, bum, buttock, gluteal, glute max, gluteus maximus",
   calf: "calve, gastroc, gastrocnemius, achilles",
-  tibiali: "tib, tibia, tibialis anterior, anterior tibialis",
+  tibialis: "tib, tibia, tibialis anterior, anterior tibialis",
   scapular: "scap, scapula, shoulder blade",
   abduction:
-    "abductor, abd, glute med, glute medius, gluteus medius, outer thigh, bad girl",
-  adduction: "adductor, inner thigh, groin, good girl",
+    "abductor, abd, glute med, glute medius, gluteus medius, outer thigh, bad girl, abduct",
+  adduction:
+    "adductor, inner thigh, groin, good girl, adduct, hip in, thigh squeeze",
   "upper back": "rhomboid, mid back, middle back, teres",
   "lower chest": "costal",
   "upper chest": "clavicular",
   "lower back": "low back, erector, spinal erector, erector spinae, lumbar",
-  "front delt": "anterior delt, anterior deltoid",
-  "side delt": "medial delt, middle delt, mid delt, medial deltoid",
+  "front delt": "anterior delt, anterior deltoid, front deltoid",
+  "side delt":
+    "medial delt, middle delt, mid delt, medial deltoid, lateral delt, lateral deltoid, side deltoid, side shoulder, middle deltoid",
   "rotator cuff": "infraspinatus, supraspinatus, subscapularis",
   "hip flexor": "iliopsoas",
   oblique: "love handle, side ab",
   forearm: "brachioradialis, fore arm",
   torso: "trunk, spine, thoracic",
+  "lower trap": "low trap",
 
   // Positions and grips
   "single arm":
-    "one arm, 1 arm, one hand, single hand, one handed, sa, oa, 1 armed, one armed, single armed, 1 hand, single handed, 1 handed",
-  "single leg": "one leg, 1 leg, one legged, single legged, sl, 1 legged",
-  single: "unilateral, uni",
-  double: "dual, two arm, 2 arm, bilateral, dbl",
-  alternating: "alt, alternate, alternated",
-  incline: "inc, incl, inclined",
+    "one arm, 1 arm, one hand, single hand, one handed, sa, oa, 1 armed, one armed, single armed, 1 hand, single handed, 1 handed, one side, single side, one sided, 1h, 1a",
+  "single leg":
+    "one leg, 1 leg, one legged, single legged, sl, 1 legged, one foot, single foot, 1l",
+  single: "unilateral, uni, sngl, sgl",
+  double: "dual, dbl",
+  alternating: "alt, alternate, alternated, alternative, altern, alternately",
+  incline: "inc, incl, inclined, inline, 30 degree, 15 degree",
   decline: "dec, decl, declined",
-  seated: "sitting, sat, seat",
-  lying: "laying, supine, lay, laid",
-  kneeling: "knelt",
-  bent: "bent over, bend over, bentover",
-  overhead: "oh, over head",
-  reverse: "rev, reversed",
-  "reverse underhand grip": "reverse grip",
-  underhand: "supinated, under hand, supine grip, under grip",
-  overhand: "pronated, over hand, prone grip, over grip",
+  seated: "sitting, sat, seat, seating",
+  lying:
+    "laying, supine, lay, laid, face up, lying down, laying down, lying face up",
+  kneeling: "knelt, kneel, tall kneeling, full kneeling",
+  bent: "bent over, bend over, bentover, bent forward, bending over, bo",
+  overhead:
+    "oh, over head, ovh, ohd, above head, above the head, over the head, o h",
+  reverse: "rev, reversed, rvs, rvrs",
+  reversegrip: "reverse grip, rev grip, rg",
+  underhand:
+    "supinated, under hand, supine grip, under grip, supinate, reverse hand, palm up grip",
+  overhand:
+    "pronated, over hand, prone grip, over grip, pronate, double overhand, palm down grip",
   close: "narrow, closed",
-  "close grip": "cg, short grip, small grip, tight grip",
-  "wide grip": "wg, long grip",
-  "neutral grip": "ng, parallel grip, natural grip, palms in, palms facing",
-  "behind neck": "btn, behind head, behind the neck, behind the head",
+  "close grip":
+    "cg, short grip, small grip, tight grip, c grip, inner grip, inside grip",
+  "wide grip": "wg, long grip, outer grip, broad grip",
+  "neutral grip":
+    "ng, parallel grip, natural grip, palms in, palms facing, semi supinated, semi pronated, neutral handle, palms facing in",
+  "behind neck": "btn, behind head, behind the neck, behind the head, bn, bhn",
   "behind back": "behind the body, behind body",
   "stiff leg": "stiff legged",
   "straight leg": "straight legged",
@@ -120,11 +139,12 @@ export const SHORTHAND: Record<string, string> = {
   "touch go": "tng",
   competition: "comp",
   conventional: "conv",
-  paused: "pause, ct, count, pausing",
+  paused: "pause, ct, count, pausing, long pause, psd",
   power: "pwr",
-  assisted: "assist, asst, assistance, counterweight",
+  assisted:
+    "assist, asst, assistance, counterweight, counter weight, self assisted, asist, astd, asstd",
   weighted:
-    "wtd, with weight, added weight, weight vest, weighted vest, dip belt, ankle weight",
+    "wtd, with weight, added weight, weight vest, weighted vest, dip belt, ankle weight, wt, wtg, wgt, with vest, plus weight, extra weight, additional weight",
   plyometric: "plyo, explosive",
   atg: "ass to grass, ass to the grass",
   side: "lateral, sideways",
@@ -137,20 +157,31 @@ export const SHORTHAND: Record<string, string> = {
   "high cable": "hi cable",
   elevated: "raised",
   negative: "neg",
-  hold: "isometric, isohold, iso hold",
-  "b stance": "kickstand, staggered stance, staggered",
+  hold: "isometric, isohold, iso hold, isometric hold, isometry",
+  "b stance": "kickstand, staggered stance, staggered, kick stand, bstance",
   distance: "metre, meter, mile, km, yard",
   calorie: "cal, kcal",
+  standing: "stnd",
+  "cross body": "crossbody, across body, across the body, cross chest, x body",
+  "knee over toe": "kot",
+  petersen: "peterson",
+  "straight arm": "str arm, st arm",
+  block: "blk, off block, off the block",
+  "palm up": "palms facing up, palm upward",
+  "palm down": "palms facing down, palm downward",
+  prone: "face down, facedown, lying face down",
+  twoarm:
+    "two arm, 2 arm, two hand, two handed, 2 hand, double arm, both arm, both hand, bilateral",
 
   // Movements
   extension: "ext, exten, extention, extn",
   fly: "flye, flie",
-  deadlift: "dl, dead lift",
-  squat: "sq",
+  deadlift: "dl, dead lift, dlift",
+  squat: "sq, sqt, squad, sqat",
   lunge: "lung",
   snatch: "sn",
   clean: "cl",
-  pallof: "paloff",
+  pallof: "paloff, palloff, palof, pallor, pavlov",
   pullup: "pull up",
   chinup: "chin up",
   pushup: "push up",
@@ -159,16 +190,17 @@ export const SHORTHAND: Record<string, string> = {
   "l sit": "lsit",
   stepup: "step up",
   muscleup: "muscle up",
-  pulldown: "pull down, pd",
-  pushdown: "push down, press down, pressdown",
-  hyperextension: "hyper, hyper extension",
+  pulldown: "pull down, pd, pulldwn, pull dn, pulldn",
+  pushdown: "push down, press down, pressdown, pushdwn, push dn",
+  hyperextension: "hyper, hyper extension, hypertension, hyperext, hyper ext",
   woodchop:
-    "wood chop, wood chopper, woodchopper, lumberjack, wood cutter, woodcutter",
+    "wood chop, wood chopper, woodchopper, lumberjack, wood cutter, woodcutter, wood chopping, chopper",
   rollout: "roll out",
   pullover: "pull over",
   cycling: "bicycling, bicycle ride",
   "chest deck": "pec dec, peck dec, pecdeck, pecdec",
-  "skull crusher": "skullie, skully",
+  "skull crusher":
+    "skullie, skully, skull crush, skull krusher, head banger, skull breaker, skull dodger",
   "y t w": "ytw, ytwl, ity, iyt, tyi, yti, wyt, twy, ywt, i y t, i t, i ts",
   w: "ws",
   t: "ts",
@@ -182,22 +214,44 @@ export const SHORTHAND: Record<string, string> = {
   "cable row": "cable rowing",
   "seated row": "seated rowing",
   "upright row": "upright rowing",
+  press: "prs, pressing",
+  raise: "raising, rise",
+  curl: "curling, crl",
+  "lat pulldown": "lpd, lat down, latpull",
+  "hack squat": "hackenschmidt, hackenschmitt, hackenschmidt squat",
+  plank: "pillar bridge, planking, prone bridge, front bridge, hover plank",
+  "side plank": "side pillar bridge",
+  dislocate: "dislocation, dislocator",
+  rotation: "rot",
+  thrust: "trust, thrusting",
+  "downward dog": "down dog",
+  "leg lower": "leg lowering, leg drop",
+  "calf press": "calf pressdown, calf pushdown, calf push, calf push down",
+  "tricep extension": "tricep curl",
+  crossover: "x over, xover",
+  "barbell deadlift band": "deadlift with band, deadlift against band",
+  "barbell squat band": "squat with band, squat against band",
+  "box squat":
+    "squat to bench, squat to a bench, squat to box, squat to a box, bench squat",
+  "vertical jump": "abalakov jump, cmj",
+  "reverse curl": "curl reverse grip, reverse grip curl",
+  pullin: "pull in",
 
   // Initials
   "bench press": "bp, bpress",
-  "overhead press": "ohp",
-  "romanian deadlift": "rdl",
+  "overhead press": "ohp, shp",
+  "romanian deadlift": "rdl, rumanian deadlift",
   "single leg romanian deadlift": "slrdl",
   "stiff leg deadlift": "sldl",
   "snatch grip deadlift": "sgdl",
   "burpee box jump": "bbjo",
   "close grip bench press": "cgbp",
-  "bulgarian split squat": "bss, rfess",
+  "bulgarian split squat": "bss, rfess, bgss",
   "rear foot elevated": "rfe",
   "front foot elevated": "ffe",
   "handstand pushup": "hspu, hs push up, hs pushup",
 
-  "good morning": "gm",
+  "good morning": "gm, goodmorning",
   "calf raise": "plantar flexion, plantarflexion, ankle extension, cal raise",
   "side raise": "shoulder abduction, arm abduction",
   "front raise": "shoulder flexion",
@@ -206,17 +260,24 @@ export const SHORTHAND: Record<string, string> = {
   "hanging knee raise": "hkr",
   "hanging leg raise": "hlr",
   "wall ball": "wb, wallball",
-  "hang power snatch": "hps",
+  "hang power snatch": "hps, hang ps",
   "clean jerk": "cj",
   "dumbbell bench press": "dbbp, dbp",
-  "front squat": "fs, fsq",
-  "back squat": "bs, bsq",
+  "front squat": "fs, fsq, f squat, f sq, fr squat",
+  "back squat": "bs, bsq, b squat, b sq",
   "sumo deadlift": "sdl",
   "handstand walk": "hs walk, hsw",
   "handstand hold": "hs hold",
   "bar muscleup": "bmu",
   "ring muscleup": "rmu",
   "single arm pullup": "oap, oac",
+  "paused bench press": "pbp",
+  "incline bench press": "ibp",
+  "leg press": "lp",
+  "glute ham raise": "glute hamstring raise",
+  "power snatch": "psn",
+  "push jerk": "pj",
+  "chest bar pullup": "c2b",
 
   // Themes
   pushday: "push day, push workout, push session",
@@ -236,12 +297,71 @@ export const SHORTHAND: Record<string, string> = {
 };
 
 /** Words that join others or describe the session, and name no exercise. */
-export const FILLER = `a an and at for from in of on or the to using with x
-  exercise workout variation version attachment style degree deg angle work drill practice
-  set reps kg lb rpe rir amrap emom max pr rm top heavy light medium easy
-  warmup backoff dropset superset myo failure test belted beltless volume day week
-  regular normal standard basic traditional optional gym home hiit tabata pyramid circuit routine
-  finisher progression technique position`;
+export const FILLER = `a, an, and, at, for, from, in, of, on, or, the, to, using, with, x,
+  exercise, workout, variation, version, attachment, style, degree, deg, angle, work, drill, practice,
+  set, reps, kg, lb, rpe, rir, amrap, emom, max, pr, rm, top, heavy, light, medium, easy,
+  warmup, backoff, dropset, superset, myo, failure, test, belted, beltless, volume, day, week,
+  regular, normal, standard, basic, traditional, optional, gym, home, hiit, tabata, pyramid, circuit, routine,
+  finisher, progression, technique, position,
+  each side, each arm, each leg, each hand, per side, per arm, per leg, per hand, both side, each,
+  no belt, without belt, no strap, without strap, no sleeve, without sleeve, no wrap, without wrap,
+  heavy single, top single, heavy double, back off, drop set, warm up, cool down, rest pause, myo rep,
+  burn out, burnout, cluster set, giant set, time under tension, range of motion, full range of motion, full rom,
+  lengthened partial, long length partial, bottom half, top half, fat grip, fat gripz, thick, hook grip,
+  cuffed, custom, other, new, old, copy, main, primary, secondary, accessory, classic, plain, simple, strength,
+  hypertrophy, left, right, only, left side, right side, round, skill, hard, then, into, after, instead, is, it, my`;
+
+/** After a movement, these words bring in something that only goes with it. */
+export const LINKS = [
+  "with",
+  "on",
+  "to",
+  "into",
+  "or",
+  "off",
+  "then",
+  "superset",
+  "after",
+  "instead",
+];
+
+/** Categories that work every muscle: whoever types "quads" wants a squat sooner than a run. */
+export const GENERAL: Category[] = ["cardio", "full_body"];
+
+/** What goes without saying for a family, so that "supine bench press" is still the bench press. */
+export const FAMILY_WORDS: Record<string, string> = {
+  bench_press: "lying horizontal",
+  incline_press: "bench upper seated",
+  decline_press: "bench lower",
+  chest_press: "seated",
+  pulldown: "seated vertical",
+  pull_up: "vertical",
+  seated_row: "seated horizontal",
+  barbell_row: "bent",
+  t_bar_row: "bent",
+  dumbbell_row: "bent",
+  chest_supported_row: "prone incline bench",
+  squat: "back",
+  leg_press: "seated",
+  leg_extension: "seated knee",
+  hip_thrust: "bench",
+  glute_bridge: "lying floor hip",
+  hip_abduction: "leg",
+  hip_adduction: "leg",
+  calf_raise: "heel toe",
+  overhead_press: "overhead military strict",
+  rear_delt_fly: "reverse",
+  curl: "underhand",
+  preacher_curl: "seated bench",
+  hammer_curl: "neutral",
+  reverse_curl: "overhand",
+  pushdown: "extension",
+  overhead_extension: "french",
+  skull_crusher: "lying bench extension",
+  triceps_kickback: "bent",
+  wrist_curl: "seated",
+  crunch: "lying",
+};
 
 /** Words that fit any exercise that is counted per side. */
 export const ONE_SIDED = "single alternating";
@@ -257,13 +377,15 @@ export const ROLES: [Role, string][] = [
     `press fly crossover pullover dip pushup planche deadlift snatch clean jerk pull pullup chinup
     muscleup pulldown pushdown row shrug raise lift curl extension hyperextension crusher kickback kick
     squat lunge stepup thrust thruster bridge morning abduction adduction jump hop swing throw toss slam punch
-    plank hold crunch situp rollout twist rotation woodchop bend wiper burpee climb carry walk sprint
+    plank crunch situp rollout twist rotation woodchop bend wiper burpee climb carry walk sprint
     running bike swimming ${NOT_HELD}`,
   ],
+  ["equipment", "barbell dumbbell cable machine bodyweight ez"],
+  // Equipment that nobody means without saying so.
   [
-    "equipment",
-    `barbell dumbbell kettlebell cable machine smith plateloaded isolateral bodyweight band ez trapbar
-    landmine plate ball bosu rings suspension sled strongman`,
+    "gear",
+    `kettlebell smith plateloaded isolateral band trapbar swissbar safety chain landmine plate ball bosu rings
+    suspension sled strongman`,
   ],
   // "Back" is more often a direction, and "calf" sets a calf raise apart from every other raise.
   [
@@ -274,20 +396,26 @@ export const ROLES: [Role, string][] = [
   // The one number that names an exercise.
   ["signature", "21s"],
   // These vary an exercise less than its grip, angle or equipment does.
-  ["posture", "seated lying kneeling single vertical"],
+  [
+    "posture",
+    "seated lying kneeling single double twoarm alternating vertical wide close neutral overhand paused tempo",
+  ],
   // Lifters add these or leave them out without meaning another exercise.
   [
     "minor",
-    "standing flat grip stance bar straightbar handle weighted overhand arm body conventional medicine stability",
+    "standing flat free grip stance bar straightbar handle weighted arm body conventional medicine stability",
   ],
   // One family happens to have these, but they are plain English.
   [
     "detail",
-    `go slow upward stop point off fixed free natural line can range way one three four no total reach
+    `go slow upward stop point off fixed natural line can range way one three four no total inner reach
     load loaded get man zone under sport lead ground edge active extended modified resisted fat angled
     focused isolation complex shot technical transition problem wave beat lock plane leaning palm`,
   ],
 ];
+
+/** A word of one of these roles shows that a text is about training. */
+export const GYM_ROLES: Role[] = ["movement", "equipment", "gear", "muscle"];
 
 /** Words that can stand in for each other where the exact one finds less. */
 export const NEAR_SYNONYMS = [
@@ -311,6 +439,10 @@ export const NEAR_SYNONYMS = [
   "bike cycling",
   "down downward",
   "lying prone",
+  "reversegrip underhand",
+  "reversegrip reverse",
+  "double twoarm",
+  "resisted band",
 ];
 
 /** Words of which an exercise can be only one. */
@@ -319,8 +451,11 @@ export const OPPOSITES = [
   "flat incline decline",
   "wide close",
   "high low",
+  "underhand overhand neutral",
+  "front rear",
   "lowtohigh hightolow",
   "single double",
+  "single twoarm",
   "internal external",
   "medicine stability",
 ];

@@ -2,12 +2,11 @@ const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'`\u2019]/g;
 /** Log notes such as "3x10", "x5" and "60kg", which name no exercise. */
 const SETS_AND_LOADS =
   /\d+ ?[x×] ?\d+|\bx ?\d+|\d+ ?(?:kgs?|lbs?|reps?|sets?|secs?|mins?|x)\b/g;
-const COUNTING_NOTES =
-  /\b(?:(?:each|per) (?:side|arm|leg|hand)|(?:no|without) (?:belt|straps|sleeves|wraps)|singles|doubles|triples|e\d+mom)\b/g;
+const COUNTING_NOTES = /\b(?:singles|doubles|triples|e\d+mom)\b/g;
 /** In "row 500m" the unit tells the rowing machine from the barbell. */
 const DISTANCE = /\d ?(?:k|km|m|mi|yds?)\b/g;
 /** Spares the index that work for most names. */
-const NEEDS_TIDYING = /[^a-z -]|each|per |no |without|les\b/i;
+const NEEDS_TIDYING = /[^a-z\s-]|les\b/i;
 const WORD = /[a-z]+|\d+(?:s\b)?/g;
 
 /** The words of a text, without case, accents or punctuation. */
@@ -18,6 +17,7 @@ export function splitWords(text: string): string[] {
     .toLowerCase()
     .replace(ACCENTS_AND_APOSTROPHES, "")
     .replace(SETS_AND_LOADS, " ")
+    .replace(/\bw\/(?!o\b)/g, "with ")
     .replace(DISTANCE, "0 distance ")
     .replace(COUNTING_NOTES, " ");
   return plain.match(WORD) ?? [];
