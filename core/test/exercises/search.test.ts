@@ -1,7 +1,12 @@
 import { describe, expect, it } from "vitest";
 import { exercises, getExercise } from "../../src/exercises/library";
 import { findExercises, hiddenBestMatch } from "../../src/exercises/search";
-import { SHORTHAND, THEMES } from "../../src/exercises/search/wording";
+import {
+  FAMILY_WORDS,
+  FILLER,
+  SHORTHAND,
+  THEMES,
+} from "../../src/exercises/search/wording";
 import { singularWords } from "../../src/exercises/search/words";
 import { CATEGORIES, musclesOf } from "../../src/exercises/vocabulary";
 
@@ -125,6 +130,49 @@ const FIRST_HITS: Record<string, [query: string, name: string][]> = {
     ["plate haloes", "Plate halo"],
   ],
   "a sibling's synonym": [["dumbbell strict press", "Dumbbell shoulder press"]],
+  "an alias, which a record lends to its variations": [
+    ["scott curl (cable)", "Cable preacher curl"],
+    ["palms down wrist curl on the cable", "Cable reverse wrist curl"],
+    ["static lunge with a barbell", "Barbell split squat"],
+    ["nose breakers, dumbbell", "Dumbbell skull crusher"],
+  ],
+  "stated equipment, which outranks posture and pauses": [
+    ["prone leg curl with a band", "Band leg curl"],
+    ["paused kettlebell deadlift", "Kettlebell deadlift"],
+    ["lever shrug", "Machine shrug"],
+  ],
+  "equipment that the family lacks": [
+    ["kettlebell chin-up", "Chin-up"],
+    ["swiss bar push press", "Barbell push press"],
+  ],
+  "the movement, which outranks its modifiers": [
+    ["one arm side cable shrug", "Cable shrug"],
+    ["prisoner sit-up", "Sit-up"],
+    ["shrugs on the leg press", "Dumbbell shrug"],
+  ],
+  "what goes without saying for a family": [
+    ["supine barbell bench press", "Bench press"],
+    ["seated cable pulldown", "Cable lat pulldown"],
+  ],
+  "a variation named in another order, without its equipment": [
+    ["rdl paused", "Paused barbell Romanian deadlift"],
+    ["leg press, narrow", "Narrow-stance leg press"],
+    ["pec deck one arm", "Single-arm machine chest fly"],
+  ],
+  "a note that looks like a variation": [
+    ["power clean, heavy single", "Barbell power clean"],
+    ["seated row back up", "Seated cable row"],
+    ["squat with belt", "Barbell back squat"],
+    ["sat: deadlift", "Barbell deadlift"],
+    ["dips w/ chalk", "Triceps dip"],
+  ],
+  "a word that only looks like a slip or a start": [
+    ["pipe dislocates", "Band shoulder dislocate"],
+    ["butt kicks", "Butt kicks"],
+    ["face pull", "Cable face pull"],
+    ["one arm face pull", "Single-arm cable face pull"],
+  ],
+  "one family's word among unknown ones": [["wobbly pistols", "Pistol squat"]],
   "the unit": [
     ["row 500m", "Rowing machine for distance"],
     ["2k row", "Rowing machine for distance"],
@@ -232,10 +280,19 @@ describe("a muscle that starts a name", () => {
 
 describe("the shorthand table", () => {
   it("gives each phrase one meaning", () => {
-    const phrases = Object.values(SHORTHAND)
+    const phrases = [...Object.values(SHORTHAND), FILLER]
       .flatMap((others) => others.split(","))
       .map((it) => singularWords(it).join(" "));
     expect(phrases.filter((it, at) => phrases.indexOf(it) !== at)).toEqual([]);
+  });
+});
+
+describe("the words that go without saying", () => {
+  it("are for families that exist", () => {
+    const families = new Set(exercises.map(({ family }) => family));
+    expect(Object.keys(FAMILY_WORDS).filter((it) => !families.has(it))).toEqual(
+      [],
+    );
   });
 });
 

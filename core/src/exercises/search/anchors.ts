@@ -1,17 +1,12 @@
+import { append } from "./append";
 import type { Query } from "./query";
 import type { Entry, Term } from "./searchIndex";
-import { WEIGHT } from "./weights";
 
-/** A name or alias that the query holds whole, but for its equipment and minor words. */
-export type Anchor = {
-  family: string;
-  /** Its telling terms, and those of its record's own name. */
-  typed: Term[];
-  meant: Term[];
-  weight: number;
-  /** "Seated machine fly" says nothing of the other flies. */
-  isLent: boolean;
-};
+/**
+ * A name or alias that the query holds whole, but for its equipment and minor words.
+ * `typed` holds its other terms, and `meant` those of its record's own name.
+ */
+export type Anchor = { typed: Term[]; meant: Term[]; isLent: boolean };
 
 export function isEquipment({ role }: { role: string }): boolean {
   return role === "equipment" || role === "gear";
@@ -21,21 +16,18 @@ function isTelling(term: Term): boolean {
   return term.role !== "minor" && !isEquipment(term);
 }
 
-export function findAnchors(entries: Entry[], { asked }: Query): Anchor[] {
+/** The query's anchors by family. One word says too little to have any. */
+export function findAnchors(entries: Entry[], { words, asked }: Query) {
   const isTyped = (it: Term): boolean =>
     asked.get(it)?.certainty === 1 || !isTelling(it);
-  const add = (sum: number, it: Term): number =>
-    sum + WEIGHT[asked.get(it)?.role ?? "minor"];
-  const anchors: Anchor[] = [];
-  for (const { names, own, exercise } of entries) {
-    for (const { terms } of names) {
+  const anchors = new Map<string, Anchor[]>();
+  for (const { names, own, exercise } of words.length > 1 ? entries : []) {
+    for (const terms of names) {
       if (!terms.every(isTyped)) continue;
-      const typed = terms.filter(isTelling);
-      anchors.push({
-        family: exercise.family,
-        typed,
+      append(anchors, exercise.family, {
+        typed: terms.filter(isTelling),
         meant: own.filter(isTelling),
-        weight: typed.reduce(add, 0),
+        // "Seated machine fly" says nothing of the other flies.
         isLent: terms !== own && !terms.some(isEquipment),
       });
     }
@@ -43,20 +35,16 @@ export function findAnchors(entries: Entry[], { asked }: Query): Anchor[] {
   return anchors;
 }
 
-/** Whether the record is the anchor's own, or a variation of it. */
-export function varies({ own, exercise }: Entry, anchor: Anchor): boolean {
-  return (
-    exercise.family === anchor.family &&
-    anchor.meant.every((it) => own.includes(it))
-  );
+/** Whether a record of the anchor's family is the anchor's own, or a variation of it. */
+export function varies({ own }: Entry, { meant }: Anchor): boolean {
+  return meant.every((it) => own.includes(it));
 }
 
 /** "Scott curl" is the preacher curl, so the cable preacher curl is a "cable Scott curl". */
 export function lentName(entry: Entry, anchor: Anchor): Term[] | undefined {
   const { typed, meant, isLent } = anchor;
-  if (!isLent || !varies(entry, anchor)) return undefined;
-  if (typed.every((it) => entry.own.includes(it))) return undefined;
-  return entry.own
-    .filter((it) => !meant.includes(it) && !typed.includes(it))
-    .concat(typed);
+  const isNew = typed.some((it) => !entry.own.includes(it));
+  if (!isLent || !isNew || !varies(entry, anchor)) return undefined;
+  const isKept = (it: Term) => !meant.includes(it) && !typed.includes(it);
+  return entry.own.filter(isKept).concat(typed);
 }

@@ -142,19 +142,20 @@ export function readQuery(text: string, index: SearchIndex): Query {
       CERTAINTY.relative,
     );
   }
+  // "le" starts "leverage", which means "machine", but far more often "leg".
+  const likely = lookUp(endings.filter((it) => it.startsWith(last)));
   if (isHalfTyped) {
     read(joined, CERTAINTY.completion);
     words.push({ role: "detail", readings: new Map() });
-    // "le" starts "leverage", which means "machine", but far more often "leg".
-    const likely = lookUp(endings.filter((it) => it.startsWith(last)));
     read([...likely, ...joined], CERTAINTY.completion);
   } else if (texts.at(-1) === last) {
     // With or without its space, "push" may be half of "push up".
     const compounds = completions.filter((it) => lexicon.pairs.has(it));
     read(lookUp(compounds), CERTAINTY.completion);
   }
-  if (mayGoOn) read(lookUp(endings), CERTAINTY.synonym);
+  if (mayGoOn) read(isStart ? lookUp(endings) : likely, CERTAINTY.longerWord);
 
+  const exact = lookUp(toTerms(typed.map(singular)));
   return {
     words,
     asked,
@@ -164,7 +165,7 @@ export function readQuery(text: string, index: SearchIndex): Query {
       .filter((it) => !found.includes(it)),
     bodyPart: isHalfTyped ? undefined : bodyParts.get(texts.join()),
     isDoubtful:
-      (hasUnknown && !found.some(({ role }) => GYM_ROLES.includes(role))) ||
+      (hasUnknown && !exact.some(({ role }) => GYM_ROLES.includes(role))) ||
       found.some(({ places }) => places.length === 0),
   };
 }

@@ -18,10 +18,14 @@ export type Term = {
   opposites?: Term[];
 };
 
-export type Name = { terms: Term[]; spelling: string };
-
-/** A record with its name, then its aliases, and the terms of its own name. */
-export type Entry = { exercise: Exercise; names: Name[]; own: Term[] };
+export type Entry = {
+  exercise: Exercise;
+  /** The terms of its own name, and of that and every alias. */
+  own: Term[];
+  names: Term[][];
+  /** Each name and alias as plain words, after a line break. */
+  spellings: string;
+};
 
 export type SearchIndex = {
   entries: Entry[];
@@ -33,6 +37,17 @@ export type SearchIndex = {
 
 function termsOf(text: string): string[] {
   return toTerms(singularWords(text));
+}
+
+/** A term keeps the first fit that it gets for a record, so the best must come first. */
+function post(terms: Term[], place: number, fit: number): void {
+  // Counted, since iterators are slow while the code is cold.
+  for (let at = 0, term; (term = terms[at]); at++) {
+    const { places, fits } = term;
+    if (places.length > 0 && places[places.length - 1] === place) continue;
+    places.push(place);
+    fits.push(fit);
+  }
 }
 
 function assignRoles(terms: Map<string, Term>, entries: Entry[]): void {
@@ -67,64 +82,58 @@ function relate(terms: Map<string, Term>): void {
 /** Records that tie in a search keep the order in which they come here. */
 export function buildIndex(records: readonly Exercise[]): SearchIndex {
   const phrases: string[][] = [];
-  rewrites().forEach((all) =>
-    all.forEach((it) => phrases.push(it.from, it.to)),
-  );
+  for (const all of rewrites().values())
+    all.forEach(({ from, to }) => phrases.push(from, to));
   const terms = new Map<string, Term>();
-  const namesBySource = new Map<string, Name>();
+  const traits = new Map<string, Term[]>();
   const themes = new Map<string, string[]>();
   for (const [theme, ids] of Object.entries(wording.THEMES))
     ids.split(/\s+/).forEach((id) => append(themes, id, theme));
 
   function termFor(text: string): Term {
-    let term = terms.get(text);
-    if (!term)
-      terms.set(text, (term = { role: "detail", places: [], fits: [] }));
+    const known = terms.get(text);
+    if (known) return known;
+    const term: Term = { role: "detail", places: [], fits: [] };
+    terms.set(text, term);
     return term;
   }
 
-  function read(source: string): Name {
-    const spelled = splitWords(source);
-    const words = spelled.map(singular);
-    const spelling = spelled.join(" ");
-    const name = { terms: toTerms(words).map(termFor), spelling };
-    phrases.push(words);
-    namesBySource.set(source, name);
-    return name;
+  function read(words: string[]): Term[] {
+    const singulars = words.map(singular);
+    phrases.push(singulars);
+    return toTerms(singulars).map(termFor);
   }
 
-  /** Called with a record's best fits first, since a term keeps the first that it gets. */
-  function describe(place: number, fit: number, source = ""): Name {
-    const name = namesBySource.get(source) ?? read(source);
-    name.terms.forEach(({ places, fits }) => {
-      if (places.at(-1) !== place) fits[places.push(place) - 1] = fit;
-    });
-    return name;
+  function describe(place: number, fit: number, source?: string): void {
+    if (!source) return;
+    let found = traits.get(source);
+    if (!found) traits.set(source, (found = read(splitWords(source))));
+    post(found, place, fit);
   }
 
   const entries = records.map((exercise, place): Entry => {
-    const { id, aliases, equipment, category, unit } = exercise;
+    const { id, name, aliases, equipment, category, family, unit } = exercise;
     describe(place, 1, equipment);
     themes.get(id)?.forEach((theme) => describe(place, 1, theme));
-    const name = describe(place, FIT.name, exercise.name);
-    const names = [name].concat(
-      aliases.map((it) => describe(place, FIT.name, it)),
-    );
+    const spelled = [name].concat(aliases).map(splitWords);
+    const names = spelled.map(read);
+    names.forEach((it) => post(it, place, FIT.name));
     const isGeneral = wording.GENERAL.includes(category);
     const mainFit = isGeneral ? FIT.secondaryMuscle : FIT.primaryMuscle;
     exercise.primaryMuscles.forEach((it) => describe(place, mainFit, it));
-    describe(place, FIT.implied, wording.FAMILY_WORDS[exercise.family]);
-    describe(place, FIT.loose, category);
-    describe(place, FIT.similar, wording.SIMILAR_EQUIPMENT[equipment]);
-    if (unit) describe(place, FIT.loose, wording.UNIT_CLUES[unit.measure]);
+    describe(place, FIT.implied, wording.FAMILY_WORDS[family]);
+    describe(place, FIT.implied, category);
+    describe(place, FIT.implied, unit && wording.UNIT_CLUES[unit.measure]);
+    describe(place, FIT.similarEquipment, wording.SIMILAR_EQUIPMENT[equipment]);
     if (exercise.perSide) describe(place, FIT.perSide, wording.ONE_SIDED);
-    describe(place, FIT.family, exercise.family);
+    describe(place, FIT.family, family);
     exercise.secondaryMuscles.forEach((it) =>
       describe(place, FIT.secondaryMuscle, it),
     );
-    return { exercise, own: name.terms, names };
+    const spellings = spelled.map((it) => `\n${it.join(" ")}`).join("");
+    return { exercise, own: names[0] ?? [], names, spellings };
   });
-  read(wording.NOT_HELD);
+  read(splitWords(wording.NOT_HELD));
   assignRoles(terms, entries);
   relate(terms);
   const bodyParts = new Map(

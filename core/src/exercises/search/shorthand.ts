@@ -10,10 +10,8 @@ let table: Map<string, Rewrite[]> | undefined;
 export function rewrites(): Map<string, Rewrite[]> {
   if (table) return table;
   const all: Rewrite[] = [];
-  for (const [wording, others] of Object.entries({
-    ...SHORTHAND,
-    "": FILLER,
-  })) {
+  const meanings = { ...SHORTHAND, "": FILLER };
+  for (const [wording, others] of Object.entries(meanings)) {
     const to = singularWords(wording);
     for (const other of others.split(","))
       all.push({ from: singularWords(other), to });
@@ -24,14 +22,17 @@ export function rewrites(): Map<string, Rewrite[]> {
   return table;
 }
 
+function matchAt(words: readonly string[], at: number, all: Rewrite[]) {
+  return all.find(({ from }) => from.every((it, i) => words[at + i] === it));
+}
+
 /** Singular words in the library's wording, without filler or repeats. */
 export function toTerms(words: readonly string[]): string[] {
   const terms: string[] = [];
   for (let at = 0; at < words.length;) {
     const word = words[at] ?? "";
-    const rewrite = rewrites()
-      .get(word)
-      ?.find(({ from }) => from.every((part, i) => words[at + i] === part));
+    const options = (table ?? rewrites()).get(word);
+    const rewrite = options && matchAt(words, at, options);
     if (rewrite) terms.push(...rewrite.to.filter((it) => !terms.includes(it)));
     else if (!terms.includes(word)) terms.push(word);
     at += rewrite?.from.length ?? 1;

@@ -1,6 +1,9 @@
-/** The search's numbers, tuned on names from lifters' logs. */
+/** The search's numbers, fitted to model-labelled names from lifters' logs and then rounded. */
 
-/** A signature, such as "Yates" or "sissy", belongs to one family and so implies its movement. */
+/**
+ * A signature, such as "Yates" or "sissy", belongs to one family and so implies its movement.
+ * Gear is the equipment that nobody means without saying so, such as a band.
+ */
 export type Role =
   | "signature"
   | "movement"
@@ -11,39 +14,40 @@ export type Role =
   | "muscle"
   | "minor";
 
-/** What a record gains by answering a word of the query. */
+/** What a record gains by answering a word. `SCORE` adds more for the movement and the equipment. */
 export const WEIGHT: Record<Role | "aside", number> = {
-  signature: 2.5,
-  movement: 0.9,
-  equipment: 1,
+  signature: 2.7,
+  movement: 0.8,
+  equipment: 0.6,
   gear: 1.3,
-  detail: 1.5,
-  posture: 0.85,
-  muscle: 1.6,
+  detail: 1.4,
+  posture: 0.75,
+  muscle: 1.5,
   aside: 0.7,
-  minor: 0.35,
+  minor: 0.3,
 };
 
 /** What a name loses for a word that was not asked for, which keeps the plain lift first. */
 export const UNASKED: Record<Role, number> = {
   signature: 0.5,
-  movement: 0.4,
-  equipment: 0.16,
+  movement: 0.45,
+  equipment: 0.25,
   gear: 0.45,
   detail: 0.6,
   posture: 0.55,
-  muscle: 0.12,
-  minor: 0.08,
+  muscle: 0.3,
+  minor: 0.1,
 };
 
-/** How well a word describes a record, by where the record has it. */
+/** How well a word describes a record, by where the record has it. Its equipment and themes have 1. */
 export const FIT = {
   name: 0.8,
   primaryMuscle: 0.7,
-  /** What goes without saying for its family. */
+  /** In an alias of the record that it is a variation of. */
+  lent: 0.7,
+  /** What goes without saying for its family, its category and its unit. */
   implied: 0.6,
-  loose: 0.6,
-  similar: 0.5,
+  similarEquipment: 0.5,
   perSide: 0.5,
   secondaryMuscle: 0.25,
   /** In its family's name, as "squat" is for the wall sit. */
@@ -51,29 +55,33 @@ export const FIT = {
 };
 
 /** How surely a typed word stands for a term. */
-export const CERTAINTY = { completion: 0.95, relative: 0.7, synonym: 0.8 };
+export const CERTAINTY = { completion: 0.95, relative: 0.7, longerWord: 0.7 };
 
 export const SCORE = {
   popularityStep: 0.2,
+  /** The query is the name, or the name without its equipment or muscle. */
   wholeName: 1,
-  otherEquipment: -0.5,
-  lentAlias: -0.35,
-  familyNamed: 0.13,
-  wordInOrder: 0.21,
-  alias: -0.23,
+  bareName: 0.4,
+  /** For each word in the longest name of its family that the query holds. */
+  familyNamed: 0.1,
+  wordInOrder: 0.2,
+  alias: -0.3,
+  lentAlias: -0.5,
   /** A card shows no alias, so a hit on a mere piece of one ("front" of "front pulldown") looks wrong. */
   unseen: -0.2,
   opposite: -0.4,
-  otherMovement: -1.5,
+  /** Only where another record of its family has the stated equipment. */
+  otherEquipment: -1.1,
+  otherMovement: -2.5,
   /** For a query that is only a body part, these replace the rest, with the popularity added. */
   works: 10.1,
   goesOn: 10,
   namesPart: 1.5,
 };
 
-/** How much of a query each word is, in deciding what to list. Equipment only tells variations apart. */
+/** How much of the query a word is, in deciding what to list. */
 export const SHARE: typeof WEIGHT = {
-  signature: 1.5,
+  signature: 2,
   movement: 1.5,
   equipment: 0.8,
   gear: 0.8,
@@ -87,7 +95,9 @@ export const SHARE: typeof WEIGHT = {
 export const CUT = {
   /** A record is listed if it answers this share of what the best one answers. */
   listed: 0.65,
-  /** Unless its whole name was typed, the best record must answer this share of the query. */
+  /** A record has the stated equipment if it fits this well. */
+  equipped: 0.55,
+  /** Unless a whole name of its family was typed, the best record must answer this share of the query. */
   leastAnswered: 0.6,
 };
 

@@ -18,9 +18,9 @@ export const SHORTHAND: Record<string, string> = {
   cable:
     "pulley, cable machine, cable station, functional trainer, freemotion, free motion, keiser, bowflex, tonal, cable tower, cable column, d handle, stirrup handle, cable stack, cbl, ez bar cable, ez cable, cable ez bar, cable ez, cable crossover machine, dual pulley, ankle strap, ankle cuff, free motion station, pully",
   machine:
-    "mach, mc, lever machine, leverage, selectorized, pin loaded, cybex, technogym, life fitness, precor, matrix, hoist, panatta, nautilus, paramount, icarian, arsenal, atlantis, prime, gym 80, star trac, lifefitness, stack, medx, egym, watson, gym leco, gymleco, hoist roc it, body solid, legend fitness, maschine, machne, mch, selectorised, pin select, weight stack, machine plate, nitro, nitro plus, hammer select, hammer strength select, rogers, primal, pulse fitness, flex fitness, bodymaster, body master, magnum, strive, newtech, mchn, selector, selectorized machine",
+    "mach, mc, lever machine, leverage, selectorized, pin loaded, cybex, technogym, life fitness, precor, matrix, hoist, panatta, nautilus, paramount, icarian, arsenal, atlantis, prime, gym 80, star trac, lifefitness, stack, medx, egym, watson, gym leco, gymleco, hoist roc it, body solid, legend fitness, maschine, machne, mch, selectorised, pin select, weight stack, machine plate, nitro, nitro plus, hammer select, hammer strength select, rogers, primal, pulse fitness, flex fitness, bodymaster, body master, magnum, strive, newtech, mchn, selector, selectorized machine, selectorize, pin machine, stack machine, cam machine",
   "plateloaded machine":
-    "plate loaded, hammer strength, hammer machine, hs, hammerstrength, hammer str, plate load, plate machine, pure strength",
+    "plate loaded, hammer strength, hammer machine, hs, hammerstrength, hammer str, plate load, plate machine, pure strength, plate based, plated",
   // Beside these movements "hammer" is the brand of machine, not the grip.
   "plateloaded machine row": "hammer row, plate row",
   "plateloaded machine chest": "hammer chest",
@@ -32,6 +32,12 @@ export const SHORTHAND: Record<string, string> = {
   "plateloaded machine decline": "hammer decline",
   "plateloaded machine lat": "hammer lat",
   "plateloaded machine isolateral": "hammer iso",
+  // Some apps call every machine a lever, which gymnasts' levers are not.
+  "machine lever": "lever",
+  "front lever": "front lever",
+  "back lever": "back lever",
+  "elbow lever": "elbow lever",
+  "long lever": "long lever",
   isolateral: "iso lateral, iso lat, iso, mts, independent arm",
   smith:
     "smith machine, sm, multipower, guided bar, smithmachine, smyth, smith rack, smith bar, multi power",
@@ -57,7 +63,8 @@ export const SHORTHAND: Record<string, string> = {
     "swiss bar, football bar, neutral bar, multigrip bar, multi grip bar, kadillac bar",
   landmine: "land mine, lm, long bar",
   bosu: "bosu ball, balance trainer",
-  sled: "prowler",
+  "sled push": "prowler",
+  "sled pull": "prowler pull, prowler drag",
   "sandbag lunge": "bag lunge",
   sandbag: "sand bag, sack, power bag, core bag, weight bag",
   erg: "c2, concept 2, concept ii",
@@ -112,7 +119,7 @@ export const SHORTHAND: Record<string, string> = {
   alternating: "alt, alternate, alternated, alternative, altern, alternately",
   incline: "inc, incl, inclined, inline, 30 degree, 15 degree",
   decline: "dec, decl, declined",
-  seated: "sitting, sat, seat, seating",
+  seated: "sitting, seat, seating",
   lying:
     "laying, supine, lay, laid, face up, lying down, laying down, lying face up",
   kneeling: "knelt, kneel, tall kneeling, full kneeling",
@@ -135,7 +142,8 @@ export const SHORTHAND: Record<string, string> = {
   "behind back": "behind the body, behind body",
   "stiff leg": "stiff legged",
   "straight leg": "straight legged",
-  "chest supported": "cs",
+  "chest supported":
+    "cs, chest supp, chest sup, chest support, chest pad, chest assisted",
   "touch go": "tng",
   competition: "comp",
   conventional: "conv",
@@ -154,14 +162,14 @@ export const SHORTHAND: Record<string, string> = {
     "high to low, high low, up to down, top to bottom, top down, hi to lo, h2l",
   mountain: "mtn",
   "high row": "hi row",
-  "high cable": "hi cable",
+  "high cable": "hi cable, upper cable, top cable, high pulley",
   elevated: "raised",
   negative: "neg",
   hold: "isometric, isohold, iso hold, isometric hold, isometry",
   "b stance": "kickstand, staggered stance, staggered, kick stand, bstance",
   distance: "metre, meter, mile, km, yard",
   calorie: "cal, kcal",
-  standing: "stnd",
+  standing: "stnd, stood",
   "cross body": "crossbody, across body, across the body, cross chest, x body",
   "knee over toe": "kot",
   petersen: "peterson",
@@ -172,17 +180,25 @@ export const SHORTHAND: Record<string, string> = {
   prone: "face down, facedown, lying face down",
   twoarm:
     "two arm, 2 arm, two hand, two handed, 2 hand, double arm, both arm, both hand, bilateral",
+  wide: "elbow out, elbow wide, elbow flared, flared elbow",
+  "neutral grip cable": "mag grip, mag",
+  mid: "middle",
+  "low cable": "lower cable, lo cable, bottom cable, low pulley",
+  foot: "feet",
+  deficit: "defecit, deficite",
+  eccentric: "ecc, excentric",
+  "heel elevated": "heel raised, heel up, squat wedge, on wedge, raised heel",
 
   // Movements
   extension: "ext, exten, extention, extn",
   fly: "flye, flie",
-  deadlift: "dl, dead lift, dlift",
+  deadlift: "dl, dead lift, dlift, deadlift off floor",
   squat: "sq, sqt, squad, sqat",
   lunge: "lung",
   snatch: "sn",
   clean: "cl",
   pallof: "paloff, palloff, palof, pallor, pavlov",
-  pullup: "pull up",
+  pullup: "pull up, dead hang pull up, dead hang pullup",
   chinup: "chin up",
   pushup: "push up",
   pressup: "press up",
@@ -214,7 +230,7 @@ export const SHORTHAND: Record<string, string> = {
   "cable row": "cable rowing",
   "seated row": "seated rowing",
   "upright row": "upright rowing",
-  press: "prs, pressing",
+  press: "pressing",
   raise: "raising, rise",
   curl: "curling, crl",
   "lat pulldown": "lpd, lat down, latpull",
@@ -236,6 +252,11 @@ export const SHORTHAND: Record<string, string> = {
   "vertical jump": "abalakov jump, cmj",
   "reverse curl": "curl reverse grip, reverse grip curl",
   pullin: "pull in",
+  "wrist roller": "grip roller, hand roller",
+  "leg press calf": "sled calf",
+  "bicycle crunch": "air bike crunch",
+  backpedal: "back pedal, back peddle, backpeddle",
+  "straight arm pulldown": "lat pull through, lat pullthrough",
 
   // Initials
   "bench press": "bp, bpress",
@@ -296,20 +317,23 @@ export const SHORTHAND: Record<string, string> = {
     "aerobic, endurance, lose weight, weight loss, fat loss, fat burning, burn fat, stamina",
 };
 
-/** Words that join others or describe the session, and name no exercise. */
-export const FILLER = `a, an, and, at, for, from, in, of, on, or, the, to, using, with, x,
-  exercise, workout, variation, version, attachment, style, degree, deg, angle, work, drill, practice,
-  set, reps, kg, lb, rpe, rir, amrap, emom, max, pr, rm, top, heavy, light, medium, easy,
-  warmup, backoff, dropset, superset, myo, failure, test, belted, beltless, volume, day, week,
-  regular, normal, standard, basic, traditional, optional, gym, home, hiit, tabata, pyramid, circuit, routine,
-  finisher, progression, technique, position,
-  each side, each arm, each leg, each hand, per side, per arm, per leg, per hand, both side, each,
-  no belt, without belt, no strap, without strap, no sleeve, without sleeve, no wrap, without wrap,
-  heavy single, top single, heavy double, back off, drop set, warm up, cool down, rest pause, myo rep,
-  burn out, burnout, cluster set, giant set, time under tension, range of motion, full range of motion, full rom,
-  lengthened partial, long length partial, bottom half, top half, fat grip, fat gripz, thick, hook grip,
-  cuffed, custom, other, new, old, copy, main, primary, secondary, accessory, classic, plain, simple, strength,
-  hypertrophy, left, right, only, left side, right side, round, skill, hard, then, into, after, instead, is, it, my`;
+/** Words and phrases that join others or describe the session, and name no exercise. */
+export const FILLER = `a, an, and, at, for, from, in, of, on, or, the, to, using, with, x, exercise, workout, variation,
+  version, attachment, style, degree, deg, angle, work, drill, practice, set, reps, kg, lb, rpe, rir,
+  amrap, emom, max, pr, rm, top, heavy, light, medium, easy, warmup, backoff, dropset, superset, myo,
+  failure, test, belted, beltless, volume, day, week, regular, normal, standard, basic, traditional,
+  optional, gym, home, hiit, tabata, pyramid, circuit, routine, finisher, progression, technique,
+  position, each, burnout, thick, cuffed, custom, other, new, old, copy, main, primary, secondary,
+  accessory, classic, plain, simple, strength, hypertrophy, left, right, only, round, skill, hard,
+  then, into, after, instead, is, it, my, emphasis, controlled, backup, mon, tue, wed, thu, fri, sat,
+  monday, tuesday, wednesday, thursday, friday, saturday, sunday, each side, each arm, each leg,
+  each hand, per side, per arm, per leg, per hand, both side, no belt, without belt, no strap,
+  without strap, no sleeve, without sleeve, no wrap, without wrap, heavy single, top single,
+  heavy double, back off, drop set, warm up, cool down, rest pause, myo rep, burn out, cluster set,
+  giant set, time under tension, range of motion, full range of motion, full rom, lengthened partial,
+  long length partial, bottom half, top half, fat grip, fat gripz, hook grip, left side, right side,
+  with belt, belt on, with strap, with sleeve, with wrap, each way, constant tension,
+  slow and controlled, back up`;
 
 /** After a movement, these words bring in something that only goes with it. */
 export const LINKS = [
@@ -333,7 +357,7 @@ export const FAMILY_WORDS: Record<string, string> = {
   bench_press: "lying horizontal",
   incline_press: "bench upper seated",
   decline_press: "bench lower",
-  chest_press: "seated",
+  chest_press: "seated bench",
   pulldown: "seated vertical",
   pull_up: "vertical",
   seated_row: "seated horizontal",
@@ -342,7 +366,8 @@ export const FAMILY_WORDS: Record<string, string> = {
   dumbbell_row: "bent",
   chest_supported_row: "prone incline bench",
   squat: "back",
-  leg_press: "seated",
+  leg_press: "seated sled",
+  hack_squat: "sled",
   leg_extension: "seated knee",
   hip_thrust: "bench",
   glute_bridge: "lying floor hip",
@@ -351,7 +376,6 @@ export const FAMILY_WORDS: Record<string, string> = {
   calf_raise: "heel toe",
   overhead_press: "overhead military strict",
   rear_delt_fly: "reverse",
-  curl: "underhand",
   preacher_curl: "seated bench",
   hammer_curl: "neutral",
   reverse_curl: "overhand",
@@ -361,10 +385,16 @@ export const FAMILY_WORDS: Record<string, string> = {
   triceps_kickback: "bent",
   wrist_curl: "seated",
   crunch: "lying",
+  lateral_raise: "shoulder",
+  face_pull: "rope high",
+  shrug: "shoulder",
+  leg_curl: "knee",
+  back_extension: "hip",
+  split_squat: "lunge",
 };
 
 /** Words that fit any exercise that is counted per side. */
-export const ONE_SIDED = "single alternating";
+export const ONE_SIDED = "single arm alternating";
 
 /** Kinds of training that no record is, so that "calf stretch" finds no calf raise. */
 export const NOT_HELD =
@@ -391,11 +421,11 @@ export const ROLES: [Role, string][] = [
   [
     "muscle",
     `chest shoulder delt cuff lat trap neck bicep tricep forearm ab oblique core leg quad hamstring glute
-    flexor tibialis cardio`,
+    flexor cardio`,
   ],
   // The one number that names an exercise.
   ["signature", "21s"],
-  // These vary an exercise less than its grip, angle or equipment does.
+  // These vary an exercise less than its angle or equipment does.
   [
     "posture",
     "seated lying kneeling single double twoarm alternating vertical wide close neutral overhand paused tempo",
@@ -405,17 +435,31 @@ export const ROLES: [Role, string][] = [
     "minor",
     "standing flat free grip stance bar straightbar handle weighted arm body conventional medicine stability",
   ],
-  // One family happens to have these, but they are plain English.
+  // One family happens to have these, but they are plain English or anatomy.
   [
     "detail",
-    `go slow upward stop point off fixed natural line can range way one three four no total inner reach
-    load loaded get man zone under sport lead ground edge active extended modified resisted fat angled
-    focused isolation complex shot technical transition problem wave beat lock plane leaning palm`,
+    `tibialis lu go slow upward stop point off fixed natural line can range way one three four no total inner
+    recovery direction lever reach load loaded get man zone under sport lead ground edge active extended
+    modified resisted fat angled focused isolation complex shot technical transition problem wave beat
+    lock plane leaning palm mat plus let me door frame snow skin pit quarter pivot inverse bow builder
+    pump biased lowering switch rom frontal car i posterior head rolling passive false hover saw human
+    transfer e k c j g s inch draw tilt contact figure between anti building loading sun curved trail
+    road fan arc lap stroke skip place spot pad focus mixed compound outward cheat king marching harness
+    club mill american olympic corner flap depth`,
   ],
 ];
 
+/** Lifters leave the words of these roles out of a name and still mean it. */
+export const SPARE: Role[] = ["equipment", "gear", "muscle", "minor"];
+
 /** A word of one of these roles shows that a text is about training. */
-export const GYM_ROLES: Role[] = ["movement", "equipment", "gear", "muscle"];
+export const GYM_ROLES: Role[] = [
+  "signature",
+  "movement",
+  "equipment",
+  "gear",
+  "muscle",
+];
 
 /** Words that can stand in for each other where the exact one finds less. */
 export const NEAR_SYNONYMS = [
@@ -433,12 +477,15 @@ export const NEAR_SYNONYMS = [
   "kickback kick",
   "pushdown pulldown",
   "throw toss",
-  "reverse rear backward",
+  "reverse backward",
+  "rear backward",
+  "run running jog jogging",
   "negative eccentric tempo slow",
   "hyperextension extension",
   "bike cycling",
   "down downward",
   "lying prone",
+  "plate plateloaded",
   "reversegrip underhand",
   "reversegrip reverse",
   "double twoarm",
@@ -464,7 +511,6 @@ export const OPPOSITES = [
 export const SIMILAR_EQUIPMENT: Partial<Record<Equipment, string>> = {
   barbell: "bar",
   cable: "machine rope",
-  machine: "lever",
   "smith machine": "machine barbell",
   "ez bar": "barbell",
   "trap bar": "barbell",
