@@ -39,6 +39,9 @@ const FIRST_HITS: Record<string, [query: string, name: string][]> = {
     ["db incline", "Incline dumbbell bench press"],
     ["db rdl", "Dumbbell Romanian deadlift"],
     ["one arm kb swing", "Single-arm kettlebell swing"],
+    ["hb squat, paused", "Paused high-bar barbell squat"],
+    ["paused deads", "Paused barbell deadlift"],
+    ["neutral grip chins", "Neutral-grip pull-up"],
     ["hex bar dl", "Trap bar deadlift"],
     ["hammer strength row", "Iso-lateral machine row"],
     ["barbell rowing", "Bent-over barbell row"],
@@ -139,6 +142,7 @@ const FIRST_HITS: Record<string, [query: string, name: string][]> = {
   "stated equipment, which outranks posture and pauses": [
     ["prone leg curl with a band", "Band leg curl"],
     ["paused kettlebell deadlift", "Kettlebell deadlift"],
+    ["ab crunch, rope", "Cable crunch"],
     ["lever shrug", "Machine shrug"],
   ],
   "equipment that the family lacks": [

@@ -92,9 +92,9 @@ export const SHORTHAND: Record<string, string> = {
   tibialis: "tib, tibia, tibialis anterior, anterior tibialis",
   scapular: "scap, scapula, shoulder blade",
   abduction:
-    "abductor, abd, glute med, glute medius, gluteus medius, outer thigh, bad girl, abduct",
+    "abductor, abd, glute med, glute medius, gluteus medius, outer thigh, bad girl, abduct, leg spreader, leg opener, thigh spreader, outer thigh press",
   adduction:
-    "adductor, inner thigh, groin, good girl, adduct, hip in, thigh squeeze",
+    "adductor, inner thigh, groin, good girl, adduct, hip in, thigh squeeze, inner thigh press, leg closer, thigh closer",
   "upper back": "rhomboid, mid back, middle back, teres",
   "lower chest": "costal",
   "upper chest": "clavicular",
@@ -199,7 +199,7 @@ export const SHORTHAND: Record<string, string> = {
   clean: "cl",
   pallof: "paloff, palloff, palof, pallor, pavlov",
   pullup: "pull up, dead hang pull up, dead hang pullup",
-  chinup: "chin up",
+  chinup: "chin up, chin",
   pushup: "push up",
   pressup: "press up",
   situp: "sit up",
@@ -256,7 +256,11 @@ export const SHORTHAND: Record<string, string> = {
   "leg press calf": "sled calf",
   "bicycle crunch": "air bike crunch",
   backpedal: "back pedal, back peddle, backpeddle",
-  "straight arm pulldown": "lat pull through, lat pullthrough",
+  "straight arm pulldown":
+    "lat pull through, lat pullthrough, lat sweep, lat sweeper",
+  "chin tuck": "chin tuck",
+  "machine chest fly": "pec machine, pectoral machine",
+  "toe bar": "toe 2 bar",
 
   // Initials
   "bench press": "bp, bpress",
@@ -299,6 +303,13 @@ export const SHORTHAND: Record<string, string> = {
   "power snatch": "psn",
   "push jerk": "pj",
   "chest bar pullup": "c2b",
+  "high bar": "hb",
+  "high bar squat": "hbbs",
+  "low bar squat": "lbbs, lb squat, lb back squat",
+  "lying tricep extension": "lte",
+  "clean press": "c p",
+  "incline dumbbell press": "idp",
+  "dumbbell shoulder press": "dbsp",
 
   // Themes
   pushday: "push day, push workout, push session",
@@ -389,6 +400,7 @@ export const FAMILY_WORDS: Record<string, string> = {
   face_pull: "rope high",
   shrug: "shoulder",
   leg_curl: "knee",
+  hip_extension: "donkey",
   back_extension: "hip",
   split_squat: "lunge",
 };
@@ -414,7 +426,7 @@ export const ROLES: [Role, string][] = [
   // Equipment that nobody means without saying so.
   [
     "gear",
-    `kettlebell smith plateloaded isolateral band trapbar swissbar safety chain landmine plate ball bosu rings
+    `kettlebell smith plateloaded isolateral band trapbar swissbar safety chain rope landmine plate ball bosu rings
     suspension sled strongman`,
   ],
   // "Back" is more often a direction, and "calf" sets a calf raise apart from every other raise.
@@ -485,6 +497,7 @@ export const NEAR_SYNONYMS = [
   "bike cycling",
   "down downward",
   "lying prone",
+  "dead deadlift",
   "plate plateloaded",
   "reversegrip underhand",
   "reversegrip reverse",
