@@ -54,7 +54,7 @@ const ARGUMENTS: [over: string, names: RegExp, settledBy: RegExp][] = [
   [
     "which way the palms face",
     /^(neutral|reverse)-grip (?!machine)|^reverse (barbell|dumbbell|cable|EZ bar) /i,
-    /palms/,
+    /palms?\b/,
   ],
   ["how slow is slow", /^(negative|tempo|eccentric|nordic)/i, /three seconds/],
   ["how long a pause is", /^paused/i, /one second/],

@@ -95,7 +95,7 @@ const FIRST_HITS: Record<string, [query: string, name: string][]> = {
   ],
   "a word that implies the movement": [
     ["yates smith", "Barbell Yates row"],
-    ["sissy squat smith", "Sissy squat"],
+    ["sissy squat kettlebell", "Sissy squat"],
     ["hip thrust with leg raise", "Barbell hip thrust"],
   ],
   "a movement of two words, whatever is typed around it": [
@@ -176,7 +176,10 @@ const FIRST_HITS: Record<string, [query: string, name: string][]> = {
     ["face pull", "Cable face pull"],
     ["one arm face pull", "Single-arm cable face pull"],
   ],
-  "one family's word among unknown ones": [["wobbly pistols", "Pistol squat"]],
+  "one family's word among unknown ones": [
+    ["wobbly pistols", "Pistol squat"],
+    ["wobbly nordics", "Nordic hamstring curl"],
+  ],
   "the unit": [
     ["row 500m", "Rowing machine for distance"],
     ["2k row", "Rowing machine for distance"],
@@ -193,6 +196,18 @@ const FIRST_HITS: Record<string, [query: string, name: string][]> = {
     ["rwos", "Bent-over barbell row"],
     ["burpies", "Burpee"],
     ["peck dec", "Machine chest fly"],
+  ],
+  "a last word that repeats an earlier one": [
+    ["leg extension single leg", "Single-leg machine leg extension"],
+    ["seated leg curl one leg", "Single-leg seated machine leg curl"],
+  ],
+  "a variation's own name, before an alias that is lent to another": [
+    ["cable seated crunch", "Seated cable crunch"],
+  ],
+  "shorthand that must not swallow its neighbour": [
+    ["smith rack pull", "Smith machine rack pull"],
+    ["db rear lunge", "Dumbbell reverse lunge"],
+    ["ring mus strict", "Ring muscle-up"],
   ],
   "half of a name": [
     ["push ", "Push-up"],

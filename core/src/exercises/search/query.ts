@@ -153,7 +153,10 @@ export function readQuery(text: string, index: SearchIndex): Query {
     const compounds = completions.filter((it) => lexicon.pairs.has(it));
     read(lookUp(compounds), CERTAINTY.completion);
   }
-  if (mayGoOn) read(isStart ? lookUp(endings) : likely, CERTAINTY.longerWord);
+  // The second "leg" of "leg curl single leg" added no word, and is no reading of "single".
+  const isNew = isHalfTyped || upTo(-1).length < found.length;
+  if (mayGoOn && isNew)
+    read(isStart ? lookUp(endings) : likely, CERTAINTY.longerWord);
 
   const exact = lookUp(toTerms(typed.map(singular)));
   return {

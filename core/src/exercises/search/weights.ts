@@ -66,7 +66,7 @@ export const SCORE = {
   familyNamed: 0.1,
   wordInOrder: 0.2,
   alias: -0.3,
-  lentAlias: -0.5,
+  lentAlias: -0.7,
   /** A card shows no alias, so a hit on a mere piece of one ("front" of "front pulldown") looks wrong. */
   unseen: -0.2,
   opposite: -0.4,

@@ -40,7 +40,7 @@ export const SHORTHAND: Record<string, string> = {
   "long lever": "long lever",
   isolateral: "iso lateral, iso lat, iso, mts, independent arm",
   smith:
-    "smith machine, sm, multipower, guided bar, smithmachine, smyth, smith rack, smith bar, multi power",
+    "smith machine, sm, multipower, guided bar, smithmachine, smyth, smith bar, multi power",
   ez: "ez bar, ezbar, e z bar, z bar, w bar, easy bar, curl bar, ez curl bar, sz bar, sz, ez barbell, zigzag bar, easy curl bar, wavy bar, bent bar, curved bar, ezy bar, ezy, e z, curly bar, super curl bar, cambered curl bar",
   trapbar: "trap bar, hex bar, hexbar, diamond bar, open bar",
   "trapbar deadlift": "hex deadlift, tbdl",
@@ -195,6 +195,7 @@ export const SHORTHAND: Record<string, string> = {
   deadlift: "dl, dead lift, dlift, deadlift off floor",
   squat: "sq, sqt, squad, sqat",
   lunge: "lung",
+  "reverse lunge": "rear lunge",
   snatch: "sn",
   clean: "cl",
   pallof: "paloff, palloff, palof, pallor, pavlov",
@@ -293,8 +294,8 @@ export const SHORTHAND: Record<string, string> = {
   "sumo deadlift": "sdl",
   "handstand walk": "hs walk, hsw",
   "handstand hold": "hs hold",
-  "bar muscleup": "bmu",
-  "ring muscleup": "rmu",
+  "bar muscleup": "bmu, bar mu",
+  "ring muscleup": "rmu, ring mu",
   "single arm pullup": "oap, oac",
   "paused bench press": "pbp",
   "incline bench press": "ibp",
@@ -435,8 +436,8 @@ export const ROLES: [Role, string][] = [
     `chest shoulder delt cuff lat trap neck bicep tricep forearm ab oblique core leg quad hamstring glute
     flexor cardio`,
   ],
-  // The one number that names an exercise.
-  ["signature", "21s"],
+  // Each names its exercise, though one is a number and the other is in two families.
+  ["signature", "21s nordic"],
   // These vary an exercise less than its angle or equipment does.
   [
     "posture",
@@ -523,7 +524,7 @@ export const OPPOSITES = [
 /** What lifters loosely call each kind of equipment. */
 export const SIMILAR_EQUIPMENT: Partial<Record<Equipment, string>> = {
   barbell: "bar",
-  cable: "machine rope",
+  cable: "machine rope bar",
   "smith machine": "machine barbell",
   "ez bar": "barbell",
   "trap bar": "barbell",
