@@ -208,6 +208,11 @@ const FIRST_HITS: Record<string, [query: string, name: string][]> = {
     ["smith rack pull", "Smith machine rack pull"],
     ["db rear lunge", "Dumbbell reverse lunge"],
     ["ring mus strict", "Ring muscle-up"],
+    ["t2b or easier", "Toes-to-bar"],
+  ],
+  "stated equipment that only a kindred family has": [
+    ["bent over cable row wide grip", "Bent-over cable row"],
+    ["band incline chest press", "Band chest press"],
   ],
   "half of a name": [
     ["push ", "Push-up"],

@@ -36,7 +36,11 @@ function rejoin(typed: string[], { uses, pairs }: Lexicon): string[] {
   const words: string[] = [];
   for (const word of typed) {
     const joined = singular(`${words.at(-1) ?? ""}${word}`);
-    const isSplit = word !== "s" && uses.has(joined) && !pairs.has(joined);
+    const isSplit =
+      word !== "s" &&
+      !LINKS.includes(word) &&
+      uses.has(joined) &&
+      !pairs.has(joined);
     words.push(isSplit ? `${words.pop() ?? ""}${word}` : word);
   }
   return words;

@@ -110,15 +110,19 @@ function scoreName(name: Term[], { entry, fits }: Match, query: Query): number {
   return isShown ? score : score + SCORE.unseen;
 }
 
-/** `equipped` holds the families that have a match with the stated equipment. */
-function scoreOf(match: Match, equipped: Set<string>, query: Query): number {
+/** The families and main muscles that have a match with the stated equipment. */
+type Kin = ReadonlySet<string | undefined>;
+
+function scoreOf(match: Match, equipped: Kin, query: Query): number {
   const { names, own, exercise } = match.entry;
   let best = -Infinity;
   for (const name of names)
     best = Math.max(best, scoreName(name, match, query));
   for (const name of match.lent)
     best = Math.max(best, scoreName(name, match, query) + SCORE.lentAlias);
-  const isOutdone = !isEquipped(match, query) && equipped.has(exercise.family);
+  const isOutdone =
+    !isEquipped(match, query) &&
+    (equipped.has(exercise.family) || equipped.has(exercise.primaryMuscles[0]));
   return (
     best +
     weigh(match.fits, query) +
@@ -156,9 +160,14 @@ function isWrong(best: Match, query: Query): boolean {
 /** The records that answer the query, best first. */
 export function rank(query: Query, { entries }: SearchIndex): Exercise[] {
   const matches = gather(query, entries);
-  const equipped = new Set<string>();
-  for (const match of matches)
-    if (isEquipped(match, query)) equipped.add(match.entry.exercise.family);
+  const equipped = new Set<string | undefined>();
+  for (const match of matches) {
+    if (!isEquipped(match, query)) continue;
+    const { family, primaryMuscles } = match.entry.exercise;
+    equipped.add(family);
+    // The rows are several families, and "machine bent-over row" names two.
+    if (match.named > 0) equipped.add(primaryMuscles[0]);
+  }
   const ranked = matches.map((match) => ({
     match,
     score: scoreForPart(match, query) ?? scoreOf(match, equipped, query),

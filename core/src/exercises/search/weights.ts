@@ -17,7 +17,7 @@ export type Role =
 /** What a record gains by answering a word. `SCORE` adds more for the movement and the equipment. */
 export const WEIGHT: Record<Role | "aside", number> = {
   signature: 2.7,
-  movement: 0.8,
+  movement: 1,
   equipment: 0.6,
   gear: 1.3,
   detail: 1.4,
@@ -58,19 +58,19 @@ export const FIT = {
 export const CERTAINTY = { completion: 0.95, relative: 0.7, longerWord: 0.7 };
 
 export const SCORE = {
-  popularityStep: 0.2,
+  popularityStep: 0.17,
   /** The query is the name, or the name without its equipment or muscle. */
   wholeName: 1,
   bareName: 0.4,
   /** For each word in the longest name of its family that the query holds. */
-  familyNamed: 0.1,
+  familyNamed: 0.2,
   wordInOrder: 0.2,
   alias: -0.3,
   lentAlias: -0.7,
   /** A card shows no alias, so a hit on a mere piece of one ("front" of "front pulldown") looks wrong. */
   unseen: -0.2,
   opposite: -0.4,
-  /** Only where another record of its family has the stated equipment. */
+  /** Only where a record of its family, or one named for the same muscle, has the stated equipment. */
   otherEquipment: -1.1,
   otherMovement: -2.5,
   /** For a query that is only a body part, these replace the rest, with the popularity added. */

@@ -154,7 +154,7 @@ export const SHORTHAND: Record<string, string> = {
   weighted:
     "wtd, with weight, added weight, weight vest, weighted vest, dip belt, ankle weight, wt, wtg, wgt, with vest, plus weight, extra weight, additional weight",
   plyometric: "plyo, explosive",
-  atg: "ass to grass, ass to the grass",
+  atg: "ass to grass, ass to the grass, a2g",
   side: "lateral, sideways",
   backward: "retro",
   lowtohigh: "low to high, low high, down to up, bottom to top, lo to hi, l2h",
@@ -246,7 +246,8 @@ export const SHORTHAND: Record<string, string> = {
   "calf press": "calf pressdown, calf pushdown, calf push, calf push down",
   "tricep extension": "tricep curl",
   crossover: "x over, xover",
-  "barbell deadlift band": "deadlift with band, deadlift against band",
+  "barbell deadlift band":
+    "deadlift with band, deadlift against band, dl with band",
   "barbell squat band": "squat with band, squat against band",
   "box squat":
     "squat to bench, squat to a bench, squat to box, squat to a box, bench squat",
@@ -277,6 +278,7 @@ export const SHORTHAND: Record<string, string> = {
   "front foot elevated": "ffe",
   "handstand pushup": "hspu, hs push up, hs pushup",
 
+  "ghd situp": "ghdsu",
   "good morning": "gm, goodmorning",
   "calf raise": "plantar flexion, plantarflexion, ankle extension, cal raise",
   "side raise": "shoulder abduction, arm abduction",
