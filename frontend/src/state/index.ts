@@ -100,6 +100,9 @@ export const joinBattle = userAction(battleActions.joinBattle);
 export const leaveBattle = userAction(battleActions.leaveBattle);
 export const removeParticipant = userAction(battleActions.removeParticipant);
 export const forgetBattle = userAction(battleActions.forgetBattle);
+export const knownBattles = ifSignedIn(({ state, userId }) =>
+  list.listBattles(state, userId),
+);
 export const loadMoreBattles = userAction(list.loadMoreBattles);
 export const refreshBattleList = ifSignedIn(list.refreshBattleList);
 export const refreshBattle = ifSignedIn(battleFetch.refreshBattle);
