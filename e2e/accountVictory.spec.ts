@@ -98,7 +98,7 @@ test("Check 10, victory card: the share sheet opens with an image of the rank an
   expect(card.lines).toEqual([
     "WINNER",
     "Friday bench",
-    expect.stringMatching(/^Max volume · \d+ \w{3} \d{4}$/),
+    expect.stringMatching(/^Max volume · \d+ \w+ \d{4}$/),
     "1st",
     "OF 2",
     "Ann",

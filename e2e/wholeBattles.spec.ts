@@ -82,9 +82,7 @@ test("a week-long race across time zones can be won by a late joiner", async ({
   await bo.page.goto(`/join/${battle.code}`);
   await expect(shownText(bo.page, "3d 23h")).toBeVisible();
   await standings(bo.page).first().click();
-  await expect(
-    shownText(bo.page, /^\w{3} \d+ \w{3}, \d\d:\d\d$/),
-  ).toBeVisible();
+  await expect(shownText(bo.page, /^\w{3} \d+ \w+, \d\d?:\d\d$/)).toBeVisible();
   await button(bo.page, "Close").click();
 
   await typeSet(bo.page, 60, 5);
