@@ -1,12 +1,8 @@
 import { describe, expect, it } from "vitest";
 import { exercises, getExercise } from "../../src/exercises/library";
 import { findExercises, hiddenBestMatch } from "../../src/exercises/search";
-import {
-  FAMILY_WORDS,
-  FILLER,
-  SHORTHAND,
-  THEMES,
-} from "../../src/exercises/search/wording";
+import { FAMILY_WORDS, THEMES } from "../../src/exercises/search/wording";
+import { FILLER, SHORTHAND } from "../../src/exercises/search/phrases";
 import { singularWords } from "../../src/exercises/search/words";
 import { CATEGORIES, musclesOf } from "../../src/exercises/vocabulary";
 

@@ -17,7 +17,10 @@ function isTelling(term: Term): boolean {
 }
 
 /** The query's anchors by family. One word says too little to have any. */
-export function findAnchors(entries: Entry[], { words, asked }: Query) {
+export function findAnchors(
+  entries: Entry[],
+  { words, asked }: Query,
+): Map<string, Anchor[]> {
   const isTyped = (it: Term): boolean =>
     asked.get(it)?.certainty === 1 || !isTelling(it);
   const anchors = new Map<string, Anchor[]>();

@@ -70,7 +70,11 @@ function finishPhrase(before: string, start: string, lexicon: Lexicon): string {
 }
 
 /** The known words that were typed or guessed, and whether any word is left unknown. */
-function spell(typed: string[], mayGoOn: boolean, lexicon: Lexicon) {
+function spell(
+  typed: string[],
+  mayGoOn: boolean,
+  lexicon: Lexicon,
+): { known: string[]; hasUnknown: boolean } {
   const known: string[] = [];
   let hasUnknown = false;
   typed.forEach((word, at) => {

@@ -1,5 +1,5 @@
 import { append } from "./append";
-import { FILLER, SHORTHAND } from "./wording";
+import { FILLER, SHORTHAND } from "./phrases";
 import { singularWords } from "./words";
 
 type Rewrite = { from: string[]; to: string[] };
@@ -22,7 +22,11 @@ export function rewrites(): Map<string, Rewrite[]> {
   return table;
 }
 
-function matchAt(words: readonly string[], at: number, all: Rewrite[]) {
+function matchAt(
+  words: readonly string[],
+  at: number,
+  all: Rewrite[],
+): Rewrite | undefined {
   return all.find(({ from }) => from.every((it, i) => words[at + i] === it));
 }
 
